@@ -1,0 +1,76 @@
+import { useEffect } from 'react';
+import { Keyboard, ScrollView, View } from 'react-native';
+import { Modal, Portal } from 'react-native-paper';
+
+import { radii, SCREEN_GUTTER } from '@/constants/layout';
+import { createStylesHook } from '@/hooks/createStylesHook';
+import { translate } from '@/lib/i18n';
+
+import { Button } from './Button';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
+
+interface ConfirmDialogProps {
+  icon: IconName;
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+  onConfirm: () => void;
+  onCancel: () => void;
+}
+
+/** A question that is open while it is mounted. */
+export function ConfirmDialog({
+  icon,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = translate('common.cancel'),
+  isDestructive,
+  onConfirm,
+  onCancel,
+}: ConfirmDialogProps) {
+  const styles = useStyles();
+  useEffect(() => Keyboard.dismiss(), []);
+  return (
+    <Portal>
+      <Modal
+        visible
+        onDismiss={onCancel}
+        overlayAccessibilityLabel={translate('common.close')}
+        style={styles.overlay}
+        contentContainerStyle={styles.dialog}
+      >
+        <ScrollView role="alertdialog" aria-label={title} contentContainerStyle={styles.content}>
+          <View style={styles.summary}>
+            <IconTile icon={icon} tone={isDestructive ? 'critical' : 'primary'} size={56} isRound />
+            <Text role="heading" variant="heading" isCentered>
+              {title}
+            </Text>
+            <Text color="secondaryText" isCentered>
+              {message}
+            </Text>
+          </View>
+          <Button label={confirmLabel} variant={isDestructive ? 'critical' : 'primary'} onPress={onConfirm} />
+          <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
+        </ScrollView>
+      </Modal>
+    </Portal>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  overlay: { alignItems: 'center', padding: SCREEN_GUTTER },
+  dialog: {
+    width: '100%',
+    maxWidth: 400,
+    maxHeight: '100%',
+    backgroundColor: colors.surface,
+    borderRadius: radii.sheet,
+  },
+  content: { gap: 12, padding: 24 },
+  summary: { alignItems: 'center', gap: 8, marginBottom: 8 },
+}));

@@ -1,0 +1,60 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+
+import { createStylesHook } from '@/hooks/createStylesHook';
+import { useRefreshControl } from '@/hooks/useRefreshControl';
+
+import { getColumnStyle, ScreenFrame, useBottomInset, type ScreenFrameProps } from './ScreenFrame';
+
+// Leaves room for a focused field's error text above the footer.
+const FOCUSED_FIELD_MARGIN = 48;
+
+interface ScreenProps extends ScreenFrameProps {
+  /** The main action and its error. Stays above the keyboard and the home indicator. */
+  footer?: ReactNode;
+  onRefresh?: () => Promise<unknown>;
+}
+
+/** A scrolling screen with a fixed header and footer. */
+export function Screen({ header, children, isWide, footer, onRefresh }: ScreenProps) {
+  const styles = useStyles();
+  const bottomInset = useBottomInset();
+  const refreshControl = useRefreshControl(onRefresh);
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  return (
+    <ScreenFrame header={header} isWide={isWide}>
+      <KeyboardAwareScrollView
+        bottomOffset={(footer ? footerHeight : 0) + FOCUSED_FIELD_MARGIN}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={refreshControl}
+        style={styles.scroller}
+      >
+        <View style={[getColumnStyle(isWide), styles.content, !footer && { marginBottom: bottomInset }]}>
+          {children}
+        </View>
+      </KeyboardAwareScrollView>
+      {footer ? (
+        <KeyboardStickyView
+          offset={{ opened: bottomInset }}
+          style={[styles.footer, { paddingBottom: bottomInset }]}
+        >
+          <View
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+            style={[getColumnStyle(isWide), styles.footerContent]}
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      ) : null}
+    </ScreenFrame>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  scroller: { flex: 1 },
+  content: { gap: 12, paddingTop: 4, paddingBottom: 24 },
+  footer: { backgroundColor: colors.background, borderTopWidth: 1, borderTopColor: colors.divider },
+  footerContent: { gap: 12, paddingVertical: 12 },
+}));

@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { translate } from '@/lib/i18n';
+
+import { IconButton } from './IconButton';
+import { Row } from './Row';
+import { Text } from './Text';
+
+interface ScreenHeaderProps {
+  title: string;
+  subtitle?: string;
+  trailing?: ReactNode;
+}
+
+/** The header of a pushed screen, with its back button. */
+export function ScreenHeader({ title, subtitle, trailing }: ScreenHeaderProps) {
+  const navigation = useNavigation();
+  return (
+    <Row gap={12}>
+      <IconButton icon="chevron-left" label={translate('common.back')} onPress={() => navigation.goBack()} />
+      <View style={styles.text}>
+        <Text role="heading" variant="subheading">
+          {title}
+        </Text>
+        {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+      </View>
+      {trailing}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { flex: 1 },
+});

@@ -1,0 +1,91 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import { useEffect, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { MAX_FORM_WIDTH, radii, SCREEN_GUTTER } from '@/constants/layout';
+import { createStylesHook } from '@/hooks/createStylesHook';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
+import { useColors } from '@/hooks/useColors';
+import { translate } from '@/lib/i18n';
+
+import { Text } from './Text';
+
+interface SheetProps {
+  /** Names the sheet for screen readers, and is its heading unless `hasCustomHeading` is set. */
+  title: string;
+  hasCustomHeading?: boolean;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A modal bottom sheet, open while it is mounted. It has no keyboard avoidance: put text inputs on a screen. */
+export function Sheet({ title, hasCustomHeading, onClose, children }: SheetProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  useAndroidBack(onClose);
+  useEffect(() => Keyboard.dismiss(), []);
+
+  return (
+    <Portal>
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={onClose}
+        style={styles.overlay}
+      >
+        <BottomSheet
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          enablePanDownToClose
+          onClose={onClose}
+          topInset={insets.top + 24}
+          backdropComponent={Backdrop}
+          backgroundStyle={styles.background}
+          handleIndicatorStyle={styles.handle}
+          style={{ marginHorizontal: Math.max(0, (width - MAX_FORM_WIDTH) / 2) }}
+        >
+          <BottomSheetScrollView>
+            <View style={[styles.content, { paddingBottom: insets.bottom + 24 }]}>
+              {!hasCustomHeading && (
+                <Text role="heading" variant="heading">
+                  {title}
+                </Text>
+              )}
+              {children}
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </View>
+    </Portal>
+  );
+}
+
+function Backdrop(props: BottomSheetBackdropProps) {
+  const colors = useColors();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={1}
+      accessibilityLabel={translate('common.close')}
+      style={[props.style, { backgroundColor: colors.backdrop }]}
+    />
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  overlay: { ...StyleSheet.absoluteFill, overflow: 'hidden' },
+  background: { backgroundColor: colors.background, borderRadius: radii.sheet },
+  handle: { width: 48, height: 5, backgroundColor: colors.accent },
+  content: { gap: 12, paddingHorizontal: SCREEN_GUTTER, paddingTop: 8 },
+}));

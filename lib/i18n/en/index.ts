@@ -1,0 +1,3 @@
+export { auth } from './auth';
+export { clinical } from './clinical';
+export { common } from './common';

@@ -1,0 +1,14 @@
+// Expo types every undeclared environment variable as `any`. docs/development.md describes these.
+declare namespace NodeJS {
+  interface ProcessEnv {
+    APP_VARIANT?: string;
+    CHROMIUM_PATH?: string;
+    E2E_APP_URL?: string;
+    E2E_CONTROL_URL?: string;
+    E2E_PORT?: string;
+    EXPO_PUBLIC_API_PORT?: string;
+    EXPO_PUBLIC_API_URL?: string;
+    GOOGLE_SERVICES_JSON?: string;
+    PORT?: string;
+  }
+}

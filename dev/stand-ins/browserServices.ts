@@ -1,0 +1,78 @@
+import { Asset } from 'expo-asset';
+
+import ringtone from '@/assets/sounds/ringtone.wav';
+import { reportError } from '@/lib/reportError';
+import type { Services } from '@/services';
+import type { Dialer } from '@/services/dialer';
+import { nativeCryptography } from '@/services/native/cryptography';
+import type { Permissions } from '@/services/permissions';
+import type { PushNotifications } from '@/services/pushNotifications';
+import type { Ringer } from '@/services/ringer';
+import type { SecureStorage } from '@/services/secureStorage';
+
+import { browserCallTransport } from './browserCallTransport';
+import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+
+const STORAGE_KEY_PREFIX = 'keychain.';
+
+const secureStorage: SecureStorage = {
+  getItem: async (key) => localStorage.getItem(STORAGE_KEY_PREFIX + key),
+  setItem: async (key, value) => localStorage.setItem(STORAGE_KEY_PREFIX + key, value),
+  removeItem: async (key) => localStorage.removeItem(STORAGE_KEY_PREFIX + key),
+};
+
+/** Sets `data-dialed-number` on the `html` element, where a Playwright test reads it. */
+const dialer: Dialer = {
+  async dialNumber(phoneNumber) {
+    document.documentElement.dataset.dialedNumber = phoneNumber;
+    console.info(`A phone would now dial ${phoneNumber}`);
+  },
+};
+
+const permissions: Permissions = {
+  async requestPermission(name) {
+    if (name === 'notifications') return true;
+    // In the 'prompt' state, the browser asks when the stream is opened.
+    const { state } = await navigator.permissions.query({ name });
+    return state !== 'denied';
+  },
+  openSettings: async () => alert("Change this site's permissions from the browser's address bar."),
+};
+
+/** Behaves as a build without push credentials. */
+const pushNotifications: PushNotifications = {
+  configureNotifications: async () => undefined,
+  getPushToken: async () => null,
+  subscribeToTokenChanges: () => () => undefined,
+  subscribeToResponses: () => () => undefined,
+  dismissCallNotifications: async () => undefined,
+};
+
+function createRinger(): Ringer {
+  const audio = new Audio(Asset.fromModule(ringtone).uri);
+  audio.loop = true;
+  return {
+    startRinging() {
+      audio.play().catch((error: unknown) => reportError('Ringtone playback', error));
+    },
+    stopRinging() {
+      audio.pause();
+      audio.currentTime = 0;
+    },
+  };
+}
+
+export function createBrowserServices(apiUrl: string): Services {
+  return {
+    apiUrl,
+    callTransport: browserCallTransport,
+    // expo-crypto runs on WebCrypto in a browser.
+    cryptography: nativeCryptography,
+    DateTimePicker: BrowserDateTimePicker,
+    dialer,
+    permissions,
+    pushNotifications,
+    ringer: createRinger(),
+    secureStorage,
+  };
+}

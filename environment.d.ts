@@ -6,9 +6,12 @@ declare namespace NodeJS {
     E2E_APP_URL?: string;
     E2E_CONTROL_URL?: string;
     E2E_PORT?: string;
+    EXPO_OFFLINE?: string;
     EXPO_PUBLIC_API_PORT?: string;
     EXPO_PUBLIC_API_URL?: string;
+    EXPO_UNSTABLE_HEADLESS?: string;
     GOOGLE_SERVICES_JSON?: string;
+    METRO_PORT?: string;
     PORT?: string;
   }
 }

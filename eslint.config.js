@@ -93,7 +93,6 @@ module.exports = defineConfig([
       // React ignores the result of an event handler, and the app's async handlers catch their own errors.
       '@typescript-eslint/no-misused-promises': ['error', { checksVoidReturn: { attributes: false } }],
       '@typescript-eslint/no-non-null-assertion': 'error',
-      '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.(png|ttf|wav)$'] }],
       '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
       '@typescript-eslint/switch-exhaustiveness-check': [
         'error',
@@ -119,6 +118,10 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['dev/index.tsx'],
+    rules: { '@typescript-eslint/no-require-imports': ['error', { allow: ['^@/services/native$'] }] },
+  },
+  {
     files: TEST_FILES,
     rules: {
       // Asymmetric matchers, mock call lists and Supertest response bodies are typed `any`.
@@ -126,6 +129,8 @@ module.exports = defineConfig([
       '@typescript-eslint/no-unsafe-assignment': 'off',
       '@typescript-eslint/no-unsafe-member-access': 'off',
       '@typescript-eslint/no-unsafe-return': 'off',
+      // A `jest.mock` factory is hoisted above the imports.
+      '@typescript-eslint/no-require-imports': 'off',
       // `expect(object.method)` passes a mock without calling it.
       '@typescript-eslint/unbound-method': 'off',
     },

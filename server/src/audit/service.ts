@@ -1,0 +1,51 @@
+import type { OrganizationContext, RequestContext } from '../context';
+import { loadPage, type Page } from '../database/pagination';
+import type { AuditEvent, AuditQuery } from './schemas';
+
+const ENTITY_BY_ACTION = {
+  'user.login': 'user',
+  'user.logout': 'user',
+  'chart.view': 'patient',
+  'patient.view': 'patient',
+  'patient.create': 'patient',
+  'patient.update': 'patient',
+  'vital.list': 'patient',
+  'vital.create': 'vital_reading',
+  'encounter.list': 'patient',
+  'encounter.view': 'encounter',
+  'encounter.create': 'encounter',
+  'encounter.update': 'encounter',
+  'encounter.submit': 'encounter',
+  'encounter.sign': 'encounter',
+} as const;
+
+export type AuditAction = keyof typeof ENTITY_BY_ACTION;
+
+/** Writes in the caller's transaction, so an action and its audit event commit together or not at all. */
+export async function insertAuditEvent(
+  context: OrganizationContext & { user: { id: string } },
+  { action, entityId, patientId }: { action: AuditAction; entityId: string; patientId?: string },
+): Promise<void> {
+  const entity = ENTITY_BY_ACTION[action];
+  await context.db
+    .insertInto('auditEvents')
+    .values({
+      userId: context.user.id,
+      action,
+      entity,
+      entityId,
+      patientId: entity === 'patient' ? entityId : (patientId ?? null),
+      at: context.clock.now(),
+    })
+    .execute();
+}
+
+export function listAuditEvents(context: RequestContext, query: AuditQuery): Promise<Page<AuditEvent>> {
+  let events = context.db
+    .selectFrom('auditEvents')
+    .innerJoin('users', 'users.id', 'auditEvents.userId')
+    .select(['auditEvents.id', 'auditEvents.orgId', 'userId', 'users.name as userName'])
+    .select(['action', 'entity', 'entityId', 'patientId', 'at']);
+  if (query.patientId) events = events.where('patientId', '=', query.patientId);
+  return loadPage(events, { table: 'auditEvents', column: 'at', direction: 'desc' }, query);
+}

@@ -1,0 +1,23 @@
+import type { VitalThresholds } from '@tendline/clinical-rules';
+import type { ColumnType } from 'kysely';
+
+// The types that scripts/generateDatabaseTypes.ts gives to columns. JSON is written as a string, because pg
+// would encode a JavaScript array as a PostgreSQL array.
+type JsonColumn<Value> = ColumnType<Value, string, string>;
+type OptionalJsonColumn<Value> = ColumnType<Value, string | null | undefined, string | null>;
+
+/** Read as an ISO 8601 UTC string. */
+export type Instant = ColumnType<string, Date | string, Date | string>;
+
+export type VitalThresholdsColumn = OptionalJsonColumn<VitalThresholds | null>;
+export type MedicationsColumn = OptionalJsonColumn<{ name: string; dose: string; ndc: string | null }[]>;
+export type RepresentativeColumn = OptionalJsonColumn<{
+  name: string;
+  relationship: string;
+  phone: string;
+} | null>;
+export type AnswersColumn = OptionalJsonColumn<Record<string, string>>;
+export type TemplateSectionsColumn = JsonColumn<{ key: string; title: string }[]>;
+export type TemplateFieldsColumn = JsonColumn<
+  { key: string; sectionKey: string; label: string; type: 'text'; required: boolean }[]
+>;

@@ -1,0 +1,41 @@
+import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import type { DB } from './types.generated';
+
+export interface PageQuery {
+  /** The ID of the previous page's last row. Unlike a sort key, it puts no patient data in a URL. */
+  cursor?: string;
+  limit: number;
+}
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+export type PageOrder = {
+  [Table in keyof DB]: { table: Table; column: keyof DB[Table] & string; direction: 'asc' | 'desc' };
+}[keyof DB];
+
+/** Executes `query` with keyset paging on (`order.column`, id). */
+export async function loadPage<Schema, Table extends keyof Schema, Row extends { id: string }>(
+  query: SelectQueryBuilder<Schema, Table, Row>,
+  order: PageOrder,
+  { cursor, limit }: PageQuery,
+): Promise<Page<Row>> {
+  const sortColumn = sql.ref(`${order.table}.${order.column}`);
+  const idColumn = sql.ref(`${order.table}.id`);
+  let pageQuery = query
+    .orderBy(sortColumn, order.direction)
+    .orderBy(idColumn, order.direction)
+    .limit(limit + 1);
+
+  if (cursor !== undefined) {
+    const operator = sql.raw(order.direction === 'asc' ? '>' : '<');
+    const cursorRow = sql`select ${sortColumn}, ${idColumn} from ${sql.table(order.table)} where id = ${cursor}`;
+    pageQuery = pageQuery.where(sql<SqlBool>`(${sortColumn}, ${idColumn}) ${operator} (${cursorRow})`);
+  }
+
+  const rows = await pageQuery.execute();
+  const items = rows.slice(0, limit);
+  return { items, nextCursor: rows.length > limit ? (items.at(-1)?.id ?? null) : null };
+}

@@ -1,0 +1,24 @@
+import pg from 'pg';
+import type { Logger } from 'pino';
+
+const CONNECTION_TIMEOUT_MS = 5000;
+
+// Rows are returned in the API's formats. pg's default would also move a date to the local time zone.
+const types = new pg.TypeOverrides();
+types.setTypeParser(pg.types.builtins.DATE, (text) => text);
+types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (text) => new Date(text).toISOString());
+
+export function createPool(databaseUrl: string, size: number, logger: Logger): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: size,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    types,
+  });
+  // An `error` event without a listener ends the process. The pool emits it for idle clients only.
+  pool.on('error', (error) => logger.warn({ error }, 'Idle database connection was removed'));
+  pool.on('connect', (client) => {
+    client.on('error', (error) => logger.warn({ error }, 'Database connection failed'));
+  });
+  return pool;
+}

@@ -1,0 +1,34 @@
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import type { RequestContext } from '../context';
+import { NotFoundError } from '../errors';
+
+export interface PatientReference {
+  id: string;
+  facilityId: string;
+}
+
+/** The condition under which the user may see the enclosing query's `patients` row. */
+export function isPatientAccessible({ user }: RequestContext): RawBuilder<SqlBool> {
+  const isInOwnFacility = sql<SqlBool>`patients.facility_id = any(${user.facilityIds})`;
+  switch (user.role) {
+    case 'admin':
+      return sql`true`;
+    case 'caregiver':
+      return isInOwnFacility;
+    case 'clinician':
+      return sql`(
+        ${isInOwnFacility}
+        or exists (select from encounters where patient_id = patients.id and clinician_id = ${user.id})
+      )`;
+  }
+}
+
+/** Throws a NotFoundError for a patient outside the user's scope. */
+export function getAccessiblePatient(context: RequestContext, patientId: string): Promise<PatientReference> {
+  return context.db
+    .selectFrom('patients')
+    .select(['id', 'facilityId'])
+    .where('id', '=', patientId)
+    .where(isPatientAccessible(context))
+    .executeTakeFirstOrThrow(() => new NotFoundError('patient', patientId));
+}

@@ -1,0 +1,76 @@
+import { once } from 'node:events';
+import { createServer, type Server } from 'node:http';
+import { promisify } from 'node:util';
+import type { Logger } from 'pino';
+import { createLoginLimiter } from './auth/loginLimiter';
+import type { Clock } from './clock';
+import type { Config } from './config';
+import type { ServerContext } from './context';
+import { createDatabase } from './database/database';
+import { createPool } from './database/pool';
+import { createDomainEvents } from './events';
+import { createApp } from './http/app';
+import { migrateDatabase } from './migrate';
+import { routes } from './routes';
+
+const SHUTDOWN_TIMEOUT_MS = 10_000;
+const IDLE_CHECK_INTERVAL_MS = 50;
+
+/** What an entry point chooses: the real implementations in production, stand-ins elsewhere. */
+export interface ServerDependencies {
+  logger: Logger;
+  clock: Clock;
+}
+
+export interface RunningServer {
+  context: ServerContext;
+  port: number;
+  /** Stops accepting connections, lets requests in progress finish, then closes the database. */
+  stop(): Promise<void>;
+}
+
+export async function listen(httpServer: Server, port: number, host: string): Promise<number> {
+  await once(httpServer.listen(port, host), 'listening');
+  const address = httpServer.address();
+  if (address === null || typeof address === 'string') throw new Error(`port=${port} is not a TCP port`);
+  return address.port;
+}
+
+export async function closeHttpServer(httpServer: Server): Promise<void> {
+  // close() ends only the connections that are idle now; the others would stay open for keep-alive.
+  const idleTimer = setInterval(() => httpServer.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
+  const timeoutTimer = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
+  try {
+    await promisify(httpServer.close.bind(httpServer))();
+  } finally {
+    clearInterval(idleTimer);
+    clearTimeout(timeoutTimer);
+  }
+}
+
+/** Migrates the database and starts listening. */
+export async function startServer(config: Config, dependencies: ServerDependencies): Promise<RunningServer> {
+  const { logger, clock } = dependencies;
+  const pool = createPool(config.DATABASE_URL, config.DATABASE_POOL_SIZE, logger);
+  const systemDb = createDatabase(pool);
+  const events = createDomainEvents(logger);
+  const context = { config, logger, clock, events, systemDb, loginLimiter: createLoginLimiter(pool) };
+
+  // Run in reverse, so that each part stops before the parts that it uses.
+  const stopFunctions = [() => systemDb.destroy()];
+  async function stop(): Promise<void> {
+    for (const stopPart of stopFunctions.splice(0).reverse()) await stopPart();
+  }
+
+  try {
+    await migrateDatabase(systemDb);
+    const httpServer = createServer(createApp(context, routes));
+    const port = await listen(httpServer, config.PORT, config.HOST);
+    stopFunctions.push(() => closeHttpServer(httpServer));
+    logger.info({ port }, 'Server is listening');
+    return { context, port, stop };
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+}

@@ -1,0 +1,1 @@
+export { requirePostgres as setup } from '../dev/databases';

@@ -6,7 +6,7 @@ const DEFAULT_PAGE_SIZE = 50;
 
 export const idSchema = z.guid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
-export const revisionSchema = z.int32().min(1);
+export const revisionSchema = z.int().min(1);
 export const dateSchema = z.iso.date();
 export const timestampSchema = z.iso.datetime();
 
@@ -19,6 +19,17 @@ export const inputTimestampSchema = z.iso
 /** Trimmed text that must not be empty. */
 export function createTextSchema(maxLength: number) {
   return z.string().trim().min(1).max(maxLength);
+}
+
+/** Trimmed text that may be omitted or null. Blank text becomes null. */
+export function createOptionalTextSchema(maxLength: number) {
+  return z
+    .string()
+    .trim()
+    .max(maxLength)
+    .nullable()
+    .transform((text) => text || null)
+    .optional();
 }
 
 /** Use this instead of `.nullable()` on a named schema, where the OpenAPI document would lose `null`. */

@@ -1,0 +1,80 @@
+import { ALL_ROLES, defineRoute } from '../http/route';
+import { createPageSchema, idParamsSchema } from '../http/schemas';
+import { signEncounter, submitEncounter, updateEncounter } from './editing';
+import {
+  createEncounterSchema,
+  encounterQuerySchema,
+  encounterSchema,
+  encounterSummarySchema,
+  signEncounterSchema,
+  submitEncounterSchema,
+  updateEncounterSchema,
+} from './schemas';
+import { createEncounter, getEncounter, listEncounters } from './service';
+
+export const encounterRoutes = [
+  defineRoute({
+    operationId: 'listEncounters',
+    summary: "List a patient's encounters, or those that await the clinician's signature, newest first",
+    method: 'get',
+    path: '/encounters',
+    roles: ALL_ROLES,
+    query: encounterQuerySchema,
+    response: createPageSchema(encounterSummarySchema),
+    handler: (context, { query }) => listEncounters(context, query),
+  }),
+  defineRoute({
+    operationId: 'createEncounter',
+    summary: 'Start a draft encounter',
+    method: 'post',
+    path: '/encounters',
+    roles: ALL_ROLES,
+    body: createEncounterSchema,
+    status: 201,
+    response: encounterSchema,
+    handler: (context, { body }) => createEncounter(context, body),
+  }),
+  defineRoute({
+    operationId: 'getEncounter',
+    summary: 'Get an encounter with its readings',
+    method: 'get',
+    path: '/encounters/{id}',
+    roles: ALL_ROLES,
+    params: idParamsSchema,
+    response: encounterSchema,
+    handler: (context, { params }) => getEncounter(context, params.id),
+  }),
+  defineRoute({
+    operationId: 'updateEncounter',
+    summary: 'Save an unsigned encounter; only a clinician writes assessment and plan',
+    method: 'patch',
+    path: '/encounters/{id}',
+    roles: ALL_ROLES,
+    params: idParamsSchema,
+    body: updateEncounterSchema,
+    response: encounterSchema,
+    handler: (context, { params, body }) => updateEncounter(context, params.id, body),
+  }),
+  defineRoute({
+    operationId: 'submitEncounter',
+    summary: 'Submit a draft for a clinician to sign',
+    method: 'post',
+    path: '/encounters/{id}/submit',
+    roles: ['caregiver', 'admin'],
+    params: idParamsSchema,
+    body: submitEncounterSchema,
+    response: encounterSchema,
+    handler: (context, { params, body }) => submitEncounter(context, params.id, body),
+  }),
+  defineRoute({
+    operationId: 'signEncounter',
+    summary: 'Sign an encounter, which makes it immutable',
+    method: 'post',
+    path: '/encounters/{id}/sign',
+    roles: ['clinician'],
+    params: idParamsSchema,
+    body: signEncounterSchema,
+    response: encounterSchema,
+    handler: (context, { params, body }) => signEncounter(context, params.id, body),
+  }),
+];

@@ -1,0 +1,55 @@
+import { sql } from 'kysely';
+import type { RequestContext } from '../context';
+import { formatTimestamp } from '../database/expressions';
+import { loadPage, type Page } from '../database/pagination';
+import { selectPatientSummaries } from './queries';
+import type { PatientListItem, PatientQuery } from './schemas';
+import { matchesSearch } from './searchTerms';
+
+const ALERT_WINDOW_MS = 24 * 3_600_000;
+const RECENT_PATIENT_COUNT = 5;
+const RECENT_AUDIT_EVENT_COUNT = 500;
+
+function selectListItems(context: RequestContext) {
+  const windowStart = new Date(context.clock.now().getTime() - ALERT_WINDOW_MS);
+  const alertReading = sql<PatientListItem['alertReading']>`(
+    select json_build_object(
+      'type', type, 'value', value, 'value2', value2, 'flag', flag, 'takenAt', ${formatTimestamp('taken_at')}
+    )
+    from (
+      select distinct on (type) type, value, value2, flag, taken_at from vital_readings
+      where patient_id = patients.id and taken_at >= ${windowStart}
+      order by type, taken_at desc, id desc
+    ) as latest_readings
+    where flag <> 'normal'
+    order by flag = 'critical' desc, taken_at desc limit 1
+  )`;
+  return selectPatientSummaries(context).select(alertReading.as('alertReading'));
+}
+
+export function listPatients(context: RequestContext, query: PatientQuery): Promise<Page<PatientListItem>> {
+  let patients = selectListItems(context);
+  if (query.search) patients = patients.where(matchesSearch(query.search));
+  if (query.facilityId) patients = patients.where('facilityId', '=', query.facilityId);
+  if (query.unit) patients = patients.where('unit', '=', query.unit);
+  return loadPage(patients, { table: 'patients', column: 'sortName', direction: 'asc' }, query);
+}
+
+/** Derived from the audit trail, so opening a chart needs no second write. */
+export async function listRecentPatients(context: RequestContext): Promise<Page<PatientListItem>> {
+  const openedPatients = sql<{ patientId: string; openedAt: string }>`(
+    select patient_id, max(at) as opened_at
+    from (
+      select patient_id, at from audit_events
+      where user_id = ${context.user.id} and action in ('chart.view', 'patient.create')
+      order by at desc limit ${RECENT_AUDIT_EVENT_COUNT}
+    ) as recent_events
+    group by patient_id
+  )`;
+  const items = await selectListItems(context)
+    .innerJoin(openedPatients.as('opened'), 'opened.patientId', 'patients.id')
+    .orderBy('opened.openedAt', 'desc')
+    .limit(RECENT_PATIENT_COUNT)
+    .execute();
+  return { items, nextCursor: null };
+}

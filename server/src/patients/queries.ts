@@ -1,0 +1,24 @@
+import { sql } from 'kysely';
+import type { RequestContext } from '../context';
+import { isPatientAccessible } from './access';
+import { patientSummarySchema, type PatientSummary } from './schemas';
+
+const SUMMARY_COLUMNS = patientSummarySchema.keyof().options;
+
+/** The enclosing query's `patients` row as a PatientSummary. The caller checks patient access. */
+export const patientSummaryJson = sql<PatientSummary>`json_build_object(${sql.join(
+  SUMMARY_COLUMNS.map((column) => sql`${sql.lit(column)}, ${sql.ref(`patients.${column}`)}`),
+)})`;
+
+export function selectPatientSummaries(context: RequestContext) {
+  return context.db
+    .selectFrom('patients')
+    .select(SUMMARY_COLUMNS.map((column) => `patients.${column}` as const))
+    .where(isPatientAccessible(context));
+}
+
+export function selectPatients(context: RequestContext) {
+  return selectPatientSummaries(context)
+    .select(['orgId', 'source', 'externalId', 'medications', 'problems', 'representative'])
+    .select(['revision', 'updatedAt']);
+}

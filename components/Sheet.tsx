@@ -20,12 +20,14 @@ interface SheetProps {
   /** Names the sheet for screen readers, and is its heading unless `hasCustomHeading` is set. */
   title: string;
   hasCustomHeading?: boolean;
+  /** Turn off for content that handles vertical drags itself, such as a date spinner. */
+  isContentDraggable?: boolean;
   onClose: () => void;
   children: ReactNode;
 }
 
 /** A modal bottom sheet, open while it is mounted. It has no keyboard avoidance: put text inputs on a screen. */
-export function Sheet({ title, hasCustomHeading, onClose, children }: SheetProps) {
+export function Sheet({ title, hasCustomHeading, isContentDraggable = true, onClose, children }: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
@@ -46,6 +48,7 @@ export function Sheet({ title, hasCustomHeading, onClose, children }: SheetProps
           accessibilityRole={null}
           accessibilityLabel={null}
           enablePanDownToClose
+          enableContentPanningGesture={isContentDraggable}
           onClose={onClose}
           topInset={insets.top + 24}
           backdropComponent={Backdrop}

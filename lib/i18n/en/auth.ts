@@ -9,7 +9,6 @@ export const auth = {
   showPassword: 'Show password',
   hidePassword: 'Hide password',
   signIn: 'Sign in',
-  sessionEnded: 'Your session ended. Sign in again to continue.',
   accountHelp: 'Trouble signing in? Ask your administrator.',
   emergency: 'In an emergency, call 911.',
 };

@@ -1,8 +1,8 @@
 export const clinical = {
   born: 'Born %{date}',
   mrn: 'MRN %{mrn}',
-  sexes: { female: 'Female', male: 'Male', other: 'Other sex', unknown: 'Unknown' },
-  sexAbbreviations: { female: 'F', male: 'M', other: 'X', unknown: 'y' },
+  sexes: { female: 'Female', male: 'Male', other: 'Other', unknown: 'Unknown' },
+  sexAbbreviations: { female: 'F', male: 'M', other: 'X', unknown: 'U' },
   codeStatuses: { full_code: 'Full code', dnr: 'DNR', dnr_dni: 'DNR/DNI', comfort_care: 'Comfort care' },
   codeStatusNotRecorded: 'Code status not recorded',
   allergies: { one: 'Allergy: %{names}', other: 'Allergies: %{names}' },

@@ -17,7 +17,6 @@ export const common = {
   offline: 'No connection',
   staleOffline: 'Offline, showing data from %{time}',
   staleFailed: 'Could not refresh, showing data from %{time}',
-  readOnly: 'Subscription inactive, contact your administrator',
   dialFailed: 'This device cannot place calls. Dial %{phoneNumber} from a phone.',
   discard: {
     title: 'Discard your changes?',

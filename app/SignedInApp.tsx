@@ -1,0 +1,24 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { Portal, useTheme } from 'react-native-paper';
+
+import type { AppTheme } from '@/constants/theme';
+
+import { navigationRef } from './navigation/navigationRef';
+import { StackNavigator } from './navigation/StackNavigator';
+import { useCacheInvalidation } from './session/useCacheInvalidation';
+import { useProfileSync } from './session/useProfileSync';
+
+export function SignedInApp() {
+  const theme = useTheme<AppTheme>();
+  useCacheInvalidation();
+  useProfileSync();
+
+  return (
+    <NavigationContainer ref={navigationRef} theme={theme.navigation} documentTitle={{ enabled: false }}>
+      {/* Sheets and dialogs render here, where they can read the session. */}
+      <Portal.Host>
+        <StackNavigator />
+      </Portal.Host>
+    </NavigationContainer>
+  );
+}

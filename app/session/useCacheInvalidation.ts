@@ -1,0 +1,45 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+
+import { useSession } from '@/context/SessionContext';
+import { invalidateCallRequest, invalidatePatient } from '@/lib/api/queryClient';
+import { queryKeys } from '@/lib/api/queryKeys';
+import type { ServerEvents } from '@/lib/realtime/socket';
+
+/** Socket events are hints to refetch. Any can be lost while disconnected, so a reconnect refetches everything. */
+export function useCacheInvalidation(): void {
+  const { socket } = useSession();
+  const queryClient = useQueryClient();
+
+  useEffect(() => {
+    const invalidateAll = () => void queryClient.invalidateQueries();
+    const handleCallRequest: ServerEvents['call-request:changed'] = ({ callRequestId }) =>
+      invalidateCallRequest(queryClient, callRequestId);
+    const handlePatient: ServerEvents['patient:changed'] = ({ patientId }) =>
+      invalidatePatient(queryClient, patientId);
+    const handleNotification = () =>
+      void queryClient.invalidateQueries({ queryKey: queryKeys.notifications });
+    const handleUser = () => void queryClient.invalidateQueries({ queryKey: queryKeys.currentUser });
+
+    socket
+      .on('connect', invalidateAll)
+      .on('call-request:changed', handleCallRequest)
+      .on('patient:changed', handlePatient)
+      .on('notification:created', handleNotification)
+      .on('user:changed', handleUser);
+    const appStateSubscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') invalidateAll();
+    });
+
+    return () => {
+      appStateSubscription.remove();
+      socket
+        .off('connect', invalidateAll)
+        .off('call-request:changed', handleCallRequest)
+        .off('patient:changed', handlePatient)
+        .off('notification:created', handleNotification)
+        .off('user:changed', handleUser);
+    };
+  }, [socket, queryClient]);
+}

@@ -1,0 +1,43 @@
+import { useOrganization } from '@/app/organization/queries';
+import { Banner } from '@/components/Banner';
+import { GroupLabel } from '@/components/GroupLabel';
+import { IconTile } from '@/components/IconTile';
+import { ListCard } from '@/components/ListCard';
+import { ListRow } from '@/components/ListRow';
+import { useDialer } from '@/hooks/useDialer';
+import { formatPhoneNumber, joinDetails } from '@/lib/format/text';
+import { translate } from '@/lib/i18n';
+
+export function SupportSection() {
+  const organization = useOrganization().data;
+  const { dialNumber, errorMessage } = useDialer();
+  if (!organization) return null;
+
+  const { phone, email } = organization.supportContact;
+  if (!phone && !email) return null;
+  const hours = translate(`settings.supportHours.${organization.supportTier}`);
+
+  return (
+    <>
+      <GroupLabel title={translate('settings.support')} />
+      <ListCard>
+        {phone && (
+          <ListRow
+            leading={<IconTile icon="phone" />}
+            title={translate('settings.callSupport')}
+            subtitle={joinDetails(formatPhoneNumber(phone), hours)}
+            onPress={() => dialNumber(phone)}
+          />
+        )}
+        {email && (
+          <ListRow
+            leading={<IconTile icon="mail" />}
+            title={translate('settings.emailSupport')}
+            subtitle={email}
+          />
+        )}
+      </ListCard>
+      {errorMessage && <Banner tone="warning" icon="phone-off" title={errorMessage} />}
+    </>
+  );
+}

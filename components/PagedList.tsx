@@ -1,0 +1,102 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+
+import { BORDER_WIDTH, radii } from '@/constants/layout';
+import { createStylesHook } from '@/hooks/createStylesHook';
+import { useRefreshControl } from '@/hooks/useRefreshControl';
+import { translate } from '@/lib/i18n';
+
+import { ListSkeleton } from './ListSkeleton';
+import { QueryBoundary, StaleDataBanner, type QueryState } from './QueryBoundary';
+import { getColumnStyle, useBottomInset } from './ScreenFrame';
+
+interface PagedQueryState<Item> extends QueryState<Item[]> {
+  hasNextPage: boolean;
+  isFetchingNextPage: boolean;
+  fetchNextPage: () => Promise<unknown>;
+}
+
+interface PagedListProps<Item> {
+  /** The result of `useInfiniteQuery` with `getPagingOptions`. */
+  query: PagedQueryState<Item>;
+  renderRow: (item: Item) => ReactElement;
+  emptyState: ReactNode;
+  /** Scrolls with the rows. */
+  header?: ReactNode;
+}
+
+/** A virtualized list drawn as one card, with paging, pull to refresh and every query state. Goes in a `ScreenFrame`. */
+export function PagedList<Item extends { id: string }>({
+  query,
+  renderRow,
+  emptyState,
+  header,
+}: PagedListProps<Item>) {
+  const styles = useStyles();
+  const bottomInset = useBottomInset();
+  const refreshControl = useRefreshControl(query.refetch);
+  const items = query.data ?? [];
+
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={(item) => item.id}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      // By default a row that is inserted first would land above the viewport.
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshControl={refreshControl}
+      onEndReached={() => {
+        if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+      }}
+      renderItem={({ item, index }) => (
+        <View style={getColumnStyle()}>
+          <View style={[styles.row, index === 0 && styles.first, index === items.length - 1 && styles.last]}>
+            {index > 0 && <View style={styles.divider} />}
+            {renderRow(item)}
+          </View>
+        </View>
+      )}
+      ListHeaderComponent={
+        <View style={[getColumnStyle(), styles.header]}>
+          {header}
+          {items.length > 0 ? (
+            <StaleDataBanner query={query} />
+          ) : (
+            <QueryBoundary query={query} skeleton={<ListSkeleton rowCount={6} />}>
+              {() => emptyState}
+            </QueryBoundary>
+          )}
+          {/* An empty last child makes the gap separate any banner from the first row. */}
+          <View />
+        </View>
+      }
+      ListFooterComponent={
+        <View style={[styles.footer, { marginBottom: bottomInset }]}>
+          {query.isFetchingNextPage && <ActivityIndicator aria-label={translate('common.loading')} />}
+        </View>
+      }
+    />
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  header: { gap: 12, paddingTop: 4 },
+  footer: { paddingVertical: 12 },
+  row: {
+    overflow: 'hidden',
+    backgroundColor: colors.surface,
+    borderColor: colors.border,
+    borderLeftWidth: BORDER_WIDTH,
+    borderRightWidth: BORDER_WIDTH,
+  },
+  first: { borderTopWidth: BORDER_WIDTH, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
+  last: {
+    borderBottomWidth: BORDER_WIDTH,
+    borderBottomLeftRadius: radii.card,
+    borderBottomRightRadius: radii.card,
+  },
+  divider: { height: 1, backgroundColor: colors.divider },
+}));

@@ -1,0 +1,3 @@
+import { accountRoutes } from './accounts';
+
+export const fakeRoutes = [...accountRoutes];

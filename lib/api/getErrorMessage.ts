@@ -1,0 +1,11 @@
+import { translate } from '@/lib/i18n';
+import { errors } from '@/lib/i18n/en';
+
+import { ApiError } from './ApiError';
+
+/** The one mapping from a failure to the user's words. */
+export function getErrorMessage(error: unknown): string {
+  // A newer server can send a code that this version of the app does not know.
+  const isKnownError = error instanceof ApiError && error.code in errors;
+  return translate(isKnownError ? `errors.${error.code}` : 'errors.internal_error');
+}

@@ -1,0 +1,37 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { createFakeServices } from '@/test/fakeServices';
+
+import { openUserStorage } from './userStorage';
+
+const services = createFakeServices('http://127.0.0.1');
+
+beforeEach(async () => {
+  await AsyncStorage.clear();
+  await (await openUserStorage(services, 'first-user')).setItem('draft', 'Rosa Nguyễn');
+});
+
+test('reads a value back after it is opened again', async () => {
+  const storage = await openUserStorage(services, 'first-user');
+
+  expect(await storage.getItem('draft')).toBe('Rosa Nguyễn');
+});
+
+test('writes no plaintext to the device', async () => {
+  const storedValue = await AsyncStorage.getItem('user/first-user/draft');
+
+  expect(storedValue).toEqual(expect.any(String));
+  expect(storedValue).not.toContain('Rosa');
+});
+
+test("does not return another user's value", async () => {
+  const storage = await openUserStorage(services, 'second-user');
+
+  expect(await storage.getItem('draft')).toBeNull();
+});
+
+test('gives each user a different key', async () => {
+  await openUserStorage(services, 'second-user');
+
+  expect(new Set(services.secureStorage.items.values()).size).toBe(2);
+});

@@ -1,0 +1,40 @@
+import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import { useDispatch, useSelector } from 'react-redux';
+import { PERSIST, persistReducer, persistStore, REHYDRATE } from 'redux-persist';
+
+import { reportError } from '@/lib/reportError';
+import type { UserStorage } from '@/lib/storage/userStorage';
+
+import { profileSlice } from './profileSlice';
+
+/** Raise it, and give `persistReducer` a migration, when the shape of a released slice changes. */
+const STORAGE_VERSION = 1;
+
+const rootReducer = combineSlices(profileSlice);
+
+export type RootState = ReturnType<typeof rootReducer>;
+
+/** Creates one user's store, and resolves once it holds what they last saved on this device. */
+export async function openUserStore(storage: UserStorage) {
+  const persistConfig = {
+    key: 'state',
+    version: STORAGE_VERSION,
+    storage,
+    // With a timeout, a slow read would start from an empty state and then overwrite the stored drafts.
+    timeout: 0,
+    writeFailHandler: (error: Error) => reportError('persistState', error),
+  };
+  const store = configureStore({
+    reducer: persistReducer(persistConfig, rootReducer),
+    devTools: false,
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({ serializableCheck: { ignoredActions: [PERSIST, REHYDRATE] } }),
+  });
+  await new Promise<void>((resolve) => persistStore(store, null, resolve));
+  return store;
+}
+
+export type UserStore = Awaited<ReturnType<typeof openUserStore>>;
+
+export const useAppDispatch = useDispatch.withTypes<UserStore['dispatch']>();
+export const useAppSelector = useSelector.withTypes<RootState>();

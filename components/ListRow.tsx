@@ -10,6 +10,8 @@ import { Touchable } from './Touchable';
 
 interface ListRowProps extends AccessibilityProps {
   title: string;
+  /** Shares the title's line, which leaves `subtitle` the row's whole width. */
+  titleTag?: ReactNode;
   subtitle?: string;
   leading?: ReactNode;
   /** Replaces the chevron of a pressable row. */
@@ -18,14 +20,28 @@ interface ListRowProps extends AccessibilityProps {
   isSelected?: boolean;
 }
 
-export function ListRow({ title, subtitle, leading, trailing, onPress, isSelected, ...props }: ListRowProps) {
+export function ListRow({
+  title,
+  titleTag,
+  subtitle,
+  leading,
+  trailing,
+  onPress,
+  isSelected,
+  ...props
+}: ListRowProps) {
   const colors = useColors();
   const styles = useStyles();
   const content = (
     <>
       {leading}
       <View style={styles.text}>
-        <Text variant="item">{title}</Text>
+        <View style={styles.titleLine}>
+          <Text variant="item" style={styles.title}>
+            {title}
+          </Text>
+          {titleTag}
+        </View>
         {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
       </View>
       {trailing ?? (onPress && <Icon name="chevron-right" color={colors.secondaryText} />)}
@@ -57,4 +73,6 @@ const useStyles = createStylesHook((colors) => ({
   },
   selected: { backgroundColor: colors.selectedSurface },
   text: { flex: 1, gap: 1 },
+  titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
+  title: { flexGrow: 1, flexShrink: 1 },
 }));

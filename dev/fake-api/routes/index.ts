@@ -1,3 +1,4 @@
 import { accountRoutes } from './accounts';
+import { patientRoutes } from './patients';
 
-export const fakeRoutes = [...accountRoutes];
+export const fakeRoutes = [...accountRoutes, ...patientRoutes];

@@ -1,6 +1,9 @@
 export { auth } from './auth';
+export { chart } from './chart';
 export { clinical } from './clinical';
 export { common } from './common';
 export { device } from './device';
 export { errors } from './errors';
+export { notifications } from './notifications';
+export { patients } from './patients';
 export { settings } from './settings';

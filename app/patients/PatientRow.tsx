@@ -1,0 +1,76 @@
+import type { UnitSystem, VitalFlag } from '@tendline/clinical-rules';
+
+import { Avatar } from '@/components/Avatar';
+import type { IconName } from '@/components/Icon';
+import { ListRow } from '@/components/ListRow';
+import { Tag } from '@/components/Tag';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
+import type { PatientListItem } from '@/lib/api/types';
+import { joinDetails } from '@/lib/format/text';
+import { translate } from '@/lib/i18n';
+import {
+  formatAgeAndSex,
+  formatFullName,
+  formatListName,
+  formatLocation,
+  formatMrn,
+} from '@/lib/patients/formatPatient';
+import {
+  FLAG_TONES,
+  formatLabelledVital,
+  formatVitalValue,
+  formatVitalWithUnit,
+} from '@/lib/vitals/formatVital';
+
+const FLAG_ICONS: Record<VitalFlag, IconName> = {
+  normal: 'check',
+  low: 'arrow-down',
+  high: 'arrow-up',
+  critical: 'alert-triangle',
+};
+
+interface PatientRowProps {
+  patient: PatientListItem;
+  onPress: () => void;
+  isSelected?: boolean;
+}
+
+/** "SpO₂ 82", or "101.1 °F" where the unit already names the type. */
+function formatAlertReading(reading: NonNullable<PatientListItem['alertReading']>, unitSystem: UnitSystem) {
+  if (reading.type === 'temp') return formatVitalWithUnit(reading, unitSystem);
+  return `${translate(`clinical.vitalAbbreviations.${reading.type}`)} ${formatVitalValue(reading, unitSystem)}`;
+}
+
+export function PatientRow({ patient, onPress, isSelected }: PatientRowProps) {
+  const { unitSystem } = useCurrentUser();
+  const { alertReading, status } = patient;
+  const name = formatListName(patient);
+  const details = joinDetails(formatAgeAndSex(patient), formatLocation(patient), formatMrn(patient));
+  const statusLabel = status !== 'active' && translate(`patients.statuses.${status}`);
+  const alertDescription =
+    alertReading &&
+    `${translate(`clinical.flags.${alertReading.flag}`)} ${formatLabelledVital(alertReading, unitSystem)}`;
+
+  const alertTag = alertReading && (
+    <Tag
+      tone={FLAG_TONES[alertReading.flag]}
+      icon={FLAG_ICONS[alertReading.flag]}
+      label={formatAlertReading(alertReading, unitSystem)}
+    />
+  );
+  const tag = statusLabel ? <Tag label={statusLabel} /> : alertTag;
+
+  return (
+    <ListRow
+      aria-label={joinDetails(name, details, statusLabel || alertDescription)}
+      aria-selected={isSelected}
+      leading={<Avatar name={formatFullName(patient)} />}
+      title={name}
+      titleTag={tag}
+      subtitle={details}
+      trailing={tag ? false : undefined}
+      isSelected={isSelected}
+      onPress={onPress}
+    />
+  );
+}

@@ -65,7 +65,7 @@ export function insertFacility(
       timezone: 'America/New_York',
       state: 'OH',
       phone: '+16145550110',
-      units: ['East', 'West', 'Memory Care'],
+      units: ['East', 'West', 'Rehab'],
       ...fields,
     })
     .returning(['id', 'name'])

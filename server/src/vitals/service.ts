@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-import { convertToMeasurement, getStoredUnit, getVitalFlag } from '@tendline/clinical-rules';
 import { insertAuditEvent } from '../audit/service';
 import type { RequestContext } from '../context';
 import { assertIsRetry, getRequestHash } from '../database/idempotency';
@@ -7,41 +5,15 @@ import { loadPage, type Page } from '../database/pagination';
 import { selectOpenEncounterId } from '../encounters/openEncounter';
 import { getAccessiblePatient } from '../patients/access';
 import { emitPatientChanged } from '../patients/events';
-import { assertValidEntry } from './entryValidation';
 import { selectVitalReadings } from './queries';
+import { buildReadingColumns } from './readingColumns';
 import type { CreateVitalRequest, VitalQuery, VitalReading } from './schemas';
-
-function buildReading(context: RequestContext, request: CreateVitalRequest) {
-  const { type, value, value2, unit = getStoredUnit(type), oxygenFlowLpm = null } = request;
-  const entry = { type, value, value2, unit };
-  assertValidEntry(entry, oxygenFlowLpm);
-  const measurement = convertToMeasurement(entry);
-
-  // A device's clock may run ahead. A future time would outrank newer readings as the latest one.
-  const now = context.clock.now();
-  const takenAt = request.takenAt && request.takenAt < now ? request.takenAt : now;
-  return {
-    id: request.id ?? randomUUID(),
-    patientId: request.patientId,
-    type,
-    value: measurement.value,
-    value2: measurement.value2 ?? null,
-    unit: getStoredUnit(type),
-    enteredValue: value,
-    enteredUnit: unit,
-    oxygenFlowLpm,
-    method: request.method ?? 'manual',
-    takenBy: context.user.id,
-    takenAt: takenAt.toISOString(),
-    flag: getVitalFlag(measurement, context.organization.vitalThresholds),
-  };
-}
 
 export async function createVital(
   context: RequestContext,
   request: CreateVitalRequest,
 ): Promise<VitalReading> {
-  const reading = buildReading(context, request);
+  const reading = buildReadingColumns(context, request);
   const patient = await getAccessiblePatient(context, reading.patientId);
   const requestHash = getRequestHash(context, request);
 

@@ -1,0 +1,83 @@
+import type { Sex } from '@tendline/clinical-rules';
+import type { PROFILES } from './profiles';
+
+/** A fictional person. */
+export type Resident = [
+  givenName: string,
+  familyName: string,
+  sex: Sex,
+  birthDate: string,
+  unit: string,
+  room: string,
+  mrn: string,
+  profile: keyof typeof PROFILES,
+];
+
+export const MAPLE_GROVE_RESIDENTS: Resident[] = [
+  ['Rosa', 'Alvarez', 'female', '1941-03-04', 'East', '214', '20418', 'heartFailure'],
+  ['Walter', 'Bennett', 'male', '1935-06-18', 'East', '209', '19877', 'dementia'],
+  ['Mei', 'Chen', 'female', '1948-09-02', 'West', '118', '21003', 'diabetes'],
+  ['Henri', 'Dubois', 'male', '1943-04-27', 'East', '202', '18550', 'stroke'],
+  ['Irene', 'Fischer', 'female', '1938-11-13', 'West', '104', '20761', 'hypertension'],
+  ['Samuel', 'Greene', 'male', '1952-07-30', 'Rehab', '12', '21140', 'hipRepair'],
+  ['Ada', 'Okafor', 'female', '1946-02-09', 'Rehab', '7', '21152', 'stroke'],
+  ['Thomas', "O'Neill", 'male', '1940-05-21', 'East', '220', '17324', 'copd'],
+  ['Dorothy', 'Harmon', 'female', '1933-12-13', 'West', '108', '18011', 'diabetes'],
+  ['Leonard', 'Jablonski', 'male', '1932-02-01', 'East', '216', '18184', 'copd'],
+  ['Gloria', 'Jefferson', 'female', '1939-01-08', 'Rehab', '13', '18357', 'stroke'],
+  ['Stanley', 'Kowalczyk', 'male', '1941-05-25', 'West', '117', '18530', 'stroke'],
+  ['Ruth', 'Lindqvist', 'female', '1933-05-07', 'East', '206', '18703', 'hypertension'],
+  ['José', 'Muñoz', 'male', '1950-05-26', 'Rehab', '1', '18876', 'hipRepair'],
+  ['Lan', 'Nguyễn', 'female', '1935-05-10', 'West', '109', '19049', 'copd'],
+  ['Harish', 'Patel', 'male', '1953-06-03', 'East', '221', '19222', 'hypertension'],
+  ['Evelyn', 'Quinn', 'female', '1951-07-17', 'Rehab', '20', '19395', 'diabetes'],
+  ['Frank', 'Romano', 'male', '1945-05-03', 'West', '106', '19568', 'copd'],
+  ['Margaret', 'Smith-Reyes', 'female', '1939-01-10', 'East', '218', '19741', 'hypertension'],
+  ['Clarence', 'Tate', 'male', '1952-05-28', 'Rehab', '19', '19914', 'hipRepair'],
+  ['Beatrice', 'Underwood', 'female', '1943-10-10', 'West', '107', '20087', 'dementia'],
+  ['Willem', 'Van der Berg', 'male', '1937-05-09', 'East', '215', '20260', 'copd'],
+  ['Hazel', 'Whitfield', 'female', '1931-08-21', 'Rehab', '2', '20433', 'heartFailure'],
+  ['Kenji', 'Yamamoto', 'male', '1952-06-05', 'West', '121', '20606', 'dementia'],
+  ['Lucille', 'Young', 'female', '1932-07-07', 'East', '222', '20779', 'copd'],
+  ['Arthur', 'Zimmerman', 'male', '1950-08-09', 'Rehab', '21', '20952', 'hipRepair'],
+];
+
+export const OAK_TERRACE_RESIDENTS: Resident[] = [
+  ['Norma', 'Caldwell', 'female', '1943-12-19', 'Garden', '306', '30512', 'diabetes'],
+  ['Eugene', 'Castellano', 'male', '1947-04-11', 'Terrace', '411', '30573', 'parkinsons'],
+  ['Carmen', 'De La Cruz', 'female', '1931-12-08', 'Memory Care', '504', '30634', 'dementia'],
+  ['Howard', 'Eastman', 'male', '1948-10-28', 'Garden', '309', '30695', 'hypertension'],
+  ['Joyce', 'Ferreira', 'female', '1940-03-10', 'Terrace', '408', '30756', 'heartFailure'],
+  ['Raymond', 'Gallagher', 'male', '1930-01-12', 'Memory Care', '515', '30817', 'dementia'],
+  ['Samira', 'Haddad', 'female', '1939-12-22', 'Garden', '323', '30878', 'heartFailure'],
+  ['Vernon', 'Ingram', 'male', '1939-06-05', 'Terrace', '401', '30939', 'diabetes'],
+  ['Sun-hee', 'Kim', 'female', '1943-10-22', 'Memory Care', '521', '31000', 'dementia'],
+  ['Maurice', 'LeBlanc', 'male', '1949-04-15', 'Garden', '303', '31061', 'diabetes'],
+  ['Patricia', 'McAllister', 'female', '1938-07-20', 'Terrace', '410', '31122', 'copd'],
+  ['Emil', 'Novak', 'male', '1940-10-01', 'Memory Care', '506', '31183', 'dementia'],
+  ['Shirley', 'Pruitt', 'female', '1944-03-12', 'Garden', '312', '31244', 'heartFailure'],
+  ['Abraham', 'Rosen', 'male', '1948-02-15', 'Terrace', '412', '31305', 'diabetes'],
+  ['Wilma', 'Sutherland', 'female', '1943-04-04', 'Memory Care', '507', '31366', 'dementia'],
+  ['Calvin', 'Thibodeaux', 'male', '1931-12-06', 'Garden', '302', '31427', 'heartFailure'],
+  ['Inés', 'Vargas', 'female', '1934-10-02', 'Terrace', '420', '31488', 'parkinsons'],
+  ['Otis', 'Washington', 'male', '1945-10-08', 'Memory Care', '518', '31549', 'dementia'],
+];
+
+export const RIVERBEND_RESIDENTS: Resident[] = [
+  ['Florence', 'Ashby', 'female', '1933-09-10', 'North', '611', '004107', 'heartFailure'],
+  ['Gerald', 'Brandt', 'male', '1936-08-07', 'South', '714', '004154', 'parkinsons'],
+  ['Loretta', 'Coleman', 'female', '1943-08-02', 'North', '608', '004201', 'dementia'],
+  ['Dmitri', 'Dragomir', 'male', '1944-04-21', 'South', '708', '004248', 'dementia'],
+  ['Agnes', 'Engstrom', 'female', '1936-08-07', 'North', '614', '004295', 'hypertension'],
+  ['Russell', 'Fontaine', 'male', '1938-05-08', 'South', '702', '004342', 'heartFailure'],
+  ['Thelma', 'Goodwin', 'female', '1954-04-14', 'North', '617', '004389', 'copd'],
+  ['Yusuf', 'Hassan', 'male', '1940-01-11', 'South', '709', '004436', 'copd'],
+  ['Marjorie', 'Iverson', 'female', '1948-07-21', 'North', '619', '004483', 'heartFailure'],
+  ['Chester', 'Kaminski', 'male', '1952-12-02', 'South', '721', '004530', 'hypertension'],
+  ['Pearl', 'Lockhart', 'female', '1932-07-07', 'North', '616', '004577', 'dementia'],
+  ['Antonio', 'Marchetti', 'male', '1940-05-22', 'South', '719', '004624', 'copd'],
+  ['Opal', 'Richardson', 'female', '1943-09-07', 'North', '621', '004671', 'diabetes'],
+  ['Bernard', 'Schultz', 'male', '1938-06-13', 'South', '722', '004718', 'hypertension'],
+  ['Vivian', 'Tran', 'female', '1938-11-22', 'North', '603', '004765', 'hypertension'],
+  ['Lloyd', 'Wheeler', 'male', '1942-10-05', 'South', '707', '004812', 'heartFailure'],
+];

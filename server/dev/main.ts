@@ -1,0 +1,11 @@
+import { waitForShutdownSignal } from '../src/shutdownSignal';
+import { createDevelopmentDatabaseIfMissing, developmentDatabaseUrl, requirePostgres } from './databases';
+import { startDemoServer } from './developmentServer';
+
+await requirePostgres();
+await createDevelopmentDatabaseIfMissing();
+
+const server = await startDemoServer({ DATABASE_URL: developmentDatabaseUrl });
+console.log(`Tendline API: http://localhost:${server.port} (logins are in dev/accounts.json)`);
+await waitForShutdownSignal();
+await server.stop();

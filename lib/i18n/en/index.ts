@@ -1,5 +1,6 @@
 export { auth } from './auth';
 export { chart } from './chart';
+export { calls } from './calls';
 export { clinical } from './clinical';
 export { common } from './common';
 export { device } from './device';

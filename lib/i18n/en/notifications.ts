@@ -1,0 +1,17 @@
+export const notifications = {
+  title: 'Notifications',
+  bellUnread: 'Notifications, %{count} unread',
+  unread: 'Unread',
+  unreadCount: '%{count} unread',
+  markAllRead: 'Mark all read',
+  emptyTitle: 'No notifications',
+  emptyMessage: 'When a call is missed or a request is escalated, you will see it here.',
+  types: {
+    request_missed: 'No clinician answered',
+    request_escalated: 'Request escalated',
+    offer_missed: 'You missed a call',
+    site_call_missed: 'Call to facility not answered',
+  },
+  deniedTitle: 'Notifications are off',
+  deniedMessage: 'Calls will not ring while Tendline is closed.',
+};

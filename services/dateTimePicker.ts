@@ -6,8 +6,8 @@ export interface DateTimePickerProps {
   value: Date;
   maximumDate?: Date;
   title: string;
-  onConfirm(value: Date): void;
-  onCancel(): void;
+  onConfirm: (value: Date) => void;
+  onCancel: () => void;
 }
 
 /** A modal picker that is open while it is mounted. */

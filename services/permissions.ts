@@ -3,5 +3,7 @@ export type PermissionName = 'camera' | 'microphone' | 'notifications';
 export interface Permissions {
   /** Shows the system prompt when it is still allowed. Resolves to whether `name` is granted. */
   requestPermission(name: PermissionName): Promise<boolean>;
+  /** Never shows a prompt. */
+  hasNotificationPermission(): Promise<boolean>;
   openSettings(): Promise<void>;
 }

@@ -54,6 +54,8 @@ class FakePermissions implements Permissions {
     return !this.deniedNames.has(name);
   };
 
+  hasNotificationPermission = async () => !this.deniedNames.has('notifications');
+
   openSettings = async () => {
     this.openSettingsCount += 1;
   };

@@ -36,6 +36,7 @@ const permissions: Permissions = {
     const { state } = await navigator.permissions.query({ name });
     return state !== 'denied';
   },
+  hasNotificationPermission: async () => true,
   openSettings: async () => alert("Change this site's permissions from the browser's address bar."),
 };
 

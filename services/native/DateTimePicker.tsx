@@ -36,7 +36,7 @@ function IosSheet({ mode, value, maximumDate, title, onConfirm, onCancel }: Date
   const colors = useColors();
   const [selectedValue, setSelectedValue] = useState(value);
   return (
-    <Sheet title={title} onClose={onCancel}>
+    <Sheet title={title} onClose={onCancel} isContentDraggable={false}>
       <SystemDateTimePicker
         accessibilityLabel={title}
         display="spinner"

@@ -1,22 +1,22 @@
 import { nativeCryptography } from './cryptography';
 
-// expo-crypto's own WebCrypto implementation replaces its native module, with Android's two differences.
+// expo-crypto's own WebCrypto implementation replaces its native module, with Android's two differences:
+// fromCombined refuses a string, and decryptAsync can return trailing zeros.
 jest.mock('expo-crypto/build/aes/ExpoCryptoAES', () => {
-  const { default: webModule } = jest.requireActual('expo-crypto/build/aes/ExpoCryptoAES.web');
-  return {
-    EncryptionKey: webModule.EncryptionKey,
-    SealedData: class extends webModule.SealedData {
-      static fromCombined(combined: unknown) {
-        if (typeof combined === 'string') throw new TypeError('combined must be a ByteArray');
-        return super.fromCombined(combined);
-      }
-    },
-    encryptAsync: (...parameters: unknown[]) => webModule.encryptAsync(...parameters),
-    async decryptAsync(...parameters: unknown[]) {
-      const plaintext: Uint8Array = await webModule.decryptAsync(...parameters);
-      return Uint8Array.from([...plaintext, ...new Uint8Array(16)]);
-    },
-  };
+  const { default: webModule } = jest.requireActual<typeof import('expo-crypto/build/aes/ExpoCryptoAES.web')>(
+    'expo-crypto/build/aes/ExpoCryptoAES.web',
+  );
+  const fromCombined = webModule.SealedData.fromCombined.bind(webModule.SealedData);
+  jest.spyOn(webModule.SealedData, 'fromCombined').mockImplementation((combined) => {
+    if (typeof combined === 'string') throw new TypeError('combined must be a ByteArray');
+    return fromCombined(combined);
+  });
+  const decryptAsync = webModule.decryptAsync.bind(webModule);
+  jest.spyOn(webModule, 'decryptAsync').mockImplementation(async (sealedData, key) => {
+    const plaintext = Buffer.from(await decryptAsync(sealedData, key));
+    return Buffer.concat([plaintext, Buffer.alloc(sealedData.tagSize)]);
+  });
+  return webModule;
 });
 
 const { generateKey, encryptText, decryptText } = nativeCryptography;

@@ -2,11 +2,13 @@ import * as Linking from 'expo-linking';
 
 import { nativePermissions } from './permissions';
 
+const mockGetNotificationPermission = jest.fn();
 const mockRequestMediaPermission = jest.fn();
 const mockRequestNotificationPermission = jest.fn();
 
 jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
 jest.mock('expo-notifications', () => ({
+  getPermissionsAsync: () => mockGetNotificationPermission(),
   requestPermissionsAsync: () => mockRequestNotificationPermission(),
 }));
 jest.mock('react-native-webrtc', () => ({
@@ -28,6 +30,12 @@ test.each([true, false])('resolves notifications to granted=%s', async (granted)
   mockRequestNotificationPermission.mockResolvedValue({ granted });
 
   expect(await nativePermissions.requestPermission('notifications')).toBe(granted);
+});
+
+test.each([true, false])('reads the notification permission as granted=%s', async (granted) => {
+  mockGetNotificationPermission.mockResolvedValue({ granted });
+
+  expect(await nativePermissions.hasNotificationPermission()).toBe(granted);
 });
 
 test("opens the app's page in the system settings", async () => {

@@ -13,5 +13,10 @@ export const nativePermissions: Permissions = {
     return Boolean(await mediaPermissions.request({ name }));
   },
 
+  async hasNotificationPermission() {
+    const { granted } = await Notifications.getPermissionsAsync();
+    return granted;
+  },
+
   openSettings: () => Linking.openSettings(),
 };

@@ -22,12 +22,21 @@ interface SheetProps {
   hasCustomHeading?: boolean;
   /** Turn off for content that handles vertical drags itself, such as a date spinner. */
   isContentDraggable?: boolean;
+  /** The main action of content that scrolls. */
+  footer?: ReactNode;
   onClose: () => void;
   children: ReactNode;
 }
 
 /** A modal bottom sheet, open while it is mounted. It has no keyboard avoidance: put text inputs on a screen. */
-export function Sheet({ title, hasCustomHeading, isContentDraggable = true, onClose, children }: SheetProps) {
+export function Sheet({
+  title,
+  hasCustomHeading,
+  isContentDraggable = true,
+  footer,
+  onClose,
+  children,
+}: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
@@ -57,7 +66,7 @@ export function Sheet({ title, hasCustomHeading, isContentDraggable = true, onCl
           style={{ marginHorizontal: Math.max(0, (width - MAX_FORM_WIDTH) / 2) }}
         >
           <BottomSheetScrollView>
-            <View style={[styles.content, { paddingBottom: insets.bottom + 24 }]}>
+            <View style={[styles.content, { paddingBottom: footer ? 16 : insets.bottom + 24 }]}>
               {!hasCustomHeading && (
                 <Text role="heading" variant="heading">
                   {title}
@@ -66,6 +75,9 @@ export function Sheet({ title, hasCustomHeading, isContentDraggable = true, onCl
               {children}
             </View>
           </BottomSheetScrollView>
+          {footer ? (
+            <View style={[styles.footer, { paddingBottom: insets.bottom + 12 }]}>{footer}</View>
+          ) : null}
         </BottomSheet>
       </View>
     </Portal>
@@ -91,4 +103,10 @@ const useStyles = createStylesHook((colors) => ({
   background: { backgroundColor: colors.background, borderRadius: radii.sheet },
   handle: { width: 48, height: 5, backgroundColor: colors.accent },
   content: { gap: 12, paddingHorizontal: SCREEN_GUTTER, paddingTop: 8 },
+  footer: {
+    paddingHorizontal: SCREEN_GUTTER,
+    paddingTop: 12,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
 }));

@@ -1,3 +1,4 @@
+export { admin } from './admin';
 export { auth } from './auth';
 export { chart } from './chart';
 export { calls } from './calls';
@@ -7,4 +8,10 @@ export { device } from './device';
 export { errors } from './errors';
 export { notifications } from './notifications';
 export { patients } from './patients';
+export { queues } from './queues';
 export { settings } from './settings';
+export { encounters } from './encounters';
+export { home } from './home';
+export { history } from './history';
+export { visit } from './visit';
+export { vitals } from './vitals';

@@ -1,0 +1,102 @@
+import { getDisplayUnit, type VitalType } from '@tendline/clinical-rules';
+import { useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Svg, { Circle, G, Line } from 'react-native-svg';
+
+import { useVitalThresholds } from '@/app/organization/queries';
+import { useColors } from '@/hooks/useColors';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
+import type { VitalReading } from '@/lib/api/types';
+import { translate } from '@/lib/i18n';
+import { findNearestPoint, layOutTrend } from '@/lib/vitals/trendLayout';
+import type { TrendRange } from '@/lib/vitals/trendRange';
+import { buildTrendSeries, findExtremes } from '@/lib/vitals/trendSeries';
+
+import { FLAG_MARKER_COLORS } from './flagColors';
+import { TrendPlot } from './TrendPlot';
+
+const CHART_HEIGHT = 190;
+const INITIAL_WIDTH = 315;
+const DRAG_ACTIVATION_DISTANCE = 10;
+
+interface TrendChartProps {
+  type: VitalType;
+  /** At least one reading, newest first. */
+  readings: VitalReading[];
+  range: TrendRange;
+  endMs: number;
+  selectedId: string;
+  onSelect: (readingId: string) => void;
+}
+
+/** A tap or a sideways drag selects the nearest reading. A vertical drag scrolls the screen. */
+export function TrendChart({ type, readings, range, endMs, selectedId, onSelect }: TrendChartProps) {
+  const colors = useColors();
+  const thresholds = useVitalThresholds();
+  const unit = getDisplayUnit(type, useCurrentUser().unitSystem);
+  const [width, setWidth] = useState(INITIAL_WIDTH);
+
+  const series = useMemo(
+    () => buildTrendSeries(type, readings, unit, thresholds),
+    [type, readings, unit, thresholds],
+  );
+  const layout = useMemo(
+    () => layOutTrend({ type, series, range, endMs, width, height: CHART_HEIGHT }),
+    [type, series, range, endMs, width],
+  );
+  const summary = useMemo(() => {
+    const { lowest, highest } = findExtremes(series.flatMap(({ samples }) => samples));
+    return translate('vitals.trend.summary', {
+      name: translate(`clinical.vitalNames.${type}`),
+      period: translate(`vitals.trend.periods.${range}`),
+      count: readings.length,
+      min: lowest.value,
+      max: `${highest.value} ${unit}`,
+      flaggedCount: readings.filter(({ flag }) => flag !== 'normal').length,
+    });
+  }, [type, readings, series, range, unit]);
+
+  const selectNearest = (touch: { x: number; y: number }) =>
+    onSelect(findNearestPoint(layout, touch).readingId);
+  const gesture = Gesture.Race(
+    Gesture.Tap().withTestId('trend-tap').runOnJS(true).onStart(selectNearest),
+    Gesture.Pan()
+      .activeOffsetX([-DRAG_ACTIVATION_DISTANCE, DRAG_ACTIVATION_DISTANCE])
+      .failOffsetY([-DRAG_ACTIVATION_DISTANCE, DRAG_ACTIVATION_DISTANCE])
+      .runOnJS(true)
+      .onUpdate(selectNearest),
+  );
+
+  return (
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View
+        accessible
+        role="img"
+        aria-label={summary}
+        onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)}
+      >
+        <Svg width="100%" height={CHART_HEIGHT}>
+          <TrendPlot layout={layout} />
+          {layout.locateReading(selectedId).map(({ x, y, flag }) => {
+            const color = colors[FLAG_MARKER_COLORS[flag]];
+            return (
+              <G key={y}>
+                <Line
+                  x1={x}
+                  x2={x}
+                  y1={layout.plot.top}
+                  y2={layout.plot.bottom}
+                  stroke={colors.placeholder}
+                  strokeDasharray="2 4"
+                />
+                <Circle cx={x} cy={y} r={8} fill={colors.surface} stroke={color} strokeWidth={2} />
+                <Circle cx={x} cy={y} r={4.5} fill={color} />
+              </G>
+            );
+          })}
+        </Svg>
+      </View>
+    </GestureDetector>
+  );
+}

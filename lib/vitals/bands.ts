@@ -1,0 +1,18 @@
+import {
+  getFlagSeverity,
+  type ThresholdBand,
+  type VitalMeasure,
+  type VitalType,
+} from '@tendline/clinical-rules';
+
+/** The measure of a reading's `value`, then that of its `value2` if the type has one. */
+export function getMeasures(type: VitalType): VitalMeasure[] {
+  return type === 'bp' ? ['systolic', 'diastolic'] : [type];
+}
+
+/** The band that holds `value`. A boundary belongs to the less severe band. */
+export function findBand(bands: ThresholdBand[], value: number): ThresholdBand | undefined {
+  return bands
+    .filter(({ from, to }) => value >= from && value <= to)
+    .sort((a, b) => getFlagSeverity(a.flag) - getFlagSeverity(b.flag))[0];
+}

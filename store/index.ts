@@ -1,16 +1,17 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch, useSelector, useStore } from 'react-redux';
 import { PERSIST, persistReducer, persistStore, REHYDRATE } from 'redux-persist';
 
 import { reportError } from '@/lib/reportError';
 import type { UserStorage } from '@/lib/storage/userStorage';
 
+import { noteDraftsSlice } from './noteDraftsSlice';
 import { profileSlice } from './profileSlice';
 
 /** Raise it, and give `persistReducer` a migration, when the shape of a released slice changes. */
 const STORAGE_VERSION = 1;
 
-const rootReducer = combineSlices(profileSlice);
+const rootReducer = combineSlices(noteDraftsSlice, profileSlice);
 
 export type RootState = ReturnType<typeof rootReducer>;
 
@@ -38,3 +39,4 @@ export type UserStore = Awaited<ReturnType<typeof openUserStore>>;
 
 export const useAppDispatch = useDispatch.withTypes<UserStore['dispatch']>();
 export const useAppSelector = useSelector.withTypes<RootState>();
+export const useAppStore = useStore.withTypes<UserStore>();

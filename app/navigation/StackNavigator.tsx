@@ -1,4 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { Fragment } from 'react';
+
+import { EncounterScreen } from '@/app/encounters/EncounterScreen';
+import { NewEncounterScreen } from '@/app/encounters/NewEncounterScreen';
 
 import type { StackRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -10,6 +14,18 @@ export function StackNavigator() {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      {/*
+        Navigating to the current screen replaces its params. The key mounts it again, so that no state of the
+        previous patient survives. `getId` would do that too, but it reorders screens, which breaks a native stack.
+      */}
+      <Stack.Group
+        screenLayout={({ route, children }) => (
+          <Fragment key={JSON.stringify(route.params)}>{children}</Fragment>
+        )}
+      >
+        <Stack.Screen name="NewEncounter" component={NewEncounterScreen} />
+        <Stack.Screen name="Encounter" component={EncounterScreen} />
+      </Stack.Group>
     </Stack.Navigator>
   );
 }

@@ -35,3 +35,16 @@ test('gives each user a different key', async () => {
 
   expect(new Set(services.secureStorage.items.values()).size).toBe(2);
 });
+
+test('keeps the last of two overlapping writes', async () => {
+  const storage = await openUserStorage(services, 'first-user');
+  const { encryptText } = services.cryptography;
+  jest.spyOn(services.cryptography, 'encryptText').mockImplementationOnce(async (plaintext, key) => {
+    await new Promise(setImmediate);
+    return encryptText(plaintext, key);
+  });
+
+  await Promise.all([storage.setItem('draft', 'older'), storage.setItem('draft', 'newer')]);
+
+  expect(await storage.getItem('draft')).toBe('newer');
+});

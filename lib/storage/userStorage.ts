@@ -15,16 +15,25 @@ export async function openUserStorage(services: StorageServices, userId: string)
   const { cryptography } = services;
   const encryptionKey = await getOrCreateEncryptionKey(services, userId);
   const getStorageKey = (key: string) => `user/${userId}/${key}`;
+  let lastWrite: Promise<unknown> = Promise.resolve();
+
+  // Encryption is asynchronous, so without a queue an older value could be stored after a newer one.
+  function enqueueWrite(write: () => Promise<void>): Promise<void> {
+    const result = lastWrite.then(write);
+    lastWrite = Promise.allSettled([result]);
+    return result;
+  }
 
   return {
     async getItem(key) {
       const ciphertext = await AsyncStorage.getItem(getStorageKey(key));
       return ciphertext === null ? null : cryptography.decryptText(ciphertext, encryptionKey);
     },
-    async setItem(key, value) {
-      await AsyncStorage.setItem(getStorageKey(key), await cryptography.encryptText(value, encryptionKey));
-    },
-    removeItem: (key) => AsyncStorage.removeItem(getStorageKey(key)),
+    setItem: (key, value) =>
+      enqueueWrite(async () => {
+        await AsyncStorage.setItem(getStorageKey(key), await cryptography.encryptText(value, encryptionKey));
+      }),
+    removeItem: (key) => enqueueWrite(() => AsyncStorage.removeItem(getStorageKey(key))),
   };
 }
 

@@ -1,4 +1,5 @@
 import { accountRoutes } from './accounts';
+import { encounterRoutes } from './encounters';
 import { patientRoutes } from './patients';
 
-export const fakeRoutes = [...accountRoutes, ...patientRoutes];
+export const fakeRoutes = [...accountRoutes, ...encounterRoutes, ...patientRoutes];

@@ -1,0 +1,43 @@
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import type { NoteField } from '@/lib/encounters/noteFields';
+import { translate } from '@/lib/i18n';
+import { useAppDispatch, useAppSelector } from '@/store';
+import { removeNoteDraft, selectNoteDraft } from '@/store/noteDraftsSlice';
+
+import { NoteTextCard } from './NoteTextCard';
+
+interface UnsentDraftNoticeProps {
+  encounterId: string;
+  fields: NoteField[];
+}
+
+/** Keeps the user's text readable when someone else closed the note while they were writing. */
+export function UnsentDraftNotice({ encounterId, fields }: UnsentDraftNoticeProps) {
+  const dispatch = useAppDispatch();
+  const draft = useAppSelector((state) => selectNoteDraft(state, encounterId));
+  // A draft that equals the note was sent, and only the response was lost.
+  const unsentEntries = fields.flatMap(({ name, label, savedValue }) => {
+    const text = draft?.values[name]?.trim();
+    return text && text !== savedValue ? [{ label, savedValue: text }] : [];
+  });
+  if (unsentEntries.length === 0) return null;
+
+  return (
+    <>
+      <Banner
+        tone="warning"
+        icon="alert-circle"
+        title={translate('encounters.unsent')}
+        detail={translate('encounters.unsentDetail')}
+      />
+      <NoteTextCard entries={unsentEntries} />
+      <Button
+        variant="secondary"
+        isCompact
+        label={translate('encounters.discardUnsent')}
+        onPress={() => dispatch(removeNoteDraft(encounterId))}
+      />
+    </>
+  );
+}

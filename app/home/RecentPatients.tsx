@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { PatientRow } from '@/app/patients/PatientRow';
+import { useRecentPatients } from '@/app/patients/queries';
+import { ListCard } from '@/components/ListCard';
+import { QueryBoundary } from '@/components/QueryBoundary';
+import { SectionHeader } from '@/components/SectionHeader';
+import { TextButton } from '@/components/TextButton';
+import { translate } from '@/lib/i18n';
+
+import { EmptySection } from './EmptySection';
+
+export function RecentPatients() {
+  const navigation = useNavigation();
+  const openPatients = () => navigation.navigate('Tabs', { screen: 'Patients' });
+  return (
+    <>
+      <SectionHeader
+        icon="users"
+        title={translate('home.recentPatients')}
+        trailing={<TextButton label={translate('common.seeAll')} onPress={openPatients} />}
+      />
+      <QueryBoundary query={useRecentPatients()}>
+        {(patients) =>
+          patients.length === 0 ? (
+            <EmptySection
+              icon="search"
+              title={translate('home.noRecentPatients')}
+              detail={translate('home.noRecentPatientsDetail')}
+              onPress={openPatients}
+            />
+          ) : (
+            <ListCard>
+              {patients.map((patient) => (
+                <PatientRow
+                  key={patient.id}
+                  patient={patient}
+                  onPress={() => navigation.navigate('PatientChart', { patientId: patient.id })}
+                />
+              ))}
+            </ListCard>
+          )
+        }
+      </QueryBoundary>
+    </>
+  );
+}

@@ -11,12 +11,17 @@ const COLUMN_TYPES_MODULE = './columnTypes';
 
 /** Columns whose SQL type is less specific than their content: the type's name and its module. */
 const COLUMN_TYPES: Record<string, [typeName: string, module: string]> = {
+  'call_events.reason': ['SkipReasonColumn', COLUMN_TYPES_MODULE],
+  'call_events.type': ['CallEventType', '../routing/timeline'],
+  'call_queues.escalation': ['EscalationColumn', COLUMN_TYPES_MODULE],
+  'call_queues.hours': ['QueueHoursColumn', COLUMN_TYPES_MODULE],
   'encounters.answers': ['AnswersColumn', COLUMN_TYPES_MODULE],
   'form_templates.fields': ['TemplateFieldsColumn', COLUMN_TYPES_MODULE],
   'form_templates.sections': ['TemplateSectionsColumn', COLUMN_TYPES_MODULE],
   'organizations.vital_thresholds': ['VitalThresholdsColumn', COLUMN_TYPES_MODULE],
   'patients.medications': ['MedicationsColumn', COLUMN_TYPES_MODULE],
   'patients.representative': ['RepresentativeColumn', COLUMN_TYPES_MODULE],
+  'push_tokens.platform': ['PushPlatform', '../push/provider'],
   'vital_readings.entered_unit': ['VitalUnit', RULES_PACKAGE],
   'vital_readings.type': ['VitalType', RULES_PACKAGE],
   'vital_readings.unit': ['VitalUnit', RULES_PACKAGE],

@@ -6,12 +6,14 @@ import type { Clock } from './clock';
 import type { Config } from './config';
 import type { DB, OrganizationStatus, UserRole } from './database/types.generated';
 import type { DomainEvents } from './events';
+import type { PushProviders } from './push/provider';
 
 export interface BaseContext {
   config: Config;
   logger: Logger;
   clock: Clock;
   events: DomainEvents;
+  pushProviders: PushProviders;
 }
 
 /** The running server. Sign-in and background work get it; authenticated handlers never do. */

@@ -1,6 +1,7 @@
 import { systemClock } from './clock';
 import { loadConfig } from './config';
 import { createLogger } from './logger';
+import { createPushProviders } from './push/createProviders';
 import { startServer } from './server';
 import { waitForShutdownSignal } from './shutdownSignal';
 
@@ -13,7 +14,8 @@ process.on('uncaughtException', (error) => {
   process.exit(1);
 });
 
-const server = await startServer(config, { logger, clock: systemClock });
+const pushProviders = createPushProviders({ config, logger, clock: systemClock });
+const server = await startServer(config, { logger, clock: systemClock, pushProviders });
 const signal = await waitForShutdownSignal();
 logger.info({ signal }, 'Server is stopping');
 await server.stop();

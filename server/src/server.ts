@@ -3,6 +3,7 @@ import { createServer, type Server } from 'node:http';
 import { promisify } from 'node:util';
 import type { Logger } from 'pino';
 import { createLoginLimiter } from './auth/loginLimiter';
+import { BackgroundTasks } from './backgroundTasks';
 import type { Clock } from './clock';
 import type { Config } from './config';
 import type { ServerContext } from './context';
@@ -11,7 +12,12 @@ import { createPool } from './database/pool';
 import { createDomainEvents } from './events';
 import { createApp } from './http/app';
 import { migrateDatabase } from './migrate';
+import { startPushDispatcher } from './push/dispatcher';
+import type { PushProviders } from './push/provider';
+import { PRESENCE_REFRESH_INTERVAL_MS } from './realtime/presence';
+import { startRealtime, type Realtime } from './realtime/realtime';
 import { routes } from './routes';
+import { DEADLINE_POLL_INTERVAL_MS, routeDueCalls } from './routing/deadlinePoller';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 const IDLE_CHECK_INTERVAL_MS = 50;
@@ -20,11 +26,13 @@ const IDLE_CHECK_INTERVAL_MS = 50;
 export interface ServerDependencies {
   logger: Logger;
   clock: Clock;
+  pushProviders: PushProviders;
 }
 
 export interface RunningServer {
   context: ServerContext;
   port: number;
+  realtime: Realtime;
   /** Stops accepting connections, lets requests in progress finish, then closes the database. */
   stop(): Promise<void>;
 }
@@ -50,11 +58,19 @@ export async function closeHttpServer(httpServer: Server): Promise<void> {
 
 /** Migrates the database and starts listening. */
 export async function startServer(config: Config, dependencies: ServerDependencies): Promise<RunningServer> {
-  const { logger, clock } = dependencies;
+  const { logger, clock, pushProviders } = dependencies;
   const pool = createPool(config.DATABASE_URL, config.DATABASE_POOL_SIZE, logger);
   const systemDb = createDatabase(pool);
   const events = createDomainEvents(logger);
-  const context = { config, logger, clock, events, systemDb, loginLimiter: createLoginLimiter(pool) };
+  const context = {
+    config,
+    logger,
+    clock,
+    events,
+    pushProviders,
+    systemDb,
+    loginLimiter: createLoginLimiter(pool),
+  };
 
   // Run in reverse, so that each part stops before the parts that it uses.
   const stopFunctions = [() => systemDb.destroy()];
@@ -65,10 +81,26 @@ export async function startServer(config: Config, dependencies: ServerDependenci
   try {
     await migrateDatabase(systemDb);
     const httpServer = createServer(createApp(context, routes));
+    const tasks = new BackgroundTasks(logger);
+    const realtime = await startRealtime(context, httpServer, tasks);
+    const closePushProviders = startPushDispatcher(context, tasks);
+    stopFunctions.push(async () => {
+      await tasks.stop();
+      closePushProviders();
+      await realtime.stop();
+    });
+
     const port = await listen(httpServer, config.PORT, config.HOST);
-    stopFunctions.push(() => closeHttpServer(httpServer));
+    stopFunctions.push(async () => {
+      // The HTTP server is not closed until its WebSockets are.
+      const closed = closeHttpServer(httpServer);
+      realtime.closeConnections();
+      await closed;
+    });
+    tasks.repeat(DEADLINE_POLL_INTERVAL_MS, () => routeDueCalls(context));
+    tasks.repeat(PRESENCE_REFRESH_INTERVAL_MS, () => realtime.refreshPresence());
     logger.info({ port }, 'Server is listening');
-    return { context, port, stop };
+    return { context, port, realtime, stop };
   } catch (error) {
     await stop();
     throw error;

@@ -56,7 +56,7 @@ export async function startTestServer({
     },
   });
 
-  const server = await startServer(config, { logger, clock, ...dependencies });
+  const server = await startServer(config, { logger, clock, pushProviders: {}, ...dependencies });
   return {
     ...server,
     url: `http://127.0.0.1:${server.port}`,

@@ -17,6 +17,20 @@ const ENTITY_BY_ACTION = {
   'encounter.update': 'encounter',
   'encounter.submit': 'encounter',
   'encounter.sign': 'encounter',
+  'user.set_availability': 'user',
+  'queue.create': 'call_queue',
+  'queue.update': 'call_queue',
+  'call_request.list': 'patient',
+  'call_request.view': 'call_request',
+  'call_request.create': 'call_request',
+  'call_request.accept': 'call_request',
+  'call_request.decline': 'call_request',
+  'call_request.cancel': 'call_request',
+  'call_request.join': 'call_request',
+  'call_request.end': 'call_request',
+  'call_request.acknowledge': 'call_request',
+  'call_request.dial': 'call_request',
+  'call_request.report_phone_outcome': 'call_request',
 } as const;
 
 export type AuditAction = keyof typeof ENTITY_BY_ACTION;

@@ -1,5 +1,8 @@
 import type { VitalThresholds } from '@tendline/clinical-rules';
 import type { ColumnType } from 'kysely';
+import type { QueueHours } from '../queues/hours';
+import type { EscalationStep } from '../routing/callState';
+import type { SkipReason } from '../routing/timeline';
 
 // The types that scripts/generateDatabaseTypes.ts gives to columns. JSON is written as a string, because pg
 // would encode a JavaScript array as a PostgreSQL array.
@@ -21,3 +24,6 @@ export type TemplateSectionsColumn = JsonColumn<{ key: string; title: string }[]
 export type TemplateFieldsColumn = JsonColumn<
   { key: string; sectionKey: string; label: string; type: 'text'; required: boolean }[]
 >;
+export type EscalationColumn = OptionalJsonColumn<EscalationStep[]>;
+export type QueueHoursColumn = OptionalJsonColumn<QueueHours | null>;
+export type SkipReasonColumn = SkipReason | null;

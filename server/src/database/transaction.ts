@@ -11,13 +11,13 @@ export async function runUnrestrictedTransaction<Result>(
   server: ServerContext,
   work: (context: TransactionContext) => Promise<Result>,
 ): Promise<Result> {
-  const { config, logger, clock, events } = server;
+  const { config, logger, clock, events, pushProviders } = server;
   const callbacks: AfterCommitCallback[] = [];
   const afterCommit = (callback: AfterCommitCallback) => void callbacks.push(callback);
 
   const result = await server.systemDb
     .transaction()
-    .execute((db) => work({ config, logger, clock, events, db, afterCommit }));
+    .execute((db) => work({ config, logger, clock, events, pushProviders, db, afterCommit }));
 
   for (const callback of callbacks) {
     try {

@@ -19,6 +19,11 @@ export function isPatientAccessible({ user }: RequestContext): RawBuilder<SqlBoo
       return sql`(
         ${isInOwnFacility}
         or exists (select from encounters where patient_id = patients.id and clinician_id = ${user.id})
+        or exists (
+          select from call_requests
+          where patient_id = patients.id and ended_at is null
+            and (offered_to = ${user.id} or ${user.id} = any(occupied_user_ids))
+        )
       )`;
   }
 }

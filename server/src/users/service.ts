@@ -1,9 +1,8 @@
 import { sql } from 'kysely';
-import { getUtcDate } from '../clock';
 import type { OrganizationContext, RequestContext } from '../context';
 import { loadPage, type Page } from '../database/pagination';
 import { NotFoundError } from '../errors';
-import { userFacilityIds } from './expressions';
+import { selectLicensedStates, userFacilityIds } from './expressions';
 import type { UpdateProfileRequest, User, UserQuery } from './schemas';
 
 function selectUsers({ db, clock }: OrganizationContext) {
@@ -12,10 +11,7 @@ function selectUsers({ db, clock }: OrganizationContext) {
     .select(['id', 'orgId', 'name', 'email', 'role', 'credential', 'npi', 'phone'])
     .select(['availability', 'active', 'unitSystem', userFacilityIds.as('facilityIds')])
     .select([
-      sql<string[]>`array(
-        select state from user_licenses
-        where user_id = users.id and expires_on >= ${getUtcDate(clock)} order by state
-      )`.as('licensedStates'),
+      selectLicensedStates(clock).as('licensedStates'),
       sql<User['licenses']>`array(
         select json_build_object('state', state, 'expiresOn', expires_on) from user_licenses
         where user_id = users.id order by state

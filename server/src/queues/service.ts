@@ -1,0 +1,116 @@
+import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
+import { insertAuditEvent } from '../audit/service';
+import type { RequestContext } from '../context';
+import { assertIsRetry, getRequestHash } from '../database/idempotency';
+import { assertRevision } from '../database/revision';
+import { NotFoundError, ValidationError, type FieldErrors } from '../errors';
+import { getStepQueueIds } from '../routing/callState';
+import { lockRouting, routeCalls } from '../routing/service';
+import { getQueue } from './queries';
+import type { CallQueue, CreateQueueRequest, QueueSettings, UpdateQueueRequest } from './schemas';
+
+async function assertValidReferences({ db }: RequestContext, queueId: string, settings: QueueSettings) {
+  const clinicians = await db
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', sql<string>`any(${settings.memberIds})`)
+    .where('role', '=', 'clinician')
+    .where('active', '=', true)
+    .execute();
+  const targets = await db
+    .selectFrom('callQueues')
+    .select('id')
+    .where('id', '=', sql<string>`any(${getStepQueueIds(settings.escalation)})`)
+    .execute();
+
+  const fieldErrors: FieldErrors = {};
+  const invalidMemberId = settings.memberIds.find(
+    (memberId) => !clinicians.some(({ id }) => id === memberId),
+  );
+  if (invalidMemberId)
+    fieldErrors.memberIds = `id=${invalidMemberId} is not an active clinician of this organization`;
+  for (const [index, { toQueueId }] of settings.escalation.entries()) {
+    const path = `escalation.${index}.toQueueId`;
+    if (toQueueId === queueId) fieldErrors[path] = 'Must not be the queue itself';
+    else if (toQueueId && !targets.some(({ id }) => id === toQueueId))
+      fieldErrors[path] = 'Must be an existing queue';
+  }
+  if (Object.keys(fieldErrors).length > 0) throw new ValidationError(fieldErrors);
+}
+
+function getQueueColumns({ name, escalation, hours, fallbackPhone }: QueueSettings) {
+  return {
+    name,
+    escalation: JSON.stringify(escalation),
+    hours: hours && JSON.stringify(hours),
+    fallbackPhone,
+  };
+}
+
+async function replaceMembers(context: RequestContext, queueId: string, memberIds: string[]): Promise<void> {
+  const removedMembers = await context.db
+    .deleteFrom('callQueueMembers')
+    .where('queueId', '=', queueId)
+    .where('userId', '<>', sql<string>`all(${memberIds})`)
+    .returning('userId')
+    .execute();
+  const addedMembers = await context.db
+    .insertInto('callQueueMembers')
+    .columns(['queueId', 'userId'])
+    .expression(sql`select ${queueId}::uuid, unnest(${memberIds}::uuid[])`)
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('userId')
+    .execute();
+  const event = {
+    queueId,
+    addedIds: addedMembers.map(({ userId }) => userId),
+    removedIds: removedMembers.map(({ userId }) => userId),
+  };
+  context.afterCommit(() => context.events.emit('queueMembersChanged', event));
+}
+
+export async function createQueue(context: RequestContext, request: CreateQueueRequest): Promise<CallQueue> {
+  const id = request.id ?? randomUUID();
+  const requestHash = getRequestHash(context, request);
+  await assertValidReferences(context, id, request);
+
+  const insertedRow = await context.db
+    .insertInto('callQueues')
+    .values({ id, requestHash, ...getQueueColumns(request) })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  if (insertedRow) {
+    await replaceMembers(context, id, request.memberIds);
+    await insertAuditEvent(context, { action: 'queue.create', entityId: id });
+  } else {
+    await assertIsRetry(context, { table: 'callQueues', id, requestHash });
+  }
+  return getQueue(context, id);
+}
+
+export async function updateQueue(
+  context: RequestContext,
+  id: string,
+  request: UpdateQueueRequest,
+): Promise<CallQueue> {
+  await lockRouting(context);
+  const queue = await context.db
+    .selectFrom('callQueues')
+    .select(['id', 'revision'])
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(() => new NotFoundError('queue', id));
+  assertRevision(queue, request.revision);
+  await assertValidReferences(context, id, request);
+
+  await context.db
+    .updateTable('callQueues')
+    .set({ ...getQueueColumns(request), revision: queue.revision + 1 })
+    .where('id', '=', id)
+    .execute();
+  await replaceMembers(context, id, request.memberIds);
+  await insertAuditEvent(context, { action: 'queue.update', entityId: id });
+  await routeCalls(context, { type: 'reevaluate' }, { queueId: id });
+  return getQueue(context, id);
+}

@@ -1,0 +1,30 @@
+import { createAdapter } from '@socket.io/postgres-adapter';
+import type pg from 'pg';
+import type { BaseContext } from '../context';
+import { createPool } from '../database/pool';
+
+// One connection listens. The other publishes, and being the only one keeps messages in order.
+const POOL_SIZE = 2;
+// Below NOTIFY's limit of 8000 bytes.
+const PAYLOAD_THRESHOLD = 7900;
+
+/** Carries socket events between the server processes that share the database. */
+export function createSocketAdapter({ config, logger }: BaseContext) {
+  const pool = createPool(config.DATABASE_URL, POOL_SIZE, logger);
+  const acquiredClients = new Set<pg.PoolClient>();
+  pool.on('acquire', (client) => acquiredClients.add(client));
+  pool.on('release', (_error, client) => acquiredClients.delete(client));
+  // The adapter never releases a LISTEN connection that it lost, which would use up the pool.
+  pool.on('connect', (client) => {
+    client.on('end', () => acquiredClients.has(client) && client.release(true));
+  });
+
+  const listening = new Promise<void>((resolve) => {
+    pool.once('acquire', (client) => client.once('drain', resolve));
+  });
+  const adapter = createAdapter(pool, {
+    payloadThreshold: PAYLOAD_THRESHOLD,
+    errorHandler: (error) => logger.warn({ error }, 'Socket adapter failed'),
+  });
+  return { adapter, listening, close: () => pool.end() };
+}

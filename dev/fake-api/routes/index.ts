@@ -1,5 +1,13 @@
 import { accountRoutes } from './accounts';
+import { callRoutes } from './calls';
 import { encounterRoutes } from './encounters';
 import { patientRoutes } from './patients';
+import { visitRoutes } from './visit';
 
-export const fakeRoutes = [...accountRoutes, ...encounterRoutes, ...patientRoutes];
+export const fakeRoutes = [
+  ...accountRoutes,
+  ...callRoutes,
+  ...encounterRoutes,
+  ...patientRoutes,
+  ...visitRoutes,
+];

@@ -20,4 +20,12 @@ export const errors = {
   mrn_taken: 'Another patient at this facility has this record number.',
   encounter_signed: 'This note has already been signed.',
   encounter_submitted: 'This note has already been submitted.',
+  not_licensed: 'You have no current license in this facility’s state.',
+  already_in_call: 'You are already in a call. End it first.',
+  offer_expired: 'This call has already moved on.',
+  request_already_open: 'A request is already open for this patient.',
+  request_already_accepted: 'This call has already been answered.',
+  request_cancelled: 'The caller cancelled this call.',
+  request_ended: 'This call has already ended.',
+  invalid_call_state: 'This request has just changed. Check where it stands now.',
 };

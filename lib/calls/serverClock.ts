@@ -1,0 +1,11 @@
+// A property of the device, not of a session: a shared tablet's clock can be minutes off.
+let offsetMs = 0;
+
+/** Call it with the `serverTime` of a response, as soon as the response arrives. */
+export function recordServerTime(serverTime: string): void {
+  offsetMs = Date.parse(serverTime) - Date.now();
+}
+
+export function getServerNow(): number {
+  return Date.now() + offsetMs;
+}

@@ -11,13 +11,19 @@ interface IconButtonProps {
   onPress: () => void;
   /** No circle, for use inside an input or a row. */
   isPlain?: boolean;
+  isDisabled?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, isPlain = false }: IconButtonProps) {
+export function IconButton({ icon, label, onPress, isPlain = false, isDisabled }: IconButtonProps) {
   const colors = useColors();
   const styles = useStyles();
   return (
-    <Touchable aria-label={label} onPress={onPress} style={[styles.button, !isPlain && styles.outlined]}>
+    <Touchable
+      aria-label={label}
+      isDisabled={isDisabled}
+      onPress={onPress}
+      style={[styles.button, !isPlain && styles.outlined, isDisabled && styles.disabled]}
+    >
       <Icon name={icon} color={isPlain ? colors.primary : colors.heading} />
     </Touchable>
   );
@@ -31,5 +37,6 @@ const useStyles = createStylesHook((colors) => ({
     justifyContent: 'center',
     borderRadius: radii.round,
   },
+  disabled: { opacity: 0.3 },
   outlined: { backgroundColor: colors.surface, borderWidth: BORDER_WIDTH, borderColor: colors.border },
 }));

@@ -1,8 +1,10 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { Fragment } from 'react';
 
 import { EncounterScreen } from '@/app/encounters/EncounterScreen';
 import { NewEncounterScreen } from '@/app/encounters/NewEncounterScreen';
+import { OngoingVisitLayout } from '@/app/visit/OngoingVisitLayout';
+import { VisitRoomScreen } from '@/app/visit/VisitRoomScreen';
+import { VitalsCaptureScreen } from '@/app/vitals/VitalsCaptureScreen';
 
 import type { StackRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -20,12 +22,18 @@ export function StackNavigator() {
       */}
       <Stack.Group
         screenLayout={({ route, children }) => (
-          <Fragment key={JSON.stringify(route.params)}>{children}</Fragment>
+          <OngoingVisitLayout key={JSON.stringify(route.params)}>{children}</OngoingVisitLayout>
         )}
       >
         <Stack.Screen name="NewEncounter" component={NewEncounterScreen} />
         <Stack.Screen name="Encounter" component={EncounterScreen} />
+        <Stack.Screen name="VisitRoom" component={VisitRoomScreen} />
       </Stack.Group>
+      <Stack.Screen
+        name="VitalsCapture"
+        component={VitalsCaptureScreen}
+        getId={({ params }) => params.patientId}
+      />
     </Stack.Navigator>
   );
 }

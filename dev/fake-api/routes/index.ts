@@ -3,6 +3,7 @@ import { callRoutes } from './calls';
 import { encounterRoutes } from './encounters';
 import { patientRoutes } from './patients';
 import { visitRoutes } from './visit';
+import { vitalRoutes } from './vitals';
 
 export const fakeRoutes = [
   ...accountRoutes,
@@ -10,4 +11,5 @@ export const fakeRoutes = [
   ...encounterRoutes,
   ...patientRoutes,
   ...visitRoutes,
+  ...vitalRoutes,
 ];

@@ -1,0 +1,114 @@
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { IconTile } from '@/components/IconTile';
+import { PatientAlerts } from '@/components/PatientAlerts';
+import { Row } from '@/components/Row';
+import { Sheet } from '@/components/Sheet';
+import { Text } from '@/components/Text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
+import type { Patient } from '@/lib/api/types';
+import { formatTime } from '@/lib/format/time';
+import { playHaptic } from '@/lib/haptics';
+import { translate } from '@/lib/i18n';
+import { formatFullName } from '@/lib/patients/formatPatient';
+import { formatLabelledVital } from '@/lib/vitals/formatVital';
+
+import type { Escalation } from './useEscalation';
+import type { PromptedReading } from './useVitalsCapture';
+
+interface CriticalPromptProps {
+  patient: Patient;
+  reading: PromptedReading;
+  escalation: Escalation;
+  onClose: () => void;
+}
+
+export function CriticalPrompt({
+  patient,
+  reading: { measurement, savedAt },
+  escalation,
+  onClose,
+}: CriticalPromptProps) {
+  const { unitSystem } = useCurrentUser();
+  const name = formatFullName(patient);
+  const title = translate('vitals.prompt.title', {
+    reading: formatLabelledVital(measurement, unitSystem),
+    severity: translate(`vitals.prompt.severities.${measurement.flag}`),
+  });
+  useAnnouncement(title);
+  useEffect(() => playHaptic('warning'), []);
+
+  // The sheet is drawn above every screen, so it closes before the next one opens.
+  const closeBefore = (action: () => void) => () => {
+    onClose();
+    action();
+  };
+
+  return (
+    <Sheet title={title} hasCustomHeading onClose={onClose}>
+      <Row gap={12}>
+        <IconTile icon="alert-triangle" tone="critical" size={44} isRound />
+        <View style={styles.heading}>
+          <Text role="heading" variant="heading">
+            {title}
+          </Text>
+          {savedAt && (
+            <Text variant="caption">
+              {translate('vitals.prompt.saved', { name, time: formatTime(savedAt) })}
+            </Text>
+          )}
+        </View>
+      </Row>
+      {!savedAt && (
+        <Banner
+          tone="critical"
+          icon="alert-circle"
+          title={translate('vitals.prompt.notSaved', { name })}
+          detail={translate('vitals.prompt.notSavedDetail')}
+        />
+      )}
+      <PatientAlerts patient={patient} />
+      {escalation.status === 'available' && (
+        <Button
+          variant="critical"
+          icon="video"
+          label={translate('vitals.requestClinician')}
+          onPress={closeBefore(() => escalation.requestClinician(measurement, true))}
+        />
+      )}
+      {escalation.status === 'requested' && (
+        <>
+          <Banner tone="info" icon="radio" title={translate('vitals.prompt.alreadyRequested')} />
+          <Button
+            label={translate('vitals.prompt.viewRequest')}
+            onPress={closeBefore(escalation.openRequest)}
+          />
+        </>
+      )}
+      {escalation.status === 'in_visit' && (
+        <>
+          <Banner tone="info" icon="video" title={translate('vitals.prompt.inVisit')} />
+          {escalation.returnToVisit && (
+            <Button
+              label={translate('vitals.prompt.backToVisit')}
+              onPress={closeBefore(escalation.returnToVisit)}
+            />
+          )}
+        </>
+      )}
+      <Button
+        variant="secondary"
+        label={translate(escalation.status === 'available' ? 'common.notNow' : 'vitals.prompt.continue')}
+        onPress={onClose}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flex: 1 },
+});

@@ -1,0 +1,28 @@
+import { assessVital, convertToMeasurement, type VitalAssessment } from '@tendline/clinical-rules';
+import { useEffect, useState } from 'react';
+
+import { useVitalThresholds } from '@/app/organization/queries';
+import type { DraftEvaluation } from '@/lib/vitals/vitalDraft';
+
+const TYPING_PAUSE_MS = 1_500;
+
+/** The flag of the typed value. An alert that the next digit can change waits for a pause in typing. */
+export function useLiveAssessment({ entry, isProvisional }: DraftEvaluation): VitalAssessment | null {
+  const thresholds = useVitalThresholds();
+  const entryKey = JSON.stringify(entry);
+  const [pausedEntryKey, setPausedEntryKey] = useState<string | null>(null);
+
+  useEffect(() => {
+    if (!isProvisional) return;
+    const timer = setTimeout(() => setPausedEntryKey(entryKey), TYPING_PAUSE_MS);
+    return () => {
+      clearTimeout(timer);
+      setPausedEntryKey(null);
+    };
+  }, [entryKey, isProvisional]);
+
+  if (!entry) return null;
+  const assessment = assessVital(convertToMeasurement(entry), thresholds);
+  const isDeferred = isProvisional && assessment.flag !== 'normal' && pausedEntryKey !== entryKey;
+  return isDeferred ? null : assessment;
+}

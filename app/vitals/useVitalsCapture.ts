@@ -1,0 +1,112 @@
+import { assessVital, convertToMeasurement, getDisplayUnit, type VitalType } from '@tendline/clinical-rules';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { useVitalThresholds } from '@/app/organization/queries';
+import { useServices } from '@/context/ServicesContext';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
+import type { VitalReading } from '@/lib/api/types';
+import { playHaptic } from '@/lib/haptics';
+import type { FlaggedMeasurement } from '@/lib/vitals/describeReading';
+import { mergeReadings } from '@/lib/vitals/readingLists';
+import { EMPTY_DRAFT, evaluateDraft, hasTypedValue, type VitalDraft } from '@/lib/vitals/vitalDraft';
+
+import { useCreateReading } from './queries';
+
+/** The last try to save a type. It is kept until it succeeds, so that a retry cannot store a duplicate. */
+interface SaveAttempt {
+  id: string;
+  takenAt: string;
+  /** The serialized values. Different values are a different reading, with its own ID. */
+  contentKey: string;
+  error: Error | null;
+}
+
+export interface PromptedReading {
+  measurement: FlaggedMeasurement;
+  /** Null when the save failed. */
+  savedAt: string | null;
+}
+
+export type VitalsCapture = ReturnType<typeof useVitalsCapture>;
+
+/** The state of one set of vitals: a draft for each type, the readings saved so far and the prompt. */
+export function useVitalsCapture(patientId: string, initialType: VitalType) {
+  const { cryptography } = useServices();
+  const { unitSystem } = useCurrentUser();
+  const thresholds = useVitalThresholds();
+  const createReading = useCreateReading();
+  const [type, selectType] = useState(initialType);
+  const [drafts, setDrafts] = useState<Partial<Record<VitalType, VitalDraft>>>({});
+  const [attempts, setAttempts] = useState<Partial<Record<VitalType, SaveAttempt>>>({});
+  const [savedReadings, setSavedReadings] = useState<VitalReading[]>([]);
+  const [promptedReading, setPromptedReading] = useState<PromptedReading | null>(null);
+
+  const unit = getDisplayUnit(type, unitSystem);
+  const draft = drafts[type] ?? EMPTY_DRAFT;
+  const evaluation = evaluateDraft(type, draft, unit);
+  const contentKey = JSON.stringify(evaluation.content);
+  const previousAttempt = attempts[type]?.contentKey === contentKey ? attempts[type] : undefined;
+
+  function updateDraft(update: (current: VitalDraft) => VitalDraft) {
+    setDrafts((current) => ({ ...current, [type]: update(current[type] ?? EMPTY_DRAFT) }));
+  }
+
+  function setAttempt(attempt: SaveAttempt | undefined) {
+    setAttempts((current) => ({ ...current, [type]: attempt }));
+  }
+
+  function saveReading() {
+    updateDraft((current) => ({ ...current, finishedFields: ['value', 'value2', 'oxygenFlow'] }));
+    const { content } = evaluation;
+    if (!content) return playHaptic('error');
+
+    const { id, takenAt } = previousAttempt ?? {
+      id: cryptography.createUuid(),
+      takenAt: new Date().toISOString(),
+    };
+    const measurement = convertToMeasurement(content);
+    const { flag, requiresPrompt } = assessVital(measurement, thresholds);
+    setAttempt({ id, takenAt, contentKey, error: null });
+    Keyboard.dismiss();
+
+    createReading.mutate(
+      { ...content, id, takenAt, patientId, method: 'manual' },
+      {
+        onSuccess: (reading) => {
+          setAttempt(undefined);
+          updateDraft(() => EMPTY_DRAFT);
+          setSavedReadings((current) => mergeReadings([reading, ...current]));
+          // The server's thresholds can be newer than the cached ones.
+          if (requiresPrompt || reading.flag === 'critical') {
+            setPromptedReading({ measurement: reading, savedAt: reading.takenAt });
+          } else playHaptic('success');
+        },
+        onError: (error) => {
+          setAttempt({ id, takenAt, contentKey, error });
+          if (requiresPrompt) {
+            const { oxygenFlowLpm } = content;
+            setPromptedReading({ measurement: { ...measurement, flag, oxygenFlowLpm }, savedAt: null });
+          } else playHaptic('error');
+        },
+      },
+    );
+  }
+
+  return {
+    type,
+    selectType,
+    unit,
+    draft,
+    updateDraft,
+    evaluation,
+    hasUnsavedValue: (otherType: VitalType) => hasTypedValue(drafts[otherType] ?? EMPTY_DRAFT),
+    saveReading,
+    savingType: createReading.isPending ? createReading.variables.type : null,
+    /** Why the values on screen were not saved. */
+    saveError: previousAttempt?.error ?? null,
+    savedReadings,
+    promptedReading,
+    closePrompt: () => setPromptedReading(null),
+  };
+}

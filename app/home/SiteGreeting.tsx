@@ -1,29 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useQueues } from '@/app/calls/queries';
-import { useFacilities, useOrganization } from '@/app/organization/queries';
+import { useFacilities } from '@/app/organization/queries';
 import { Button } from '@/components/Button';
 import { joinDetails } from '@/lib/format/text';
 import { translate } from '@/lib/i18n';
+import { useAppSelector } from '@/store';
 
 import { GreetingCard } from './GreetingCard';
 
-/** For a user of one facility, how many clinicians would answer it. Otherwise the organization's size. */
+/** How many clinicians can answer the facility that the user works in: the one that their patient list shows. */
 function useSiteSummary(): string {
-  const organization = useOrganization().data;
+  const filteredFacilityId = useAppSelector((state) => state.patientFilter.facilityId);
   const facilities = useFacilities().data;
-  const onlyFacility = facilities?.length === 1 ? facilities[0] : undefined;
-  const queues = useQueues(onlyFacility?.id);
-
-  if (!facilities) return '';
-  if (!onlyFacility) {
-    return joinDetails(organization?.name, translate('home.facilityCount', { count: facilities.length }));
-  }
-  const queue = queues.isError
-    ? undefined
-    : queues.data?.find(({ id }) => id === onlyFacility.defaultQueueId);
+  const facility = facilities?.find(({ id }) => id === filteredFacilityId) ?? facilities?.[0];
+  const queues = useQueues(facility?.id);
+  const queue = queues.isError ? undefined : queues.data?.find(({ id }) => id === facility?.defaultQueueId);
   return joinDetails(
-    onlyFacility.name,
+    facility?.name,
     queue && translate('home.availableCount', { count: queue.availableCount }),
   );
 }

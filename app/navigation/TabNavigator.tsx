@@ -1,5 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { VisitsScreen } from '@/app/history/VisitsScreen';
+import { HomeScreen } from '@/app/home/HomeScreen';
 import { SettingsScreen } from '@/app/settings/SettingsScreen';
 import { useIsTablet } from '@/hooks/useIsTablet';
 
@@ -15,6 +17,8 @@ export function TabNavigator() {
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false, tabBarPosition: isTablet ? 'left' : 'bottom' }}
     >
+      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Visits" component={VisitsScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );

@@ -4,7 +4,8 @@ import type { Urgency, VitalType } from '@tendline/clinical-rules';
 
 export type TabRoutes = {
   Home: undefined;
-  Patients: undefined;
+  /** `patientId` is the chart beside the list on a tablet. */
+  Patients: { patientId: string } | undefined;
   Visits: undefined;
   Admin: undefined;
   Settings: undefined;

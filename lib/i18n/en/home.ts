@@ -5,7 +5,6 @@ export const home = {
     one: '1 clinician available',
     other: '%{count} clinicians available',
   },
-  facilityCount: { one: '1 facility', other: '%{count} facilities' },
   requestClinician: 'Request clinician',
   callFacility: 'Call a facility',
   availability: 'Availability',

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
@@ -13,18 +13,20 @@ import { QueryBoundary, StaleDataBanner, type QueryState } from './QueryBoundary
 import { getColumnStyle, useBottomInset } from './ScreenFrame';
 
 interface PagedQueryState<Item> extends QueryState<Item[]> {
-  hasNextPage: boolean;
-  isFetchingNextPage: boolean;
-  fetchNextPage: () => Promise<unknown>;
+  hasNextPage?: boolean;
+  isFetchingNextPage?: boolean;
+  fetchNextPage?: () => Promise<unknown>;
 }
 
 interface PagedListProps<Item> {
-  /** The result of `useInfiniteQuery` with `getPagingOptions`. */
+  /** The result of `useInfiniteQuery` with `getPagingOptions`, or of `useQuery` for a list loaded whole. */
   query: PagedQueryState<Item>;
   renderRow: (item: Item) => ReactElement;
   emptyState: ReactNode;
   /** Scrolls with the rows. */
   header?: ReactNode;
+  /** The list returns to its first row whenever this changes, as after a new search. */
+  scrollResetKey?: string;
 }
 
 /** A virtualized list drawn as one card, with paging, pull to refresh and every query state. Goes in a `ScreenFrame`. */
@@ -33,14 +35,18 @@ export function PagedList<Item extends { id: string }>({
   renderRow,
   emptyState,
   header,
+  scrollResetKey,
 }: PagedListProps<Item>) {
   const styles = useStyles();
   const bottomInset = useBottomInset();
   const refreshControl = useRefreshControl(query.refetch);
   const items = query.data ?? [];
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useEffect(() => listRef.current?.scrollToTop(), [scrollResetKey]);
 
   return (
     <FlashList
+      ref={listRef}
       data={items}
       keyExtractor={(item) => item.id}
       keyboardShouldPersistTaps="handled"
@@ -49,7 +55,7 @@ export function PagedList<Item extends { id: string }>({
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={refreshControl}
       onEndReached={() => {
-        if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+        if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage?.();
       }}
       renderItem={({ item, index }) => (
         <View style={getColumnStyle()}>

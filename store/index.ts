@@ -6,6 +6,7 @@ import { reportError } from '@/lib/reportError';
 import type { UserStorage } from '@/lib/storage/userStorage';
 
 import { noteDraftsSlice } from './noteDraftsSlice';
+import { patientFilterSlice } from './patientFilterSlice';
 import { profileSlice } from './profileSlice';
 
 /** Raise it, and give `persistReducer` a migration, when the shape of a released slice changes. */

@@ -1,7 +1,10 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { PatientChartScreen } from '@/app/chart/PatientChartScreen';
 import { EncounterScreen } from '@/app/encounters/EncounterScreen';
 import { NewEncounterScreen } from '@/app/encounters/NewEncounterScreen';
+import { PatientFormScreen } from '@/app/patients/form/PatientFormScreen';
+import { PatientPickerScreen } from '@/app/patients/PatientPickerScreen';
 import { OngoingVisitLayout } from '@/app/visit/OngoingVisitLayout';
 import { VisitRoomScreen } from '@/app/visit/VisitRoomScreen';
 import { VitalsCaptureScreen } from '@/app/vitals/VitalsCaptureScreen';
@@ -25,15 +28,14 @@ export function StackNavigator() {
           <OngoingVisitLayout key={JSON.stringify(route.params)}>{children}</OngoingVisitLayout>
         )}
       >
+        <Stack.Screen name="PatientChart" component={PatientChartScreen} />
+        <Stack.Screen name="PatientForm" component={PatientFormScreen} />
+        <Stack.Screen name="PatientPicker" component={PatientPickerScreen} />
         <Stack.Screen name="NewEncounter" component={NewEncounterScreen} />
         <Stack.Screen name="Encounter" component={EncounterScreen} />
         <Stack.Screen name="VisitRoom" component={VisitRoomScreen} />
+        <Stack.Screen name="VitalsCapture" component={VitalsCaptureScreen} />
       </Stack.Group>
-      <Stack.Screen
-        name="VitalsCapture"
-        component={VitalsCaptureScreen}
-        getId={({ params }) => params.patientId}
-      />
     </Stack.Navigator>
   );
 }

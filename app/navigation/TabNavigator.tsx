@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { VisitsScreen } from '@/app/history/VisitsScreen';
 import { HomeScreen } from '@/app/home/HomeScreen';
+import { PatientsScreen } from '@/app/patients/PatientsScreen';
 import { SettingsScreen } from '@/app/settings/SettingsScreen';
 import { useIsTablet } from '@/hooks/useIsTablet';
 
@@ -18,6 +19,7 @@ export function TabNavigator() {
       screenOptions={{ headerShown: false, tabBarPosition: isTablet ? 'left' : 'bottom' }}
     >
       <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Patients" component={PatientsScreen} />
       <Tab.Screen name="Visits" component={VisitsScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>

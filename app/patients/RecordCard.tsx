@@ -1,5 +1,5 @@
 import { Children, type ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
@@ -9,7 +9,6 @@ interface RecordCardProps {
   title: string;
   /** Shown when there are no children. */
   emptyText?: string;
-  style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
@@ -17,11 +16,10 @@ interface RecordCardProps {
 export function RecordCard({
   title,
   emptyText = translate('patients.noneRecorded'),
-  style,
   children,
 }: RecordCardProps) {
   return (
-    <Card style={style}>
+    <Card style={styles.card}>
       <Text role="heading" variant="overline">
         {title}
       </Text>
@@ -29,3 +27,8 @@ export function RecordCard({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // Matches the height of a card in the neighboring column.
+  card: { flexGrow: 1 },
+});

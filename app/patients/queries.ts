@@ -40,10 +40,14 @@ export function useRecentPatients() {
   });
 }
 
+export function getChartKey(patientId: string) {
+  return [...queryKeys.patient(patientId), 'chart'];
+}
+
 export function usePatientChart(patientId: string) {
   const { api } = useSession();
   return useQuery({
-    queryKey: [...queryKeys.patient(patientId), 'chart'],
+    queryKey: getChartKey(patientId),
     queryFn: async ({ client }) => {
       const chart = await api.get('/patients/{id}/chart', { path: { id: patientId } });
       // The server derives the recent patients from chart views.
@@ -78,4 +82,10 @@ export function useSavePatient() {
     },
     onSuccess: ({ patient }) => invalidatePatient(queryClient, patient.id),
   });
+}
+
+/** Refetches the chart and its vitals trend, for pull to refresh. */
+export function useRefreshPatient(patientId: string) {
+  const queryClient = useQueryClient();
+  return () => queryClient.invalidateQueries({ queryKey: queryKeys.patient(patientId) });
 }

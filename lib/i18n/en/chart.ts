@@ -1,6 +1,5 @@
 export const chart = {
   title: 'Chart',
-  edit: 'Edit patient',
   sections: 'Chart sections',
   tabs: { vitals: 'Vitals', profile: 'Profile', notes: 'Notes' },
   actions: {
@@ -9,8 +8,6 @@ export const chart = {
     requestClinician: 'Request clinician',
     call: 'Call',
   },
-  callQueue: 'Call %{queueName} by phone?',
-  callQueueMessage: 'This dials %{phoneNumber}.',
   callRepresentative: 'Call %{name}',
   demographics: 'Demographics',
   birthDateWithAge: '%{date} (age %{age})',

@@ -1,0 +1,67 @@
+import { useState } from 'react';
+
+import { ActiveRequestCard } from '@/app/calls/ActiveRequestCard';
+import { useActiveCallRequests } from '@/app/calls/queries';
+import { EncounterList } from '@/app/encounters/EncounterList';
+import { MedicationsCard } from '@/app/patients/MedicationsCard';
+import { ProblemsCard } from '@/app/patients/ProblemsCard';
+import { VitalsOverview } from '@/app/vitals/VitalsOverview';
+import { Banner } from '@/components/Banner';
+import { PatientAlerts } from '@/components/PatientAlerts';
+import { SegmentedControl } from '@/components/SegmentedControl';
+import { useIsTablet } from '@/hooks/useIsTablet';
+import type { Chart } from '@/lib/api/types';
+import { translate } from '@/lib/i18n';
+
+import { ActionTiles } from './ActionTiles';
+import { CardColumns } from './CardColumns';
+import { ChartHero } from './ChartHero';
+import { ProfileSection } from './ProfileSection';
+import { useChartActions } from './useChartActions';
+
+const TABS = ['vitals', 'profile', 'notes'] as const;
+
+export function ChartContent({ chart }: { chart: Chart }) {
+  const { patient } = chart;
+  const isTablet = useIsTablet();
+  const [tab, setTab] = useState<(typeof TABS)[number]>('vitals');
+  const callRequests =
+    useActiveCallRequests().data?.filter(({ patientId }) => patientId === patient.id) ?? [];
+  const { actions, dialErrorMessage } = useChartActions(patient, callRequests);
+
+  return (
+    <>
+      {patient.status !== 'active' && (
+        <Banner tone="neutral" icon="info" title={translate(`patients.statuses.${patient.status}`)} />
+      )}
+      {isTablet ? (
+        <ChartHero patient={patient} actions={actions} />
+      ) : (
+        <>
+          <PatientAlerts patient={patient} />
+          <ActionTiles actions={actions} />
+        </>
+      )}
+      {dialErrorMessage !== null && <Banner tone="warning" icon="phone-off" title={dialErrorMessage} />}
+      {callRequests.map((callRequest) => (
+        <ActiveRequestCard key={callRequest.id} callRequest={callRequest} />
+      ))}
+      <SegmentedControl
+        role="tab"
+        label={translate('chart.sections')}
+        options={TABS.map((value) => ({ value, label: translate(`chart.tabs.${value}`) }))}
+        value={tab}
+        onChange={setTab}
+      />
+      {tab === 'vitals' && <VitalsOverview chart={chart} />}
+      {tab === 'vitals' && isTablet && (
+        <CardColumns>
+          <MedicationsCard patient={patient} />
+          <ProblemsCard patient={patient} />
+        </CardColumns>
+      )}
+      {tab === 'profile' && <ProfileSection patient={patient} />}
+      {tab === 'notes' && <EncounterList chart={chart} />}
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+import type { ScreenProps } from '@/app/navigation/routes';
+import { GroupLabel } from '@/components/GroupLabel';
+import { ListCard } from '@/components/ListCard';
+import { PagedList } from '@/components/PagedList';
+import { ScreenFrame } from '@/components/ScreenFrame';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { translate } from '@/lib/i18n';
+
+import { NoMatchCard } from './NoMatchCard';
+import { NoPatientsCard } from './NoPatientsCard';
+import { PatientRow } from './PatientRow';
+import { useRecentPatients } from './queries';
+import { SearchInput } from './SearchInput';
+import { usePatientSearch } from './usePatientSearch';
+
+/** Ignores the list's remembered filter, which must not hide a patient who needs a clinician. */
+export function PatientPickerScreen({ navigation }: ScreenProps<'PatientPicker'>) {
+  const recentPatients = useRecentPatients().data ?? [];
+  const { text, setText, search, query, hasNoPatients } = usePatientSearch();
+
+  const selectPatient = (patientId: string) => navigation.replace('RequestClinician', { patientId });
+  const recentSection = !search && recentPatients.length > 0 && (
+    <>
+      <GroupLabel title={translate('patients.picker.recent')} />
+      <ListCard>
+        {recentPatients.map((patient) => (
+          <PatientRow key={patient.id} patient={patient} onPress={() => selectPatient(patient.id)} />
+        ))}
+      </ListCard>
+      <GroupLabel title={translate('patients.picker.all')} />
+    </>
+  );
+
+  return (
+    <ScreenFrame
+      header={
+        <>
+          <ScreenHeader
+            title={translate('chart.actions.requestClinician')}
+            subtitle={translate('patients.picker.subtitle')}
+          />
+          {!hasNoPatients && <SearchInput text={text} onChange={setText} />}
+        </>
+      }
+    >
+      <PagedList
+        query={query}
+        scrollResetKey={search}
+        header={recentSection}
+        emptyState={hasNoPatients ? <NoPatientsCard /> : <NoMatchCard />}
+        renderRow={(patient) => <PatientRow patient={patient} onPress={() => selectPatient(patient.id)} />}
+      />
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,33 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
+import { Keyboard } from 'react-native';
+
+import { ChartPane } from '@/app/chart/ChartPane';
+import type { TabRoutes } from '@/app/navigation/routes';
+import { SplitPane } from '@/components/SplitPane';
+import { useIsTablet } from '@/hooks/useIsTablet';
+
+import { PatientList } from './PatientList';
+
+export function PatientsScreen({
+  route,
+  navigation: tabNavigation,
+}: BottomTabScreenProps<TabRoutes, 'Patients'>) {
+  const navigation = useNavigation();
+  const isTablet = useIsTablet();
+  const selectedPatientId = route.params?.patientId;
+
+  function openChart(patientId: string) {
+    Keyboard.dismiss();
+    if (isTablet) tabNavigation.setParams({ patientId });
+    else navigation.navigate('PatientChart', { patientId });
+  }
+
+  if (!isTablet) return <PatientList onSelect={openChart} />;
+  return (
+    <SplitPane
+      list={<PatientList selectedPatientId={selectedPatientId} onSelect={openChart} />}
+      detail={<ChartPane patientId={selectedPatientId} />}
+    />
+  );
+}

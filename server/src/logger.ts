@@ -5,7 +5,7 @@ import type { Config } from './config';
 // An allowlist: errors carry request bodies, query parameters and row values in their other properties.
 function serializeError(error: unknown): object {
   if (!(error instanceof Error)) return { type: typeof error };
-  const stack = error.stack?.split('\n').filter((line) => line.startsWith('    at '));
+  const stack = error.stack?.replace(error.message, '').split('\n').slice(1);
   if (error instanceof pg.DatabaseError) {
     // Even the message can quote a value, as in `invalid input syntax for type date: "..."`.
     const { code, routine, table, column, constraint } = error;

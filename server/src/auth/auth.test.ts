@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { afterAll, expect, test, vi } from 'vitest';
 import { GENERATED_USER_PASSWORD as password } from '../../dev/records';
 import { createApiClient } from '../../test/apiClient';
+import { buildError, FORBIDDEN, UNAUTHENTICATED } from '../../test/expectedErrors';
 import { createTestOrganization } from '../../test/testOrganization';
 import { startTestServer } from '../../test/testServer';
 import type { LoginResponse } from './schemas';
@@ -10,8 +11,7 @@ const server = await startTestServer({ environment: { SESSION_TTL_HOURS: '1' } }
 afterAll(() => server.stop());
 
 const anonymous = createApiClient(server.url);
-const UNAUTHENTICATED = { status: 401, body: { code: 'unauthenticated' } };
-const INVALID_CREDENTIALS = { status: 401, body: { code: 'invalid_credentials' } };
+const INVALID_CREDENTIALS = buildError(401, 'invalid_credentials');
 
 function logIn(email: string): Promise<LoginResponse> {
   return anonymous.post('/auth/login', { email, password });
@@ -74,7 +74,7 @@ test('a role change applies to an existing session at once', async () => {
     db.updateTable('users').set({ role: 'caregiver' }).where('id', '=', admin.id).execute(),
   );
 
-  expect(await admin.send('GET', '/users')).toMatchObject({ status: 403, body: { code: 'forbidden' } });
+  expect(await admin.send('GET', '/users')).toMatchObject(FORBIDDEN);
 });
 
 test('an unknown token is refused', async () => {

@@ -1,4 +1,5 @@
 import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import { ValidationError } from '../errors';
 import type { DB } from './types.generated';
 
 export interface PageQuery {
@@ -36,6 +37,10 @@ export async function loadPage<Schema, Table extends keyof Schema, Row extends {
   }
 
   const rows = await pageQuery.execute();
+  if (cursor !== undefined && rows.length === 0) {
+    const cursorRow = await query.where(idColumn, '=', cursor).executeTakeFirst();
+    if (!cursorRow) throw new ValidationError({ cursor: 'Must be the nextCursor of a page of this list' });
+  }
   const items = rows.slice(0, limit);
   return { items, nextCursor: rows.length > limit ? (items.at(-1)?.id ?? null) : null };
 }

@@ -14,7 +14,7 @@ export const timestampSchema = z.iso.datetime();
 export const inputTimestampSchema = z.iso
   .datetime({ offset: true, abort: true })
   .transform((text) => new Date(text))
-  .refine((date) => date.getTime() >= 0, 'Must not be before 1970');
+  .refine((date) => date.getTime() >= 0 && date.getUTCFullYear() <= 9999, 'Must be from 1970 to 9999');
 
 /** Trimmed text that must not be empty. */
 export function createTextSchema(maxLength: number) {

@@ -1,4 +1,5 @@
 // Starts the development server and Metro. When either exits or a signal arrives, both stop.
+// package.json runs this with `exec`: npm forwards SIGTERM only to its shell, and dash does not pass it on.
 import { concurrently } from 'concurrently';
 
 import accounts from '@/dev/accounts.json';
@@ -10,7 +11,7 @@ const accountLines = accounts.map(({ role, email, password }) => `  ${role.padEn
 
 console.log(`Tendline
 
-  Phone      open the development client and scan the QR code, or enter port ${metroPort} of this computer
+  Phone      scan the QR code, or enter http://<this computer>:${metroPort} in the development client
   Browser    http://localhost:${metroPort}
   API        http://localhost:${apiPort}
 

@@ -1,6 +1,7 @@
 import { insertAuditEvent } from '../src/audit/service';
 import type { OrganizationContext, RequestContext } from '../src/context';
 import type { Patient } from '../src/patients/schemas';
+import { insertCallHistory } from './demo/calls';
 import { insertNotes } from './demo/notes';
 import { findPatientByMrn, insertResidents } from './demo/patients';
 import { MAPLE_GROVE_RESIDENTS, OAK_TERRACE_RESIDENTS, RIVERBEND_RESIDENTS } from './demo/residents';
@@ -41,7 +42,6 @@ async function insertChartViews(context: RequestContext, patients: Patient[]): P
 /** Three facilities in two states, with 60 fictional patients and two weeks of history that end now. */
 export async function populateDemoOrganization(context: OrganizationContext): Promise<SeededOrganization> {
   const { mapleGrove, oakTerrace, riverbend } = await insertFacilities(context);
-  const facilityIds = [mapleGrove.id, oakTerrace.id, riverbend.id];
   const staff = await insertStaff(context, [mapleGrove.id, oakTerrace.id]);
   const riverbendCaregiver = await insertUser(context, {
     role: 'caregiver',
@@ -57,8 +57,9 @@ export async function populateDemoOrganization(context: OrganizationContext): Pr
     facilityIds: [oakTerrace.id],
   });
   const queues = await insertDemoQueues(context, {
-    facilityIds,
-    clinicianIds: [...staff.clinicians, staff.unlicensedClinician, ohioClinician].map(({ id }) => id),
+    night: [staff.clinicians[0].id, staff.unlicensedClinician.id],
+    backup: [staff.clinicians[1].id, ohioClinician.id],
+    weekday: [ohioClinician.id],
   });
 
   const caregiver = await createUserContext(context, staff.caregivers[0].id);
@@ -74,6 +75,7 @@ export async function populateDemoOrganization(context: OrganizationContext): Pr
     riverbend.id,
     RIVERBEND_RESIDENTS,
   );
+  await insertCallHistory({ caregiver, clinician }, patients, queues.backup.id);
   await insertNotes(caregiver, clinician, patients);
   await insertChartViews(caregiver, patients);
 

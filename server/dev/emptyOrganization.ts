@@ -10,7 +10,6 @@ export async function populateEmptyOrganization(context: OrganizationContext): P
   const staff = await insertStaff(context, [facility.id]);
   const [primaryClinician, backupClinician] = staff.clinicians;
   const queues = await insertTestQueues(context, {
-    facilityId: facility.id,
     primaryMemberIds: [primaryClinician.id, staff.unlicensedClinician.id],
     backupMemberIds: [backupClinician.id],
   });

@@ -1,67 +1,68 @@
 import type { OrganizationContext } from '../src/context';
+import type { QueueSettings } from '../src/queues/schemas';
 import type { SeededOrganization } from './seededOrganization';
 
 const FALLBACK_PHONE = '+16145550199';
+const ON_CALL_PHYSICIAN_PHONE = '+16145550132';
 
-interface QueueFields {
-  name: string;
-  memberIds: string[];
-  escalation?: { afterSec: number; toQueueId: string | null; toPhone: string | null }[];
-  defaultForFacilityIds?: string[];
-}
+type QueueFields = Pick<QueueSettings, 'name' | 'memberIds'> & Partial<QueueSettings>;
 
-async function insertQueue({ db }: OrganizationContext, fields: QueueFields) {
-  const { name, memberIds, escalation = [], defaultForFacilityIds = [] } = fields;
+async function insertQueue(
+  { db }: OrganizationContext,
+  { name, memberIds, escalation = [], hours }: QueueFields,
+) {
   const queue = await db
     .insertInto('callQueues')
-    .values({ name, escalation: JSON.stringify(escalation), fallbackPhone: FALLBACK_PHONE })
+    .values({
+      name,
+      escalation: JSON.stringify(escalation),
+      hours: hours && JSON.stringify(hours),
+      fallbackPhone: FALLBACK_PHONE,
+    })
     .returning(['id', 'name'])
     .executeTakeFirstOrThrow();
   await db
     .insertInto('callQueueMembers')
     .values(memberIds.map((userId) => ({ queueId: queue.id, userId })))
     .execute();
-  for (const facilityId of defaultForFacilityIds) {
-    await db
-      .updateTable('facilities')
-      .set({ defaultQueueId: queue.id })
-      .where('id', '=', facilityId)
-      .execute();
-  }
   return queue;
+}
+
+async function setDefaultQueue({ db }: OrganizationContext, defaultQueueId: string): Promise<void> {
+  await db.updateTable('facilities').set({ defaultQueueId }).execute();
 }
 
 export async function insertTestQueues(
   context: OrganizationContext,
-  options: { facilityId: string; primaryMemberIds: string[]; backupMemberIds: string[] },
+  { primaryMemberIds, backupMemberIds }: { primaryMemberIds: string[]; backupMemberIds: string[] },
 ): Promise<SeededOrganization['queues']> {
-  return {
-    primary: await insertQueue(context, {
-      name: 'On-call clinicians',
-      memberIds: options.primaryMemberIds,
-      defaultForFacilityIds: [options.facilityId],
-    }),
-    backup: await insertQueue(context, { name: 'Backup physicians', memberIds: options.backupMemberIds }),
-  };
+  const primary = await insertQueue(context, { name: 'On-call clinicians', memberIds: primaryMemberIds });
+  const backup = await insertQueue(context, { name: 'Backup physicians', memberIds: backupMemberIds });
+  await setDefaultQueue(context, primary.id);
+  return { primary, backup };
 }
 
-/** The clinicians are dealt to the two queues in turn, starting with the primary one. */
 export async function insertDemoQueues(
   context: OrganizationContext,
-  { facilityIds, clinicianIds }: { facilityIds: string[]; clinicianIds: string[] },
+  memberIds: { night: string[]; backup: string[]; weekday: string[] },
 ): Promise<SeededOrganization['queues']> {
-  const backup = await insertQueue(context, {
-    name: 'Backup physicians',
-    memberIds: clinicianIds.filter((_, index) => index % 2 === 1),
-  });
+  const backup = await insertQueue(context, { name: 'Backup physicians', memberIds: memberIds.backup });
   const primary = await insertQueue(context, {
-    name: 'On-call clinicians',
-    memberIds: clinicianIds.filter((_, index) => index % 2 === 0),
+    name: 'Night coverage',
+    memberIds: memberIds.night,
     escalation: [
       { afterSec: 60, toQueueId: backup.id, toPhone: null },
-      { afterSec: 60, toQueueId: null, toPhone: '+16145550132' },
+      { afterSec: 60, toQueueId: null, toPhone: ON_CALL_PHYSICIAN_PHONE },
     ],
-    defaultForFacilityIds: facilityIds,
   });
+  await insertQueue(context, {
+    name: 'Weekday wound care',
+    memberIds: memberIds.weekday,
+    hours: {
+      timezone: 'America/New_York',
+      intervals: [1, 2, 3, 4, 5].map((day) => ({ day, start: '08:00', end: '17:00' })),
+    },
+  });
+  await setDefaultQueue(context, primary.id);
   return { primary, backup };
 }

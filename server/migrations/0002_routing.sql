@@ -157,13 +157,13 @@ create table notifications (
   call_request_id uuid not null,
   created_at timestamptz not null,
   read_at timestamptz,
+  -- A request that escalates again, or rings the same clinician again, renews its notification.
+  unique (call_request_id, user_id, type),
   foreign key (org_id, user_id) references users (org_id, id),
   foreign key (org_id, call_request_id) references call_requests (org_id, id)
 );
 create index on notifications (user_id, created_at, id);
 create index on notifications (user_id) where read_at is null;
--- One request can ring the same clinician many times.
-create unique index on notifications (call_request_id, user_id) where type = 'offer_missed';
 call enable_tenant_isolation('notifications', 'select, insert, update');
 
 create table push_tokens (

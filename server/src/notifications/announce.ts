@@ -44,7 +44,7 @@ async function insertNotifications(
     insert into notifications (user_id, type, call_request_id, created_at)
     select *, ${context.clock.now()}::timestamptz from json_to_recordset(${JSON.stringify(notifications)})
       as notification ("userId" uuid, type notification_type, "callRequestId" uuid)
-    on conflict do nothing
+    on conflict (call_request_id, user_id, type) do update set created_at = excluded.created_at, read_at = null
   `.execute(context.db);
   const userIds = notifications.map(({ userId }) => userId);
   context.afterCommit(() => context.events.emit('notificationsCreated', { userIds }));

@@ -3,6 +3,7 @@ import { Portal, useTheme } from 'react-native-paper';
 
 import type { AppTheme } from '@/constants/theme';
 
+import { CallAlertHost } from './calls/alerts/CallAlertHost';
 import { navigationRef } from './navigation/navigationRef';
 import { StackNavigator } from './navigation/StackNavigator';
 import { useCacheInvalidation } from './session/useCacheInvalidation';
@@ -15,10 +16,12 @@ export function SignedInApp() {
 
   return (
     <NavigationContainer ref={navigationRef} theme={theme.navigation} documentTitle={{ enabled: false }}>
-      {/* Sheets and dialogs render here, where they can read the session. */}
-      <Portal.Host>
-        <StackNavigator />
-      </Portal.Host>
+      <CallAlertHost>
+        {/* Sheets and dialogs render here, where they can read the session. */}
+        <Portal.Host>
+          <StackNavigator />
+        </Portal.Host>
+      </CallAlertHost>
     </NavigationContainer>
   );
 }

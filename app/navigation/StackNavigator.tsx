@@ -1,6 +1,9 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { PatientChartScreen } from '@/app/chart/PatientChartScreen';
+import { CallFacilityScreen } from '@/app/calls/facility/CallFacilityScreen';
+import { RequestClinicianScreen } from '@/app/calls/request/RequestClinicianScreen';
+import { CallStatusScreen } from '@/app/calls/status/CallStatusScreen';
 import { EncounterScreen } from '@/app/encounters/EncounterScreen';
 import { NewEncounterScreen } from '@/app/encounters/NewEncounterScreen';
 import { PatientFormScreen } from '@/app/patients/form/PatientFormScreen';
@@ -33,6 +36,9 @@ export function StackNavigator() {
         <Stack.Screen name="PatientPicker" component={PatientPickerScreen} />
         <Stack.Screen name="NewEncounter" component={NewEncounterScreen} />
         <Stack.Screen name="Encounter" component={EncounterScreen} />
+        <Stack.Screen name="RequestClinician" component={RequestClinicianScreen} />
+        <Stack.Screen name="CallFacility" component={CallFacilityScreen} />
+        <Stack.Screen name="CallStatus" component={CallStatusScreen} />
         <Stack.Screen name="VisitRoom" component={VisitRoomScreen} />
         <Stack.Screen name="VitalsCapture" component={VitalsCaptureScreen} />
       </Stack.Group>

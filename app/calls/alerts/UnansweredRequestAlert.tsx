@@ -1,0 +1,67 @@
+import { useEffect, useEffectEvent } from 'react';
+
+import { Button } from '@/components/Button';
+import type { CallRequest } from '@/lib/api/types';
+import { describeCallStatus, formatCallHeadline } from '@/lib/calls/describeCallStatus';
+import { joinDetails } from '@/lib/format/text';
+import { translate } from '@/lib/i18n';
+import { formatListName } from '@/lib/patients/formatPatient';
+
+import { openCallStatus, useViewedRequestId } from '../callNavigation';
+import { EmergencyBanner } from '../EmergencyBanner';
+import { NoticeSheet } from '../NoticeSheet';
+import { useRinger } from './useRinger';
+
+const SHEET_RING_DURATION_MS = 30_000;
+const STATUS_SCREEN_RING_DURATION_MS = 4_000;
+
+interface UnansweredRequestAlertProps {
+  callRequest: CallRequest;
+  onClose: () => void;
+}
+
+/** Tells the requester that their request was missed, or that it now needs a telephone call. */
+export function UnansweredRequestAlert(props: UnansweredRequestAlertProps) {
+  const isViewed = useViewedRequestId() === props.callRequest.id;
+  return isViewed ? <StatusScreenRing {...props} /> : <UnansweredRequestSheet {...props} />;
+}
+
+/** The status screen already says what happened, but its user may be looking at the patient. */
+function StatusScreenRing({ onClose }: UnansweredRequestAlertProps) {
+  useRinger();
+  const close = useEffectEvent(onClose);
+  useEffect(() => {
+    const timer = setTimeout(() => close(), STATUS_SCREEN_RING_DURATION_MS);
+    return () => {
+      clearTimeout(timer);
+      close();
+    };
+  }, []);
+  return null;
+}
+
+function UnansweredRequestSheet({ callRequest, onClose }: UnansweredRequestAlertProps) {
+  const { id, patient, reason, urgency, direction } = callRequest;
+  const { icon, tone } = describeCallStatus(callRequest);
+  useRinger(SHEET_RING_DURATION_MS);
+
+  return (
+    <NoticeSheet
+      icon={icon}
+      tone={tone}
+      title={formatCallHeadline(callRequest)}
+      detail={joinDetails(patient && formatListName(patient), reason)}
+      onClose={onClose}
+    >
+      {direction === 'site_to_clinician' && <EmergencyBanner urgency={urgency} patient={patient} />}
+      <Button
+        label={translate('calls.actions.viewRequest')}
+        onPress={() => {
+          onClose();
+          openCallStatus(id);
+        }}
+      />
+      <Button variant="secondary" label={translate('common.notNow')} onPress={onClose} />
+    </NoticeSheet>
+  );
+}

@@ -1,0 +1,58 @@
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+
+import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useIsInForeground } from '@/hooks/useIsInForeground';
+import type { CallRequest } from '@/lib/api/types';
+import { getCallAlerts } from '@/lib/calls/callAlerts';
+import { isActionAllowed } from '@/lib/calls/callStage';
+import { getServerNow } from '@/lib/calls/serverClock';
+
+import { openVisitRoom, useOpenVisitId, useViewedRequestId } from '../callNavigation';
+
+/**
+ * The one alert that interrupts the user now. Opens the visit room instead when the app starts during a
+ * call, and when a request is accepted while its status is on screen.
+ */
+export function useCallAlert(callRequests: CallRequest[] | undefined) {
+  const user = useCurrentUser();
+  const isInForeground = useIsInForeground();
+  const viewedRequestId = useViewedRequestId();
+  const openVisitId = useOpenVisitId();
+  const alerts = getCallAlerts(callRequests ?? [], user.id);
+
+  // Null until the first response. What was missed before the app started is on Home, and does not ring.
+  const [dismissedKeys, setDismissedKeys] = useState<string[] | null>(null);
+  if (dismissedKeys === null && callRequests) {
+    setDismissedKeys(alerts.filter(({ kind }) => kind === 'missed').map(({ key }) => key));
+  }
+  const dismissAlert = useCallback((key: string) => setDismissedKeys((keys) => [...(keys ?? []), key]), []);
+
+  const hasLoaded = callRequests !== undefined;
+  const resumeCall = useEffectEvent(() => {
+    const ongoingCall = callRequests?.find((item) => isActionAllowed(item, 'join'));
+    if (ongoingCall) openVisitRoom(ongoingCall.id);
+  });
+  useEffect(() => resumeCall(), [hasLoaded]);
+
+  const alert = alerts.find(({ key }) => dismissedKeys?.includes(key) === false);
+  const key = alert?.key;
+  const expiresAt = alert?.expiresAt;
+  useEffect(() => {
+    if (!key || !expiresAt) return;
+    const timer = setTimeout(() => dismissAlert(key), Date.parse(expiresAt) - getServerNow());
+    return () => clearTimeout(timer);
+  }, [key, expiresAt, dismissAlert]);
+
+  const joinId = alert?.kind === 'join' ? alert.callRequest.id : null;
+  const hasJoined = alert?.callRequest.id === openVisitId && joinId !== null;
+  // Otherwise the alert would come back for a user who leaves the room before the call connects.
+  if (hasJoined && key) dismissAlert(key);
+
+  // The camera cannot start in the background, where the push notification rings instead.
+  const shouldJoin = joinId !== null && joinId === viewedRequestId && !openVisitId && isInForeground;
+  useEffect(() => {
+    if (shouldJoin) openVisitRoom(joinId);
+  }, [shouldJoin, joinId]);
+
+  return { alert: shouldJoin ? undefined : alert, dismissAlert };
+}

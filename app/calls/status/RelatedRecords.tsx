@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { IconTile } from '@/components/IconTile';
+import { ListCard } from '@/components/ListCard';
+import { ListRow } from '@/components/ListRow';
+import type { CallRequest } from '@/lib/api/types';
+import { joinDetails } from '@/lib/format/text';
+import { translate } from '@/lib/i18n';
+import { formatLocation } from '@/lib/patients/formatPatient';
+
+/** Links to the note and the chart, for a user who may see the patient. */
+export function RelatedRecords({ callRequest }: { callRequest: CallRequest }) {
+  const navigation = useNavigation();
+  const { patient, encounterId, facility, status } = callRequest;
+  if (!patient) return null;
+
+  return (
+    <ListCard>
+      {encounterId && status === 'completed' && (
+        <ListRow
+          title={translate('calls.actions.openNote')}
+          subtitle={translate('calls.status.noteHint')}
+          leading={<IconTile icon="file-text" />}
+          onPress={() => navigation.navigate('Encounter', { encounterId })}
+        />
+      )}
+      <ListRow
+        title={translate('calls.actions.openChart')}
+        subtitle={joinDetails(facility.name, formatLocation(patient))}
+        leading={<IconTile icon="user" />}
+        onPress={() => navigation.navigate('PatientChart', { patientId: patient.id })}
+      />
+    </ListCard>
+  );
+}

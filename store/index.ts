@@ -12,7 +12,7 @@ import { profileSlice } from './profileSlice';
 /** Raise it, and give `persistReducer` a migration, when the shape of a released slice changes. */
 const STORAGE_VERSION = 1;
 
-const rootReducer = combineSlices(noteDraftsSlice, profileSlice);
+const rootReducer = combineSlices(noteDraftsSlice, profileSlice, patientFilterSlice);
 
 export type RootState = ReturnType<typeof rootReducer>;
 

@@ -6,6 +6,7 @@ import type { AppTheme } from '@/constants/theme';
 import { CallAlertHost } from './calls/alerts/CallAlertHost';
 import { navigationRef } from './navigation/navigationRef';
 import { StackNavigator } from './navigation/StackNavigator';
+import { usePushRegistration } from './notifications/usePushRegistration';
 import { useCacheInvalidation } from './session/useCacheInvalidation';
 import { useProfileSync } from './session/useProfileSync';
 
@@ -13,6 +14,7 @@ export function SignedInApp() {
   const theme = useTheme<AppTheme>();
   useCacheInvalidation();
   useProfileSync();
+  usePushRegistration();
 
   return (
     <NavigationContainer ref={navigationRef} theme={theme.navigation} documentTitle={{ enabled: false }}>

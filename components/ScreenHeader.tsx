@@ -12,14 +12,24 @@ interface ScreenHeaderProps {
   title: string;
   subtitle?: string;
   trailing?: ReactNode;
+  /** Turn off in a detail pane, whose list has the back button. */
+  hasBackButton?: boolean;
+  /** Replaces leaving the screen. */
+  onBack?: () => void;
 }
 
 /** The header of a pushed screen, with its back button. */
-export function ScreenHeader({ title, subtitle, trailing }: ScreenHeaderProps) {
+export function ScreenHeader({ title, subtitle, trailing, hasBackButton = true, onBack }: ScreenHeaderProps) {
   const navigation = useNavigation();
   return (
     <Row gap={12}>
-      <IconButton icon="chevron-left" label={translate('common.back')} onPress={() => navigation.goBack()} />
+      {hasBackButton && (
+        <IconButton
+          icon="chevron-left"
+          label={translate('common.back')}
+          onPress={onBack ?? (() => navigation.goBack())}
+        />
+      )}
       <View style={styles.text}>
         <Text role="heading" variant="subheading">
           {title}

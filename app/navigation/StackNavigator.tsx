@@ -1,11 +1,14 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { QueueEditorScreen } from '@/app/admin/QueueEditorScreen';
+import { QueueListScreen } from '@/app/admin/QueueListScreen';
 import { PatientChartScreen } from '@/app/chart/PatientChartScreen';
 import { CallFacilityScreen } from '@/app/calls/facility/CallFacilityScreen';
 import { RequestClinicianScreen } from '@/app/calls/request/RequestClinicianScreen';
 import { CallStatusScreen } from '@/app/calls/status/CallStatusScreen';
 import { EncounterScreen } from '@/app/encounters/EncounterScreen';
 import { NewEncounterScreen } from '@/app/encounters/NewEncounterScreen';
+import { NotificationsScreen } from '@/app/notifications/NotificationsScreen';
 import { PatientFormScreen } from '@/app/patients/form/PatientFormScreen';
 import { PatientPickerScreen } from '@/app/patients/PatientPickerScreen';
 import { OngoingVisitLayout } from '@/app/visit/OngoingVisitLayout';
@@ -41,6 +44,9 @@ export function StackNavigator() {
         <Stack.Screen name="CallStatus" component={CallStatusScreen} />
         <Stack.Screen name="VisitRoom" component={VisitRoomScreen} />
         <Stack.Screen name="VitalsCapture" component={VitalsCaptureScreen} />
+        <Stack.Screen name="Notifications" component={NotificationsScreen} />
+        <Stack.Screen name="QueueList" component={QueueListScreen} />
+        <Stack.Screen name="QueueEditor" component={QueueEditorScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );

@@ -1,7 +1,9 @@
 import { accountRoutes } from './accounts';
 import { callRoutes } from './calls';
 import { encounterRoutes } from './encounters';
+import { notificationRoutes } from './notifications';
 import { patientRoutes } from './patients';
+import { queueRoutes } from './queues';
 import { visitRoutes } from './visit';
 import { vitalRoutes } from './vitals';
 
@@ -9,7 +11,9 @@ export const fakeRoutes = [
   ...accountRoutes,
   ...callRoutes,
   ...encounterRoutes,
+  ...notificationRoutes,
   ...patientRoutes,
+  ...queueRoutes,
   ...visitRoutes,
   ...vitalRoutes,
 ];

@@ -7,10 +7,10 @@ export const notifications = {
   emptyTitle: 'No notifications',
   emptyMessage: 'When a call is missed or a request is escalated, you will see it here.',
   types: {
-    request_missed: 'No clinician answered',
+    request_missed: 'No one answered',
     request_escalated: 'Request escalated',
     offer_missed: 'You missed a call',
-    site_call_missed: 'Call to facility not answered',
+    site_call_missed: 'Missed call from a clinician',
   },
   deniedTitle: 'Notifications are off',
   deniedMessage: 'Calls will not ring while Tendline is closed.',

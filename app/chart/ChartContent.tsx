@@ -27,7 +27,7 @@ export function ChartContent({ chart }: { chart: Chart }) {
   const [tab, setTab] = useState<(typeof TABS)[number]>('vitals');
   const callRequests =
     useActiveCallRequests().data?.filter(({ patientId }) => patientId === patient.id) ?? [];
-  const { actions, dialErrorMessage } = useChartActions(patient, callRequests);
+  const { actions, dialErrorMessage } = useChartActions(patient);
 
   return (
     <>

@@ -5,7 +5,7 @@ import { useFacilities, useIsReadOnly } from '@/app/organization/queries';
 import type { IconName } from '@/components/Icon';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useDialer } from '@/hooks/useDialer';
-import type { CallRequest, Patient } from '@/lib/api/types';
+import type { Patient } from '@/lib/api/types';
 import { translate } from '@/lib/i18n';
 
 export interface ChartAction {
@@ -22,16 +22,13 @@ function useFallbackPhone(facilityId: string): string | null {
   return defaultQueue?.fallbackPhone ?? null;
 }
 
-/** What the user's role can do for the patient. `callRequests` are the patient's active ones. */
-export function useChartActions({ id: patientId, facilityId }: Patient, callRequests: CallRequest[]) {
+/** What the user's role can do for the patient. */
+export function useChartActions({ id: patientId, facilityId }: Patient) {
   const navigation = useNavigation();
   const { role } = useCurrentUser();
   const isReadOnly = useIsReadOnly();
   const fallbackPhone = useFallbackPhone(facilityId);
   const { dialNumber, errorMessage } = useDialer();
-  const openRequest = callRequests.find(
-    ({ direction, endedAt }) => direction === 'site_to_clinician' && endedAt === null,
-  );
 
   const actions: ChartAction[] = [
     {
@@ -62,10 +59,7 @@ export function useChartActions({ id: patientId, facilityId }: Patient, callRequ
       label: translate('chart.actions.requestClinician'),
       icon: 'video',
       isPrimary: true,
-      onPress: () =>
-        openRequest
-          ? navigation.navigate('CallStatus', { callRequestId: openRequest.id })
-          : navigation.navigate('RequestClinician', { patientId }),
+      onPress: () => navigation.navigate('RequestClinician', { patientId }),
     });
     if (fallbackPhone) {
       actions.push({

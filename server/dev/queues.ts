@@ -7,7 +7,7 @@ const ON_CALL_PHYSICIAN_PHONE = '+16145550132';
 
 type QueueFields = Pick<QueueSettings, 'name' | 'memberIds'> & Partial<QueueSettings>;
 
-async function insertQueue(
+export async function insertQueue(
   { db }: OrganizationContext,
   { name, memberIds, escalation = [], hours }: QueueFields,
 ) {

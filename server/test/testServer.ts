@@ -24,7 +24,7 @@ export interface TestServerOptions {
   dependencies?: Partial<Omit<ServerDependencies, 'clock' | 'logger'>>;
 }
 
-function createTestClock(): TestClock {
+export function createTestClock(): TestClock {
   let offsetMs = 0;
   return {
     now: () => new Date(Date.now() + offsetMs),

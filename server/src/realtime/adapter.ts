@@ -20,7 +20,8 @@ export function createSocketAdapter({ config, logger }: BaseContext) {
   });
 
   const listening = new Promise<void>((resolve) => {
-    pool.once('acquire', (client) => client.once('drain', resolve));
+    // The adapter stores its client, and so can release it, only after the LISTEN query has resolved.
+    pool.once('acquire', (client) => client.once('drain', () => setImmediate(resolve)).once('end', resolve));
   });
   const adapter = createAdapter(pool, {
     payloadThreshold: PAYLOAD_THRESHOLD,

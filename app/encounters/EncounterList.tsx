@@ -57,7 +57,8 @@ export function EncounterList({ chart }: { chart: Chart }) {
             leading={<IconTile icon={reason ? 'video' : 'file-text'} tone={ENCOUNTER_TONES[status]} />}
             title={reason ?? templateName}
             subtitle={joinDetails(formatDateTime(createdAt), signedByName ?? createdByName)}
-            trailing={<EncounterStatusTag status={status} />}
+            titleTag={<EncounterStatusTag status={status} />}
+            trailing={false}
             onPress={() => navigation.navigate('Encounter', { encounterId: id })}
           />
         ))}

@@ -9,9 +9,10 @@ import { ScreenFrame } from '@/components/ScreenFrame';
 import { StateCard } from '@/components/StateCard';
 import { TabHeader } from '@/components/TabHeader';
 import { Tag } from '@/components/Tag';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
 import type { CallRequest } from '@/lib/api/types';
 import { describeCallStatus } from '@/lib/calls/describeCallStatus';
-import { joinDetails } from '@/lib/format/text';
+import { formatUserName, joinDetails } from '@/lib/format/text';
 import { formatDateTime } from '@/lib/format/time';
 import { translate } from '@/lib/i18n';
 import { formatListName } from '@/lib/patients/formatPatient';
@@ -37,14 +38,17 @@ export function VisitsScreen() {
 
 function VisitRow({ callRequest }: { callRequest: CallRequest }) {
   const navigation = useNavigation();
-  const { id, patient, facility, reason, createdAt } = callRequest;
+  const user = useCurrentUser();
+  const { id, patient, facility, reason, createdAt, requester, acceptedByUser } = callRequest;
+  const counterpart = requester.id === user.id ? acceptedByUser : requester;
   const { label, tone, icon } = describeCallStatus(callRequest);
   return (
     <ListRow
       leading={<IconTile icon={icon} tone={tone} />}
       title={patient ? formatListName(patient) : facility.name}
-      subtitle={joinDetails(formatDateTime(createdAt), reason)}
-      trailing={<Tag tone={tone} label={label} />}
+      titleTag={<Tag tone={tone} label={label} />}
+      subtitle={`${reason}\n${joinDetails(formatDateTime(createdAt), counterpart && formatUserName(counterpart))}`}
+      trailing={false}
       onPress={() => navigation.navigate('CallStatus', { callRequestId: id })}
     />
   );

@@ -14,7 +14,7 @@ export const home = {
   disconnectedDetail: 'Calls cannot ring here until Tendline reconnects.',
   openRequests: 'Open requests',
   noOpenRequests: 'No open requests',
-  noOpenRequestsDetail: 'A request shows here until a clinician has finished it.',
+  noOpenRequestsDetail: 'A request stays here until it ends.',
   recentPatients: 'Recent patients',
   noRecentPatients: 'Find a patient',
   noRecentPatientsDetail: 'The charts that you open show here.',

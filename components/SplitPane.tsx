@@ -4,7 +4,8 @@ import { View } from 'react-native';
 import { createStylesHook } from '@/hooks/createStylesHook';
 
 interface SplitPaneProps {
-  list: ReactNode;
+  /** Without a list, `detail` takes the whole width and stays mounted. */
+  list?: ReactNode;
   detail: ReactNode;
 }
 
@@ -13,7 +14,7 @@ export function SplitPane({ list, detail }: SplitPaneProps) {
   const styles = useStyles();
   return (
     <View style={styles.panes}>
-      <View style={styles.list}>{list}</View>
+      {list ? <View style={styles.list}>{list}</View> : null}
       <View style={styles.detail}>{detail}</View>
     </View>
   );

@@ -12,7 +12,7 @@ import { ListFooter } from './ListFooter';
 import { QueueRow } from './QueueRow';
 
 interface QueueListProps {
-  selectedQueueId: string | undefined;
+  selectedQueueId?: string;
   onSelect: (queueId: string) => void;
   onAdd: () => void;
 }

@@ -1,18 +1,16 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 
 import { useQueues } from '@/app/calls/queries';
 import type { ScreenProps } from '@/app/navigation/routes';
 import { DiscardDialog } from '@/components/DiscardDialog';
+import { SplitPane } from '@/components/SplitPane';
 import { useServices } from '@/context/ServicesContext';
-import { createStylesHook } from '@/hooks/createStylesHook';
 import { useIsTablet } from '@/hooks/useIsTablet';
 
 import { QueueEditor } from './QueueEditor';
 import { QueueList } from './QueueList';
 
 export function QueueListScreen({ navigation }: ScreenProps<'QueueList'>) {
-  const styles = useStyles();
   const { cryptography } = useServices();
   const isTablet = useIsTablet();
   const queues = useQueues().data;
@@ -30,33 +28,37 @@ export function QueueListScreen({ navigation }: ScreenProps<'QueueList'>) {
   }
 
   // A tablet that rotates or splits to the phone layout keeps its unsaved editor in place of the list.
-  const isEditorShown = isTablet || hasUnsavedInput;
+  if (!isTablet && !hasUnsavedInput) {
+    return (
+      <QueueList
+        onSelect={(queueId) => navigation.navigate('QueueEditor', { queueId })}
+        onAdd={() => navigation.navigate('QueueEditor', {})}
+      />
+    );
+  }
+
+  const list = (
+    <QueueList
+      selectedQueueId={selectedQueueId}
+      onSelect={selectQueue}
+      onAdd={() => selectQueue(cryptography.createUuid())}
+    />
+  );
+  if (!selectedQueueId) return list;
+
   return (
-    <View style={styles.panes}>
-      {!isEditorShown && (
-        <QueueList
-          selectedQueueId={undefined}
-          onSelect={(queueId) => navigation.navigate('QueueEditor', { queueId })}
-          onAdd={() => navigation.navigate('QueueEditor', {})}
-        />
-      )}
-      {isTablet && (
-        <View style={selectedQueueId ? styles.listPane : styles.onlyPane}>
-          <QueueList
-            selectedQueueId={selectedQueueId}
-            onSelect={selectQueue}
-            onAdd={() => selectQueue(cryptography.createUuid())}
+    <>
+      <SplitPane
+        list={isTablet && list}
+        detail={
+          <QueueEditor
+            key={selectedQueueId}
+            queueId={selectedQueueId}
+            hasBackButton={!isTablet}
+            onUnsavedInputChange={setHasUnsavedInput}
           />
-        </View>
-      )}
-      {isEditorShown && selectedQueueId && queues && (
-        <QueueEditor
-          key={selectedQueueId}
-          queueId={selectedQueueId}
-          hasBackButton={!isTablet}
-          onUnsavedInputChange={setHasUnsavedInput}
-        />
-      )}
+        }
+      />
       {blockedQueueId && (
         <DiscardDialog
           onConfirm={() => {
@@ -66,12 +68,6 @@ export function QueueListScreen({ navigation }: ScreenProps<'QueueList'>) {
           onCancel={() => setBlockedQueueId(undefined)}
         />
       )}
-    </View>
+    </>
   );
 }
-
-const useStyles = createStylesHook((colors) => ({
-  panes: { flex: 1, flexDirection: 'row' },
-  listPane: { width: '42%', maxWidth: 440, borderRightWidth: 1, borderRightColor: colors.divider },
-  onlyPane: { flex: 1 },
-}));

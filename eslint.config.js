@@ -85,7 +85,7 @@ module.exports = defineConfig([
     files: TYPESCRIPT_FILES,
     extends: [tseslint.configs.recommendedTypeChecked],
     languageOptions: {
-      parserOptions: { project: ['tsconfig.json', 'server/tsconfig.json'], tsconfigRootDir: __dirname },
+      parserOptions: { project: 'tsconfig.json', tsconfigRootDir: __dirname },
     },
     settings: { 'import/resolver': { typescript: { project: path.join(__dirname, 'tsconfig.json') } } },
     rules: {
@@ -116,6 +116,11 @@ module.exports = defineConfig([
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones: IMPORT_ZONES }],
       'no-restricted-syntax': ['error', DOUBLE_CAST_RESTRICTION, ...ENVIRONMENT_SWITCH_RESTRICTIONS],
     },
+  },
+  {
+    // `npm run lint` checks the server in a second process, so that one heap holds one TypeScript program.
+    files: ['server/**/*.ts'],
+    languageOptions: { parserOptions: { project: 'server/tsconfig.json' } },
   },
   {
     files: ['dev/index.tsx'],

@@ -8,7 +8,7 @@ test('an admin adds a night queue, clears its gaps in coverage and reopens it', 
   const { admin, clinicians, unlicensedClinician, queues } = organization;
   const page = await openApp(admin);
   const stateWarning = page.getByText(/^No member is licensed in Ohio/);
-  const hoursWarning = page.getByText(/^Every day, 7 AM to 7 PM\./);
+  const hoursWarning = page.getByText('• Every day, 7 AM to 7 PM');
   await openQueueList(page);
   await getButton(page, 'Add queue').click();
   await page.getByLabel('Queue name').fill('Night coverage');

@@ -24,13 +24,13 @@ export function UnlicensedStateWarnings({ coverage }: { coverage: QueueCoverage 
 
 export function UncoveredHoursWarning({ coverage }: { coverage: QueueCoverage }) {
   if (coverage.uncoveredHours.length === 0) return null;
-  const hours = describeIntervals(joinOvernightIntervals(coverage.uncoveredHours));
+  const lines = describeIntervals(joinOvernightIntervals(coverage.uncoveredHours)).map((gap) => `• ${gap}`);
   return (
     <Banner
       tone="warning"
       icon="alert-triangle"
       title={translate('queues.coverage.uncoveredTitle')}
-      detail={translate('queues.coverage.uncoveredAdvice', { hours })}
+      detail={[...lines, translate('queues.coverage.uncoveredAdvice')].join('\n')}
     />
   );
 }

@@ -1,10 +1,12 @@
 import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 
 import { useIsReadOnly } from '@/app/organization/queries';
+import { Icon } from '@/components/Icon';
 import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
 import { SectionHeader } from '@/components/SectionHeader';
 import { TextButton } from '@/components/TextButton';
+import { useColors } from '@/hooks/useColors';
 import { translate } from '@/lib/i18n';
 import { describeHours } from '@/lib/queues/describeHours';
 import { getQueueHours, type QueueFormValues } from '@/lib/queues/queueForm';
@@ -14,6 +16,7 @@ import { HoursEditor } from './HoursEditor';
 import { useExpansion } from './useExpansion';
 
 export function HoursSection() {
+  const colors = useColors();
   const isReadOnly = useIsReadOnly();
   const { control } = useFormContext<QueueFormValues>();
   const { errors } = useFormState({ control });
@@ -42,6 +45,7 @@ export function HoursSection() {
           <ListRow
             title={describeHours(hours)}
             subtitle={hours ? getTimezoneName(hours.timezone) : translate('queues.hours.alwaysOpenDetail')}
+            trailing={!isReadOnly && <Icon name="chevron-down" color={colors.secondaryText} />}
             onPress={isReadOnly ? undefined : toggleExpansion}
           />
         </ListCard>

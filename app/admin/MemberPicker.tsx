@@ -56,7 +56,7 @@ export function MemberPicker({ onClose }: { onClose: () => void }) {
         role="checkbox"
         aria-checked={isChecked}
         isSelected={isChecked}
-        checkbox={
+        trailing={
           <Icon
             name={isChecked ? 'check-square' : 'square'}
             size={22}

@@ -1,8 +1,7 @@
-import type { ComponentProps, ReactNode } from 'react';
+import type { ComponentProps } from 'react';
 
 import { Avatar } from '@/components/Avatar';
 import { ListRow } from '@/components/ListRow';
-import { Row } from '@/components/Row';
 import { Tag } from '@/components/Tag';
 import type { Tone } from '@/constants/colors';
 import type { Schemas, User } from '@/lib/api/types';
@@ -17,26 +16,22 @@ const AVAILABILITY_TONES: Record<User['availability'], Tone> = {
 
 interface MemberRowProps extends Omit<ComponentProps<typeof ListRow>, 'title'> {
   member: Schemas['QueueMember'] & { active?: boolean };
-  /** Follows the availability tag. */
-  checkbox?: ReactNode;
 }
 
-export function MemberRow({ member, checkbox, ...props }: MemberRowProps) {
+export function MemberRow({ member, ...props }: MemberRowProps) {
   const { name, availability, licensedStates, active = true } = member;
+  const states = licensedStates.join(', ');
   return (
     <ListRow
       leading={<Avatar name={name} />}
       title={formatUserName(member)}
-      subtitle={licensedStates.join(', ') || translate('queues.members.noLicense')}
-      trailing={
-        <Row gap={10}>
-          <Tag
-            tone={active ? AVAILABILITY_TONES[availability] : 'critical'}
-            label={translate(active ? `common.availability.${availability}` : 'queues.members.deactivated')}
-          />
-          {checkbox}
-        </Row>
+      titleTag={
+        <Tag
+          tone={active ? AVAILABILITY_TONES[availability] : 'critical'}
+          label={translate(active ? `common.availability.${availability}` : 'queues.members.deactivated')}
+        />
       }
+      subtitle={translate(states ? 'queues.members.licensedIn' : 'queues.members.noLicense', { states })}
       {...props}
     />
   );

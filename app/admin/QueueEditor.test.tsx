@@ -103,7 +103,7 @@ test('warns about uncovered nights', async () => {
 
   await openQueueEditor(buildQueue({ coverage: { unlicensedStates: [], uncoveredHours } }));
 
-  expect(await screen.findByText(/^Every day, 7 PM to 7 AM\. Extend the hours/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^• Every day, 7 PM to 7 AM\sExtend the hours/)).toBeOnTheScreen();
 });
 
 test('says so when coverage cannot be checked', async () => {

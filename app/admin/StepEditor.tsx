@@ -37,6 +37,7 @@ export function StepEditor({ index, otherQueues, onMoveUp, onMoveDown, onRemove 
     <View style={styles.editor}>
       <SelectField
         label={translate('queues.steps.waitTime')}
+        hint={translate(index === 0 ? 'queues.steps.firstWaitHint' : 'queues.steps.laterWaitHint')}
         options={getWaitTimeOptions(afterSec.value)}
         value={afterSec.value}
         onChange={afterSec.onChange}

@@ -5,14 +5,16 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { MIN_TOUCH_SIZE, radii } from '@/constants/layout';
 import { createStylesHook } from '@/hooks/createStylesHook';
+import { useIsTablet } from '@/hooks/useIsTablet';
 import { playHaptic } from '@/lib/haptics';
 import { toggleDay, WEEK_DAYS } from '@/lib/queues/weeklyHours';
 
 /** Narrower than `Chip`, so that the week fits on one line of a phone. */
 export function WeekdayChips({ days, onChange }: { days: number[]; onChange: (days: number[]) => void }) {
   const styles = useStyles();
+  const isTablet = useIsTablet();
   return (
-    <Row isWrapping gap={2}>
+    <Row isWrapping gap={isTablet ? 8 : 2}>
       {WEEK_DAYS.map((day) => {
         const isChecked = days.includes(day);
         return (
@@ -39,9 +41,7 @@ export function WeekdayChips({ days, onChange }: { days: number[]; onChange: (da
 
 const useStyles = createStylesHook((colors) => ({
   chip: {
-    flexGrow: 1,
     minWidth: MIN_TOUCH_SIZE,
-    maxWidth: 2 * MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',

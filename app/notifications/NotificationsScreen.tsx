@@ -1,9 +1,11 @@
 import type { ScreenProps } from '@/app/navigation/routes';
 import { ErrorBanner } from '@/components/ErrorBanner';
 import { PagedList } from '@/components/PagedList';
+import { Row } from '@/components/Row';
 import { ScreenFrame } from '@/components/ScreenFrame';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { StateCard } from '@/components/StateCard';
+import { Text } from '@/components/Text';
 import { TextButton } from '@/components/TextButton';
 import type { Notification } from '@/lib/api/types';
 import { translate } from '@/lib/i18n';
@@ -16,7 +18,6 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
   const notificationsQuery = useNotifications();
   const unreadCount = useUnreadCount();
   const markRead = useMarkNotificationsRead();
-  const hasUnread = unreadCount > 0;
 
   function openNotification({ id, callRequestId, readAt }: Notification) {
     if (readAt === null) markRead.mutate({ ids: [id] });
@@ -27,18 +28,16 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
     <ScreenFrame
       header={
         <>
-          <ScreenHeader
-            title={translate('notifications.title')}
-            subtitle={hasUnread ? translate('notifications.unreadCount', { count: unreadCount }) : undefined}
-            trailing={
-              hasUnread && (
-                <TextButton
-                  label={translate('notifications.markAllRead')}
-                  onPress={() => markRead.mutate({})}
-                />
-              )
-            }
-          />
+          <ScreenHeader title={translate('notifications.title')} />
+          {unreadCount > 0 && (
+            <Row isSpread isWrapping>
+              <Text variant="overline">{translate('notifications.unreadCount', { count: unreadCount })}</Text>
+              <TextButton
+                label={translate('notifications.markAllRead')}
+                onPress={() => markRead.mutate({})}
+              />
+            </Row>
+          )}
           <ErrorBanner error={markRead.error} />
         </>
       }

@@ -10,7 +10,9 @@ test.each([
   [[1, 2], 'Mon, Tue'],
   [[5, 1, 3], 'Mon, Wed, Fri'],
 ])('describes days %j as "%s"', (days, expectedText) => {
-  expect(describeIntervals(buildIntervals(days, '19:00', '07:00'))).toBe(`${expectedText}, 7 PM to 7 AM`);
+  expect(describeIntervals(buildIntervals(days, '19:00', '07:00'))).toEqual([
+    `${expectedText}, 7 PM to 7 AM`,
+  ]);
 });
 
 test.each([
@@ -19,13 +21,13 @@ test.each([
   ['00:00', '00:00', 'all day'],
   ['07:00', '07:00', '24 hours from 7 AM'],
 ])('describes %s to %s as "%s"', (start, end, expectedText) => {
-  expect(describeIntervals(buildDailyIntervals(start, end))).toBe(`Every day, ${expectedText}`);
+  expect(describeIntervals(buildDailyIntervals(start, end))).toEqual([`Every day, ${expectedText}`]);
 });
 
 test('lists days with different times separately', () => {
   const intervals = [...buildIntervals([1], '09:00', '17:00'), ...buildIntervals([6, 0], '00:00', '00:00')];
 
-  expect(describeIntervals(intervals)).toBe('Mon, 9 AM to 5 PM; Weekends, all day');
+  expect(describeIntervals(intervals)).toEqual(['Mon, 9 AM to 5 PM', 'Weekends, all day']);
 });
 
 test('describes a queue without hours as always open', () => {

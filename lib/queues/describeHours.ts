@@ -40,12 +40,12 @@ function describeRow({ days, start, end }: HoursRow): string {
   return translate(start === MIDNIGHT ? 'queues.hours.allDay' : 'queues.hours.fullDayFrom', values);
 }
 
-/** "Weekdays, 7 PM to 7 AM; Weekends, all day" */
-export function describeIntervals(intervals: WeeklyInterval[]): string {
-  return groupIntervals(intervals).map(describeRow).join('; ');
+/** One line for each set of days with the same times: "Weekdays, 7 PM to 7 AM". */
+export function describeIntervals(intervals: WeeklyInterval[]): string[] {
+  return groupIntervals(intervals).map(describeRow);
 }
 
 export function describeHours(hours: CallQueue['hours']): string {
   if (!hours) return translate('queues.hours.alwaysOpen');
-  return describeIntervals(hours.intervals) || translate('queues.hours.neverOpen');
+  return describeIntervals(hours.intervals).join('; ') || translate('queues.hours.neverOpen');
 }

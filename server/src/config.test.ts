@@ -21,3 +21,9 @@ test('an invalid value is not repeated, because it may be a secret', () => {
 test('an empty variable takes its default', () => {
   expect(loadDevelopmentConfig({ DATABASE_URL, PORT: '' }).PORT).toBe(4000);
 });
+
+test('an optional service that is only partly configured names what is missing', () => {
+  expect(() => loadDevelopmentConfig({ DATABASE_URL, TURN_URLS: 'turn:127.0.0.1:3478' })).toThrow(
+    'TURN_SECRET',
+  );
+});

@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { createServer, type Server } from 'node:http';
+import type { Server as NetServer } from 'node:net';
 import { promisify } from 'node:util';
 import type { Logger } from 'pino';
 import { createLoginLimiter } from './auth/loginLimiter';
@@ -37,7 +38,7 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
-export async function listen(httpServer: Server, port: number, host: string): Promise<number> {
+export async function listen(httpServer: NetServer, port: number, host: string): Promise<number> {
   await once(httpServer.listen(port, host), 'listening');
   const address = httpServer.address();
   if (address === null || typeof address === 'string') throw new Error(`port=${port} is not a TCP port`);
@@ -56,21 +57,22 @@ export async function closeHttpServer(httpServer: Server): Promise<void> {
   }
 }
 
-/** Migrates the database and starts listening. */
-export async function startServer(config: Config, dependencies: ServerDependencies): Promise<RunningServer> {
-  const { logger, clock, pushProviders } = dependencies;
-  const pool = createPool(config.DATABASE_URL, config.DATABASE_POOL_SIZE, logger);
-  const systemDb = createDatabase(pool);
-  const events = createDomainEvents(logger);
-  const context = {
+/** Opens the database pool, which `systemDb.destroy()` closes. */
+export function createServerContext(config: Config, dependencies: ServerDependencies): ServerContext {
+  const pool = createPool(config.DATABASE_URL, config.DATABASE_POOL_SIZE, dependencies.logger);
+  return {
+    ...dependencies,
     config,
-    logger,
-    clock,
-    events,
-    pushProviders,
-    systemDb,
+    events: createDomainEvents(dependencies.logger),
+    systemDb: createDatabase(pool),
     loginLimiter: createLoginLimiter(pool),
   };
+}
+
+/** Migrates the database and starts listening. */
+export async function startServer(config: Config, dependencies: ServerDependencies): Promise<RunningServer> {
+  const context = createServerContext(config, dependencies);
+  const { logger, systemDb } = context;
 
   // Run in reverse, so that each part stops before the parts that it uses.
   const stopFunctions = [() => systemDb.destroy()];

@@ -21,11 +21,21 @@ export function createSocketAdapter({ config, logger }: BaseContext) {
 
   const listening = new Promise<void>((resolve) => {
     // The adapter stores its client, and so can release it, only after the LISTEN query has resolved.
-    pool.once('acquire', (client) => client.once('drain', () => setImmediate(resolve)).once('end', resolve));
+    pool.once('acquire', (client: pg.PoolClient) =>
+      client.once('drain', () => setImmediate(resolve)).once('end', resolve),
+    );
   });
   const adapter = createAdapter(pool, {
     payloadThreshold: PAYLOAD_THRESHOLD,
     errorHandler: (error) => logger.warn({ error }, 'Socket adapter failed'),
   });
-  return { adapter, listening, close: () => pool.end() };
+
+  async function close(): Promise<void> {
+    // The pool serves waiters in order and abandons them at its end, so this lets pending messages go first.
+    await pool
+      .query('select')
+      .catch((error: unknown) => logger.warn({ error }, 'Socket events were not flushed'));
+    await pool.end();
+  }
+  return { adapter, listening, close };
 }

@@ -15,14 +15,6 @@ export function broadcastDomainEvents(io: SocketServer, events: DomainEvents): v
       .to([...userIds.map(channels.user), ...queueIds.map(channels.queue)])
       .emit('call-request:changed', { callRequestId });
   });
-  events.on('patientChanged', ({ orgId, facilityId, patientId }) => {
-    io.to([channels.admins(orgId), channels.facility(facilityId), channels.patient(patientId)]).emit(
-      'patient:changed',
-      {
-        patientId,
-      },
-    );
-  });
   events.on('notificationsCreated', ({ userIds }) => {
     selectChannels(userIds.map(channels.user))?.emit('notification:created');
   });

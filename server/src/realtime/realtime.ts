@@ -7,6 +7,7 @@ import { UnauthorizedError } from '../errors';
 import { loadCallActor } from '../routing/loadState';
 import { createSocketAdapter } from './adapter';
 import { broadcastDomainEvents } from './broadcasts';
+import { broadcastPatientChanges } from './patientChanges';
 import { insertConnection, refreshConnections, removeConnection, removeExpiredConnections } from './presence';
 import { handleSocket } from './socketHandlers';
 import type { SocketData, SocketServer, UserSocket } from './socketTypes';
@@ -66,6 +67,7 @@ export async function startRealtime(
   });
   io.on('connection', (socket) => handleSocket(server, socket, tasks));
   broadcastDomainEvents(io, server.events);
+  broadcastPatientChanges(io, server.events, tasks);
   await socketAdapter.listening;
 
   return {

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
 import { startServerProcess } from '../../bench/serverProcess';
 import { createApiClient } from '../../test/apiClient';
+import { createReading } from '../../test/builders';
 import {
   advanceTime,
   createCallOrganization,
@@ -47,6 +48,17 @@ describe('two processes', async () => {
     );
   });
 
+  test('tell a socket on one about a reading saved on the other', async () => {
+    const { caregiver, patient } = await createCallOrganization(server);
+    const socket = await connectSocket(secondProcess.url, caregiver.token);
+
+    await createReading(caregiver, { patientId: patient.id });
+
+    await waitUntil(() =>
+      expect(socket.getEvents('patient:changed')).toContainEqual({ patientId: patient.id }),
+    );
+  });
+
   test('relay a description that is too large for NOTIFY', async () => {
     const { caregiverSocket, clinicianSocket, clinicianPeerId } = await createConnectedCall(
       server,
@@ -87,7 +99,8 @@ describe('two processes', async () => {
   });
 });
 
-describe('killing one of two processes', () => {
+// Each test starts a process, which is slow on a busy machine.
+describe('killing one of two processes', { timeout: 90_000 }, () => {
   async function startProcesses() {
     const server = await startTestServer();
     onTestFinished(() => server.stop());

@@ -25,6 +25,10 @@ function expirePhase(pass: RoutingPass, call: RoutedCall): void {
       return returnCallToQueue(pass, call);
     case 'in_call':
       return completeCall(pass, call, 'connection_lost', null);
+    case 'completed':
+    case 'missed':
+    case 'cancelled':
+      return;
   }
 }
 

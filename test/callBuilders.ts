@@ -109,3 +109,23 @@ export function buildMissedState(): Partial<CallRequest> {
     allowedActions: ['acknowledge'],
   };
 }
+
+/** The fields that change, for a participant, when a clinician accepts. */
+export function buildAcceptedState(): Partial<CallRequest> {
+  return {
+    status: 'accepted',
+    acceptedAt: new Date().toISOString(),
+    acceptedByUser: { id: randomUUID(), name: 'Priya Nair', credential: 'NP' },
+    allowedActions: ['join', 'end'],
+  };
+}
+
+/** The fields that change when a request reaches a telephone step. */
+export function buildTelephoneState(): Partial<CallRequest> {
+  return {
+    channel: 'phone',
+    phoneNumber: '+12165550199',
+    escalationLevel: 1,
+    allowedActions: ['cancel', 'dial'],
+  };
+}

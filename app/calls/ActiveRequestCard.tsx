@@ -10,6 +10,7 @@ import { useCurrentUser } from '@/hooks/useCurrentUser';
 import type { CallRequest } from '@/lib/api/types';
 import { getOfferProgress, isActionAllowed } from '@/lib/calls/callStage';
 import { formatCallHeadline, formatFacility } from '@/lib/calls/describeCallStatus';
+import { isIncomingRequest } from '@/lib/calls/isIncomingRequest';
 import { joinDetails } from '@/lib/format/text';
 import { formatDateTime } from '@/lib/format/time';
 import { formatAgeAndSex, formatListName, formatLocation } from '@/lib/patients/formatPatient';
@@ -30,8 +31,8 @@ interface ActiveRequestCardProps {
 /** A request on Home, for any role and state, with the actions that the user may take. */
 export function ActiveRequestCard({ callRequest }: ActiveRequestCardProps) {
   const { role } = useCurrentUser();
-  const { id, status, urgency, direction, acceptedAt } = callRequest;
-  const isIncoming = role === 'clinician' && direction === 'site_to_clinician' && !acceptedAt;
+  const { id, status, urgency } = callRequest;
+  const isIncoming = role === 'clinician' && isIncomingRequest(callRequest);
 
   return (
     <Card isCritical={status === 'missed' || urgency === 'emergent'}>
@@ -47,7 +48,7 @@ export function ActiveRequestCard({ callRequest }: ActiveRequestCardProps) {
       {isActionAllowed(callRequest, 'acknowledge') && (
         <>
           <MissedRequestActions callRequest={callRequest} isCompact onRetried={openCallStatus} />
-          <MissedCallNumbers callRequest={callRequest} isCompact />
+          <MissedCallNumbers callRequest={callRequest} />
         </>
       )}
     </Card>

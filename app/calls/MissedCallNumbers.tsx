@@ -6,16 +6,13 @@ import { FallbackNumbers } from './FallbackNumbers';
 
 interface MissedCallNumbersProps {
   callRequest: CallRequest;
-  isCompact?: boolean;
 }
 
 /** A remote clinician gets the facility's number and no 911, which would reach their own county. */
-export function MissedCallNumbers({ callRequest, isCompact }: MissedCallNumbersProps) {
+export function MissedCallNumbers({ callRequest }: MissedCallNumbersProps) {
   const { phoneNumber } = getFallbackContact(callRequest);
   if (callRequest.direction === 'site_to_clinician') {
-    return <FallbackNumbers phoneNumber={phoneNumber} isCompact={isCompact} />;
+    return <FallbackNumbers phoneNumber={phoneNumber} />;
   }
-  return phoneNumber ? (
-    <DialButton variant="secondary" phoneNumber={phoneNumber} isCompact={isCompact} />
-  ) : null;
+  return phoneNumber ? <DialButton variant="secondary" phoneNumber={phoneNumber} isCompact /> : null;
 }

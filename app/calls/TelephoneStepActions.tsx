@@ -13,10 +13,11 @@ import { useCallAction, useReportPhoneOutcome } from './queries';
 interface TelephoneStepActionsProps {
   callRequest: CallRequest;
   isCompact?: boolean;
+  onDial?: () => void;
 }
 
 /** Call, and then the result of the call. Renders nothing outside a telephone step. */
-export function TelephoneStepActions({ callRequest, isCompact }: TelephoneStepActionsProps) {
+export function TelephoneStepActions({ callRequest, isCompact, onDial }: TelephoneStepActionsProps) {
   const { id, phoneNumber, nextStep } = callRequest;
   const dial = useCallAction('dial');
   const outcome = useReportPhoneOutcome(id);
@@ -50,7 +51,10 @@ export function TelephoneStepActions({ callRequest, isCompact }: TelephoneStepAc
         label={hasDialed ? translate('calls.actions.callAgain') : undefined}
         variant={hasDialed ? 'secondary' : 'primary'}
         isCompact={isCompact}
-        onDial={() => dial.mutate(id)}
+        onDial={() => {
+          dial.mutate(id);
+          onDial?.();
+        }}
       />
     </>
   );

@@ -1,4 +1,3 @@
-import type { IconName } from '@/components/Icon';
 import type { Tone } from '@/constants/colors';
 import type { CallRequest, UserSummary } from '@/lib/api/types';
 import { formatPhoneNumber, formatUserName } from '@/lib/format/text';
@@ -6,7 +5,7 @@ import { translate } from '@/lib/i18n';
 
 import { getCallStage, type CallStage } from './callStage';
 
-const STAGE_STYLES: Record<CallStage, { tone: Tone; icon: IconName }> = {
+const STAGE_STYLES = {
   queued: { tone: 'info', icon: 'clock' },
   ringing: { tone: 'info', icon: 'phone-call' },
   ringing_site: { tone: 'info', icon: 'phone-outgoing' },
@@ -17,10 +16,10 @@ const STAGE_STYLES: Record<CallStage, { tone: Tone; icon: IconName }> = {
   completed: { tone: 'primary', icon: 'check' },
   missed: { tone: 'critical', icon: 'phone-missed' },
   cancelled: { tone: 'neutral', icon: 'x' },
-};
+} as const satisfies Record<CallStage, { tone: Tone; icon: string }>;
 
 /** A word or two, for a row or a tag. */
-export function describeCallStatus(callRequest: CallRequest): { label: string; tone: Tone; icon: IconName } {
+export function describeCallStatus(callRequest: CallRequest) {
   const stage = getCallStage(callRequest);
   return { label: translate(`calls.stages.${stage}`), ...STAGE_STYLES[stage] };
 }

@@ -6,6 +6,6 @@ export function recordServerTime(serverTime: string): void {
   offsetMs = Date.parse(serverTime) - Date.now();
 }
 
-export function getServerNow(): number {
-  return Date.now() + offsetMs;
+export function getServerNow(deviceNowMs = Date.now()): number {
+  return deviceNowMs + offsetMs;
 }

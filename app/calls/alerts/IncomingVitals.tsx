@@ -1,7 +1,12 @@
-import { getFlagSeverity, VITAL_TYPES, type VitalFlag } from '@tendline/clinical-rules';
+import {
+  getDisplayUnit,
+  getFlagSeverity,
+  VITAL_TYPES,
+  type UnitSystem,
+  type VitalFlag,
+} from '@tendline/clinical-rules';
 import { StyleSheet, View } from 'react-native';
 
-import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import type { ColorName } from '@/constants/colors';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
@@ -26,6 +31,12 @@ function compareReadings(first: VitalReading, second: VitalReading): number {
   return severityOrder || VITAL_TYPES.indexOf(first.type) - VITAL_TYPES.indexOf(second.type);
 }
 
+/** The flag, and the unit where it depends on the user's preference. */
+function formatSuffix({ type, flag }: VitalReading, unitSystem: UnitSystem): string {
+  const unit = type === 'temp' || type === 'weight' ? ` ${getDisplayUnit(type, unitSystem)}` : '';
+  return flag === 'normal' ? unit : `${unit} ${translate(`clinical.flags.${flag}`)}`;
+}
+
 /** Worst first. Each reading shows its age, because the latest of a type can be days old. */
 export function IncomingVitals({ readings }: { readings: VitalReading[] }) {
   const { unitSystem } = useCurrentUser();
@@ -34,7 +45,7 @@ export function IncomingVitals({ readings }: { readings: VitalReading[] }) {
   }
 
   return (
-    <Row isWrapping gap={0} style={styles.grid}>
+    <View style={styles.grid}>
       {[...readings]
         .sort(compareReadings)
         .slice(0, MAX_READING_COUNT)
@@ -48,20 +59,17 @@ export function IncomingVitals({ readings }: { readings: VitalReading[] }) {
             </Text>
             <Text variant="heading" color={FLAG_COLORS[reading.flag]} isTabular>
               {formatVitalValue(reading, unitSystem)}
-              {reading.flag !== 'normal' && (
-                <Text variant="tag" color={FLAG_COLORS[reading.flag]}>
-                  {' '}
-                  {translate(`clinical.flags.${reading.flag}`)}
-                </Text>
-              )}
+              <Text variant="tag" color={FLAG_COLORS[reading.flag]}>
+                {formatSuffix(reading, unitSystem)}
+              </Text>
             </Text>
           </View>
         ))}
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { rowGap: 10, alignItems: 'flex-start' },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 12 },
   cell: { minWidth: '33%', paddingRight: 8 },
 });

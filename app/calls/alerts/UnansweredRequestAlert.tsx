@@ -10,6 +10,7 @@ import { formatListName } from '@/lib/patients/formatPatient';
 import { openCallStatus, useViewedRequestId } from '../callNavigation';
 import { EmergencyBanner } from '../EmergencyBanner';
 import { NoticeSheet } from '../NoticeSheet';
+import { TelephoneStepActions } from '../TelephoneStepActions';
 import { useRinger } from './useRinger';
 
 const SHEET_RING_DURATION_MS = 30_000;
@@ -45,6 +46,11 @@ function UnansweredRequestSheet({ callRequest, onClose }: UnansweredRequestAlert
   const { icon, tone } = describeCallStatus(callRequest);
   useRinger(SHEET_RING_DURATION_MS);
 
+  function viewRequest() {
+    onClose();
+    openCallStatus(id);
+  }
+
   return (
     <NoticeSheet
       icon={icon}
@@ -54,13 +60,11 @@ function UnansweredRequestSheet({ callRequest, onClose }: UnansweredRequestAlert
       onClose={onClose}
     >
       {direction === 'site_to_clinician' && <EmergencyBanner urgency={urgency} patient={patient} />}
-      <Button
-        label={translate('calls.actions.viewRequest')}
-        onPress={() => {
-          onClose();
-          openCallStatus(id);
-        }}
-      />
+      {callRequest.phoneNumber ? (
+        <TelephoneStepActions callRequest={callRequest} onDial={viewRequest} />
+      ) : (
+        <Button label={translate('calls.actions.viewRequest')} onPress={viewRequest} />
+      )}
       <Button variant="secondary" label={translate('common.notNow')} onPress={onClose} />
     </NoticeSheet>
   );

@@ -7,6 +7,7 @@ import { useColors } from '@/hooks/useColors';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import type { Facility } from '@/lib/api/types';
 import { translate } from '@/lib/i18n';
+import { getStateName } from '@/lib/queues/states';
 
 interface FacilityFieldProps {
   facilities: Facility[];
@@ -30,7 +31,7 @@ export function FacilityField({ facilities, selectedId, error, onSelect }: Facil
               role="radio"
               aria-checked={isSelected}
               title={name}
-              subtitle={translate('calls.facility.licensed', { state })}
+              subtitle={translate('calls.facility.licensed', { state: getStateName(state) })}
               isSelected={isSelected}
               leading={<IconTile icon="home" isFilled={isSelected} />}
               trailing={<Icon name={isSelected ? 'check-circle' : 'circle'} color={colors.primary} />}
@@ -41,7 +42,7 @@ export function FacilityField({ facilities, selectedId, error, onSelect }: Facil
               key={id}
               accessible
               title={name}
-              subtitle={translate('calls.facility.notLicensed', { state })}
+              subtitle={translate('calls.facility.notLicensed', { state: getStateName(state) })}
               leading={<IconTile icon="lock" tone="neutral" />}
             />
           );

@@ -30,15 +30,7 @@ import { UrgencyField } from './UrgencyField';
 import { useCallForm } from './useCallForm';
 import { useQueueChoice } from './useQueueChoice';
 
-const COMMON_REASONS = [
-  'breathing',
-  'chestPain',
-  'fall',
-  'fever',
-  'confusion',
-  'wound',
-  'medication',
-] as const;
+const COMMON_REASONS = ['breathing', 'chestPain', 'fall', 'fever', 'confusion', 'wound'] as const;
 
 export function RequestClinicianScreen({ route, navigation }: ScreenProps<'RequestClinician'>) {
   const { patientId } = route.params;

@@ -4,11 +4,11 @@ import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
 import type { CallRequest } from '@/lib/api/types';
 import { getRemainingSeconds } from '@/lib/calls/callStage';
-import { formatStepTarget, getTimelineRows } from '@/lib/calls/timelineRows';
 import { formatDuration } from '@/lib/format/time';
 import { translate } from '@/lib/i18n';
 
 import { useServerNow } from '../useServerNow';
+import { formatStepTarget, getTimelineRows } from './timelineRows';
 
 export function CallTimeline({ callRequest }: { callRequest: CallRequest }) {
   const { nextStep } = callRequest;

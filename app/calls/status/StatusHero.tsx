@@ -79,7 +79,7 @@ function StatusCaption({ callRequest }: StatusHeroProps) {
   }
   const label = startedAt
     ? joinDetails(participant, translate('calls.status.connected'))
-    : joinDetails(!phoneNumber && queueName, translate('calls.waiting'));
+    : joinDetails((!phoneNumber && queueName) || facility.name, translate('calls.waiting'));
   return (
     <>
       {label} <ElapsedTime since={startedAt ?? createdAt} />

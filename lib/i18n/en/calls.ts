@@ -71,7 +71,6 @@ export const calls = {
       fever: 'Fever',
       confusion: 'New confusion',
       wound: 'Wound',
-      medication: 'Medication',
     },
     urgency: 'Urgency',
     urgencyHints: {

@@ -1,11 +1,10 @@
 import type { IconName } from '@/components/Icon';
 import type { Tone } from '@/constants/colors';
 import type { CallEvent, CallRequest } from '@/lib/api/types';
+import { getCallStage } from '@/lib/calls/callStage';
 import { formatPhoneNumber, formatUserName, joinDetails } from '@/lib/format/text';
 import { formatTime } from '@/lib/format/time';
 import { translate } from '@/lib/i18n';
-
-import { getCallStage } from './callStage';
 
 export interface TimelineRow {
   id: string;

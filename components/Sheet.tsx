@@ -3,7 +3,7 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -40,6 +40,7 @@ export function Sheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
+  const [footerHeight, setFooterHeight] = useState(0);
   useAndroidBack(onClose);
   useEffect(() => Keyboard.dismiss(), []);
 
@@ -66,7 +67,9 @@ export function Sheet({
           style={{ marginHorizontal: Math.max(0, (width - MAX_FORM_WIDTH) / 2) }}
         >
           <BottomSheetScrollView>
-            <View style={[styles.content, { paddingBottom: footer ? 16 : insets.bottom + 24 }]}>
+            <View
+              style={[styles.content, { paddingBottom: footer ? footerHeight + 16 : insets.bottom + 24 }]}
+            >
               {!hasCustomHeading && (
                 <Text role="heading" variant="heading">
                   {title}
@@ -75,8 +78,14 @@ export function Sheet({
               {children}
             </View>
           </BottomSheetScrollView>
+          {/* The sheet is sized by its scroll content alone, so the footer overlaps that content's padding. */}
           {footer ? (
-            <View style={[styles.footer, { paddingBottom: insets.bottom + 12 }]}>{footer}</View>
+            <View
+              onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+              style={[styles.footer, { marginTop: -footerHeight, paddingBottom: insets.bottom + 12 }]}
+            >
+              {footer}
+            </View>
           ) : null}
         </BottomSheet>
       </View>
@@ -106,6 +115,7 @@ const useStyles = createStylesHook((colors) => ({
   footer: {
     paddingHorizontal: SCREEN_GUTTER,
     paddingTop: 12,
+    backgroundColor: colors.background,
     borderTopWidth: 1,
     borderTopColor: colors.divider,
   },

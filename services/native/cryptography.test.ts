@@ -3,7 +3,7 @@ import { nativeCryptography } from './cryptography';
 // expo-crypto's own WebCrypto implementation replaces its native module, with Android's two differences:
 // fromCombined refuses a string, and decryptAsync can return trailing zeros.
 jest.mock('expo-crypto/build/aes/ExpoCryptoAES', () => {
-  const { default: webModule } = jest.requireActual<typeof import('expo-crypto/build/aes/ExpoCryptoAES.web')>(
+  const { default: webModule } = jest.requireActual<typeof import('expo-crypto/build/aes/ExpoCryptoAES')>(
     'expo-crypto/build/aes/ExpoCryptoAES.web',
   );
   const fromCombined = webModule.SealedData.fromCombined.bind(webModule.SealedData);

@@ -53,7 +53,7 @@ test('keeps both edits when two people change one patient', async ({ organizatio
   for (const page of [firstPage, secondPage])
     await page.getByRole('button', { name: 'Edit patient' }).click();
 
-  await secondPage.getByLabel('Room').fill('214');
+  await secondPage.getByRole('textbox', { name: 'Room' }).fill('214');
   await firstPage.getByRole('radio', { name: 'Has allergies' }).click();
   await firstPage.getByLabel('Allergy 1', { exact: true }).fill('Penicillin');
   await savePatientForm(firstPage);

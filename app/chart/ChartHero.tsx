@@ -1,6 +1,7 @@
 import partition from 'lodash/partition';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrowPane } from '@/app/patients/useIsNarrowPane';
 import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
 import { HeroCard } from '@/components/HeroCard';
@@ -28,13 +29,14 @@ interface ChartHeroProps {
 
 /** The top of the chart on a tablet: identity, alerts and actions. */
 export function ChartHero({ patient, actions }: ChartHeroProps) {
+  const isNarrow = useIsNarrowPane();
   const [primaryActions, secondaryActions] = partition(actions, ({ isPrimary }) => isPrimary);
   return (
     <HeroCard>
       <Row gap={12}>
-        <Avatar name={formatFullName(patient)} size={60} />
+        {!isNarrow && <Avatar name={formatFullName(patient)} size={60} />}
         <View style={styles.identity}>
-          <Text role="heading" variant="title">
+          <Text role="heading" variant={isNarrow ? 'heading' : 'title'}>
             {formatListName(patient)}
           </Text>
           <Text color="secondaryText">
@@ -51,7 +53,13 @@ export function ChartHero({ patient, actions }: ChartHeroProps) {
       <PatientAlerts patient={patient} />
       <Row isWrapping>
         {[...primaryActions, ...secondaryActions].map(({ isPrimary, ...action }) => (
-          <Button key={action.label} isCompact variant={isPrimary ? 'primary' : 'secondary'} {...action} />
+          <Button
+            key={action.label}
+            isCompact
+            variant={isPrimary ? 'primary' : 'secondary'}
+            style={isNarrow && styles.growingButton}
+            {...action}
+          />
         ))}
       </Row>
     </HeroCard>
@@ -60,4 +68,5 @@ export function ChartHero({ patient, actions }: ChartHeroProps) {
 
 const styles = StyleSheet.create({
   identity: { flex: 1 },
+  growingButton: { flexGrow: 1 },
 });

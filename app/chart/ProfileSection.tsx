@@ -18,31 +18,33 @@ export function ProfileSection({ patient }: { patient: Patient }) {
   return (
     <CardColumns>
       <DemographicsCard patient={patient} />
-      <RecordCard
-        title={translate('patients.fields.allergies')}
-        emptyText={translate(
-          allergyStatus === 'none_known' ? 'clinical.noKnownAllergies' : 'clinical.allergiesNotRecorded',
-        )}
-      >
-        {allergies.map((allergy, index) => (
-          <Text key={index} color="critical">
-            {allergy}
-          </Text>
-        ))}
-      </RecordCard>
+      <>
+        <RecordCard
+          title={translate('patients.fields.allergies')}
+          emptyText={translate(
+            allergyStatus === 'none_known' ? 'clinical.noKnownAllergies' : 'clinical.allergiesNotRecorded',
+          )}
+        >
+          {allergies.map((allergy, index) => (
+            <Text key={index} color="critical">
+              {allergy}
+            </Text>
+          ))}
+        </RecordCard>
+        <RecordCard
+          title={translate('patients.fields.codeStatus')}
+          emptyText={translate('clinical.codeStatusNotRecorded')}
+        >
+          {codeStatus && <Text>{translate(`clinical.codeStatuses.${codeStatus}`)}</Text>}
+        </RecordCard>
+        <RecordCard title={translate('patients.fields.precautions')}>
+          {precautions.map((precaution, index) => (
+            <Text key={index}>{precaution}</Text>
+          ))}
+        </RecordCard>
+      </>
       <MedicationsCard patient={patient} />
       <ProblemsCard patient={patient} />
-      <RecordCard
-        title={translate('patients.fields.codeStatus')}
-        emptyText={translate('clinical.codeStatusNotRecorded')}
-      >
-        {codeStatus && <Text>{translate(`clinical.codeStatuses.${codeStatus}`)}</Text>}
-      </RecordCard>
-      <RecordCard title={translate('patients.fields.precautions')}>
-        {precautions.map((precaution, index) => (
-          <Text key={index}>{precaution}</Text>
-        ))}
-      </RecordCard>
       <RepresentativeCard patient={patient} />
     </CardColumns>
   );

@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 
 import { ReadOnlyBanner } from '@/app/organization/ReadOnlyBanner';
 import { Button } from '@/components/Button';
 import { PagedList } from '@/components/PagedList';
 import { ScreenFrame } from '@/components/ScreenFrame';
+import { SplitPane } from '@/components/SplitPane';
 import { TabHeader } from '@/components/TabHeader';
 import { joinDetails } from '@/lib/format/text';
 import { translate } from '@/lib/i18n';
@@ -15,17 +17,21 @@ import { NoPatientsCard } from './NoPatientsCard';
 import { PatientRow } from './PatientRow';
 import { SearchInput } from './SearchInput';
 import { useCanAddPatient } from './useCanAddPatient';
+import { useIsNarrowPane } from './useIsNarrowPane';
 import { usePatientFilter } from './usePatientFilter';
 import { usePatientSearch } from './usePatientSearch';
 
 interface PatientListProps {
   selectedPatientId?: string;
+  /** Shown beside the list, unless there is no patient to select. */
+  detailPane?: ReactNode;
   onSelect: (patientId: string) => void;
 }
 
-export function PatientList({ selectedPatientId, onSelect }: PatientListProps) {
+export function PatientList({ selectedPatientId, detailPane, onSelect }: PatientListProps) {
   const navigation = useNavigation();
   const canAddPatient = useCanAddPatient();
+  const isNarrow = useIsNarrowPane();
   const { facility, filter, setFilter } = usePatientFilter();
   const { text, setText, search, query, hasNoPatients } = usePatientSearch(filter);
   const filterLabel = filter.facilityId && joinDetails(facility?.name, filter.unit);
@@ -45,7 +51,7 @@ export function PatientList({ selectedPatientId, onSelect }: PatientListProps) {
     />
   );
 
-  return (
+  const list = (
     <ScreenFrame
       header={
         <>
@@ -68,10 +74,13 @@ export function PatientList({ selectedPatientId, onSelect }: PatientListProps) {
           <PatientRow
             patient={patient}
             isSelected={patient.id === selectedPatientId}
+            isNarrow={isNarrow}
             onPress={() => onSelect(patient.id)}
           />
         )}
       />
     </ScreenFrame>
   );
+  const hasDetailPane = detailPane && (selectedPatientId || !hasNoPatients);
+  return hasDetailPane ? <SplitPane list={list} detail={detailPane} /> : list;
 }

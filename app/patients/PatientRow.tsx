@@ -33,6 +33,8 @@ interface PatientRowProps {
   patient: PatientListItem;
   onPress: () => void;
   isSelected?: boolean;
+  /** Gives the chevron's width to the details. */
+  isNarrow?: boolean;
 }
 
 /** "SpO₂ 82", or "101.1 °F" where the unit already names the type. */
@@ -41,7 +43,7 @@ function formatAlertReading(reading: NonNullable<PatientListItem['alertReading']
   return `${translate(`clinical.vitalAbbreviations.${reading.type}`)} ${formatVitalValue(reading, unitSystem)}`;
 }
 
-export function PatientRow({ patient, onPress, isSelected }: PatientRowProps) {
+export function PatientRow({ patient, onPress, isSelected, isNarrow }: PatientRowProps) {
   const { unitSystem } = useCurrentUser();
   const { alertReading, status } = patient;
   const name = formatListName(patient);
@@ -68,7 +70,7 @@ export function PatientRow({ patient, onPress, isSelected }: PatientRowProps) {
       title={name}
       titleTag={tag}
       subtitle={details}
-      trailing={tag ? false : undefined}
+      trailing={tag || isNarrow ? false : undefined}
       isSelected={isSelected}
       onPress={onPress}
     />

@@ -4,7 +4,6 @@ import { Keyboard } from 'react-native';
 
 import { ChartPane } from '@/app/chart/ChartPane';
 import type { TabRoutes } from '@/app/navigation/routes';
-import { SplitPane } from '@/components/SplitPane';
 import { useIsTablet } from '@/hooks/useIsTablet';
 
 import { PatientList } from './PatientList';
@@ -25,9 +24,10 @@ export function PatientsScreen({
 
   if (!isTablet) return <PatientList onSelect={openChart} />;
   return (
-    <SplitPane
-      list={<PatientList selectedPatientId={selectedPatientId} onSelect={openChart} />}
-      detail={<ChartPane patientId={selectedPatientId} />}
+    <PatientList
+      selectedPatientId={selectedPatientId}
+      detailPane={<ChartPane patientId={selectedPatientId} />}
+      onSelect={openChart}
     />
   );
 }

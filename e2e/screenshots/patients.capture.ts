@@ -11,7 +11,7 @@ test('patient list and chart', async ({ organization, openApp }) => {
   await expect(getPatientRow(page, PATIENT_NAME)).toBeVisible();
   await captureScreen(page, 'patients-list');
 
-  await page.getByRole('searchbox').fill('Zimmerman');
+  await page.getByRole('searchbox').fill('Xavier');
   await expect(page.getByRole('heading', { name: 'No matching patients' })).toBeVisible();
   await captureScreen(page, 'patients-no-match');
 
@@ -41,7 +41,7 @@ test('patient edit and conflict', async ({ organization, openApp, createApi }) =
   const page = await openApp(organization.caregivers[0]);
   await openChart(page, PATIENT_NAME);
   await page.getByRole('button', { name: 'Edit patient' }).click();
-  await page.getByLabel('Room').fill('220');
+  await page.getByRole('textbox', { name: 'Room' }).fill('220');
   await page.getByRole('button', { name: 'Add precaution' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'patient-form-alerts');
   await page.getByRole('button', { name: 'Add medication' }).scrollIntoViewIfNeeded();

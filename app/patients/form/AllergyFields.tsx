@@ -1,5 +1,6 @@
 import type { AllergyStatus } from '@tendline/clinical-rules';
-import { useController } from 'react-hook-form';
+import { useEffect } from 'react';
+import { useController, useWatch } from 'react-hook-form';
 
 import { Field } from '@/components/form/Field';
 import { SegmentedControl } from '@/components/SegmentedControl';
@@ -11,13 +12,19 @@ import { usePatientFormContext } from './usePatientForm';
 const STATUS_ORDER: AllergyStatus[] = ['not_recorded', 'none_known', 'recorded'];
 
 export function AllergyFields() {
-  const { control, getValues, setValue } = usePatientFormContext();
+  const { control, setValue, trigger } = usePatientFormContext();
   const { field, fieldState } = useController({ control, name: 'allergyStatus' });
   const label = translate('patients.fields.allergies');
+  const rows = useWatch({ control, name: 'allergies' });
+
+  // The form revalidates only the changed field, but a change to the rows can resolve this field's error.
+  useEffect(() => {
+    if (fieldState.invalid) void trigger('allergyStatus');
+  }, [rows, fieldState.invalid, trigger]);
 
   // Typed allergies stay when the answer changes, and the schema asks the user to settle the contradiction.
   function changeStatus(status: AllergyStatus) {
-    const typedRows = getValues('allergies').filter(({ text }) => text.trim());
+    const typedRows = rows.filter(({ text }) => text.trim());
     const needsFirstRow = status === 'recorded' && typedRows.length === 0;
     setValue('allergies', needsFirstRow ? [{ text: '' }] : typedRows, { shouldDirty: true });
     field.onChange(status);

@@ -38,20 +38,9 @@ export function ConflictNotice({ changes, onSave }: ConflictNoticeProps) {
     );
   }
 
-  const buttons = (
-    <>
-      <Button
-        label={translate('patients.conflict.saveAgain')}
-        onPress={() => {
-          closeSheet();
-          onSave();
-        }}
-      />
-      <Button variant="secondary" label={translate('common.discard.cancel')} onPress={closeSheet} />
-    </>
-  );
+  // The buttons scroll with the content, so that the user passes every change on the way to Save.
   return (
-    <Sheet title={translate('patients.conflict.title')} footer={buttons} onClose={closeSheet}>
+    <Sheet title={translate('patients.conflict.title')} onClose={closeSheet}>
       <Text color="secondaryText">{translate('patients.conflict.message')}</Text>
       {changes.map(({ label, baseText, remoteText, mergedText }) => (
         <RecordCard key={label} title={label}>
@@ -62,6 +51,15 @@ export function ConflictNotice({ changes, onSave }: ConflictNoticeProps) {
           )}
         </RecordCard>
       ))}
+
+      <Button
+        label={translate('patients.conflict.saveAgain')}
+        onPress={() => {
+          closeSheet();
+          onSave();
+        }}
+      />
+      <Button variant="secondary" label={translate('common.discard.cancel')} onPress={closeSheet} />
     </Sheet>
   );
 }

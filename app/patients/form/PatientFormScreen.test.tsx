@@ -158,6 +158,17 @@ describe('editing', () => {
     expect(await screen.findByText(/Remove the allergies below/)).toBeOnTheScreen();
   });
 
+  test('clears the missing-allergy error once one is typed', async () => {
+    await renderEditForm();
+    await pressControl('Has allergies', 'radio');
+    await pressControl('Save patient');
+    await screen.findByText(/Enter an allergy/);
+
+    await typeText('Allergy 1', 'Latex');
+
+    await waitFor(() => expect(screen.queryByText(/Enter an allergy/)).toBeNull());
+  });
+
   test('shows what the other user changed', async () => {
     const { saveRemoteEdit } = await renderEditForm();
     await typeText('Room', '220');
@@ -180,6 +191,19 @@ describe('editing', () => {
 
     await findChart();
     expect(patient).toMatchObject({ room: '220', codeStatus: 'dnr', problems: ['Gout'] });
+  });
+
+  test("shows the other user's row beside this user's after a conflict", async () => {
+    const { saveRemoteEdit } = await renderEditForm();
+    await pressControl('Add problem');
+    await typeText('Problem 1', 'Asthma');
+    saveRemoteEdit({ problems: ['Gout'] });
+    await pressControl('Save patient');
+
+    await pressControl('Keep editing');
+
+    expect(screen.getByLabelText('Problem 1')).toHaveDisplayValue('Gout');
+    expect(screen.getByLabelText('Problem 2')).toHaveDisplayValue('Asthma');
   });
 
   test('detects a conflict that the chart has already refetched', async () => {

@@ -88,7 +88,7 @@ export const patients = {
     showChanges: 'Show',
     base: 'Before',
     remote: 'They saved',
-    merged: 'With yours',
+    merged: 'Will be saved',
     saveAgain: 'Save again',
   },
 };

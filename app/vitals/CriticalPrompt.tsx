@@ -1,14 +1,9 @@
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
 
+import { NoticeSheet } from '@/app/calls/NoticeSheet';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { IconTile } from '@/components/IconTile';
 import { PatientAlerts } from '@/components/PatientAlerts';
-import { Row } from '@/components/Row';
-import { Sheet } from '@/components/Sheet';
-import { Text } from '@/components/Text';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import type { Patient } from '@/lib/api/types';
 import { formatTime } from '@/lib/format/time';
@@ -39,7 +34,9 @@ export function CriticalPrompt({
     reading: formatLabelledVital(measurement, unitSystem),
     severity: translate(`vitals.prompt.severities.${measurement.flag}`),
   });
-  useAnnouncement(title);
+  const detail = savedAt
+    ? translate('vitals.prompt.saved', { name, time: formatTime(savedAt) })
+    : translate('vitals.prompt.notSaved', { name });
   useEffect(() => playHaptic('warning'), []);
 
   // The sheet is drawn above every screen, so it closes before the next one opens.
@@ -49,27 +46,9 @@ export function CriticalPrompt({
   };
 
   return (
-    <Sheet title={title} hasCustomHeading onClose={onClose}>
-      <Row gap={12}>
-        <IconTile icon="alert-triangle" tone="critical" size={44} isRound />
-        <View style={styles.heading}>
-          <Text role="heading" variant="heading">
-            {title}
-          </Text>
-          {savedAt && (
-            <Text variant="caption">
-              {translate('vitals.prompt.saved', { name, time: formatTime(savedAt) })}
-            </Text>
-          )}
-        </View>
-      </Row>
+    <NoticeSheet icon="alert-triangle" tone="critical" title={title} detail={detail} onClose={onClose}>
       {!savedAt && (
-        <Banner
-          tone="critical"
-          icon="alert-circle"
-          title={translate('vitals.prompt.notSaved', { name })}
-          detail={translate('vitals.prompt.notSavedDetail')}
-        />
+        <Banner tone="critical" icon="alert-circle" title={translate('vitals.prompt.saveAgain')} />
       )}
       <PatientAlerts patient={patient} />
       {escalation.status === 'available' && (
@@ -85,7 +64,7 @@ export function CriticalPrompt({
           <Banner tone="info" icon="radio" title={translate('vitals.prompt.alreadyRequested')} />
           <Button
             label={translate('vitals.prompt.viewRequest')}
-            onPress={closeBefore(escalation.openRequest)}
+            onPress={closeBefore(escalation.viewRequest)}
           />
         </>
       )}
@@ -105,10 +84,6 @@ export function CriticalPrompt({
         label={translate(escalation.status === 'available' ? 'common.notNow' : 'vitals.prompt.continue')}
         onPress={onClose}
       />
-    </Sheet>
+    </NoticeSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { flex: 1 },
-});

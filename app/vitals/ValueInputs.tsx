@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { TextInput, View } from 'react-native';
 
 import { useIsReadOnly } from '@/app/organization/queries';
@@ -32,10 +32,15 @@ export function ValueInputs({ capture, color }: { capture: VitalsCapture; color:
   const colors = useColors();
   const styles = useStyles();
   const isReadOnly = useIsReadOnly();
+  const valueRef = useRef<TextInput>(null);
   const diastolicRef = useRef<TextInput>(null);
   const [focusedField, setFocusedField] = useState<ValueField | null>(null);
   const isPair = type === 'bp';
   const fontSize = isPair ? PAIR_FONT_SIZE : SINGLE_FONT_SIZE;
+
+  useEffect(() => {
+    if (!isReadOnly) valueRef.current?.focus();
+  }, [type, isReadOnly]);
 
   function handleChangeText(field: ValueField, text: string) {
     updateDraft((current) => setFieldText(current, field, text));
@@ -53,13 +58,12 @@ export function ValueInputs({ capture, color }: { capture: VitalsCapture; color:
     return (
       <View>
         <TextInput
-          ref={field === 'value2' ? diastolicRef : undefined}
+          ref={field === 'value2' ? diastolicRef : valueRef}
           aria-label={translate('vitals.capture.inputLabel', { name, unit })}
           value={draft[field]}
           placeholder="––"
           inputMode="decimal"
           autoComplete="off"
-          autoFocus={field === 'value' && !isReadOnly}
           maxLength={isPair ? MAX_PRESSURE_LENGTH : MAX_VALUE_LENGTH}
           readOnly={isReadOnly || savingType === type}
           allowFontScaling={false}

@@ -1,35 +1,34 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { openCallStatus } from '@/app/calls/callNavigation';
 import { useActiveCallRequests } from '@/app/calls/queries';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { isOpenRequestFor } from '@/lib/calls/callStage';
 import { describeRequestReason, type FlaggedMeasurement } from '@/lib/vitals/describeReading';
 
 /** What the user can do about an abnormal reading. */
 export type Escalation =
   | { status: 'available'; requestClinician: (measurement: FlaggedMeasurement, isUrgent: boolean) => void }
-  | { status: 'requested'; openRequest: () => void }
+  | { status: 'requested'; viewRequest: () => void }
   | { status: 'in_visit'; returnToVisit: (() => void) | null }
   | { status: 'not_needed' };
 
 export function useEscalation(patientId: string): Escalation {
   const navigation = useNavigation();
   const { role, unitSystem } = useCurrentUser();
-  const callRequest = useActiveCallRequests().data?.find(
-    (request) => request.patientId === patientId && request.endedAt === null,
+  const { data: activeRequests = [] } = useActiveCallRequests();
+  const openRequest = activeRequests.find((request) => isOpenRequestFor(request, patientId));
+  const isInVisit = activeRequests.some(
+    (request) => request.patientId === patientId && ['accepted', 'in_call'].includes(request.status),
   );
 
-  if (callRequest?.status === 'accepted' || callRequest?.status === 'in_call') {
+  if (isInVisit) {
     // The visit room stays mounted below this screen. It is absent when a colleague runs the visit.
     const isAboveVisitRoom = navigation.getState()?.routes.at(-2)?.name === 'VisitRoom';
     return { status: 'in_visit', returnToVisit: isAboveVisitRoom ? () => navigation.goBack() : null };
   }
   if (role === 'clinician') return { status: 'not_needed' };
-  if (callRequest) {
-    return {
-      status: 'requested',
-      openRequest: () => navigation.navigate('CallStatus', { callRequestId: callRequest.id }),
-    };
-  }
+  if (openRequest) return { status: 'requested', viewRequest: () => openCallStatus(openRequest.id) };
   return {
     status: 'available',
     requestClinician: (measurement, isUrgent) =>

@@ -1,5 +1,5 @@
 import { assessVital, convertToMeasurement, type VitalAssessment } from '@tendline/clinical-rules';
-import { useEffect, useState } from 'react';
+import { useDebounce } from 'use-debounce';
 
 import { useVitalThresholds } from '@/app/organization/queries';
 import type { DraftEvaluation } from '@/lib/vitals/vitalDraft';
@@ -10,16 +10,7 @@ const TYPING_PAUSE_MS = 1_500;
 export function useLiveAssessment({ entry, isProvisional }: DraftEvaluation): VitalAssessment | null {
   const thresholds = useVitalThresholds();
   const entryKey = JSON.stringify(entry);
-  const [pausedEntryKey, setPausedEntryKey] = useState<string | null>(null);
-
-  useEffect(() => {
-    if (!isProvisional) return;
-    const timer = setTimeout(() => setPausedEntryKey(entryKey), TYPING_PAUSE_MS);
-    return () => {
-      clearTimeout(timer);
-      setPausedEntryKey(null);
-    };
-  }, [entryKey, isProvisional]);
+  const [pausedEntryKey] = useDebounce(entryKey, TYPING_PAUSE_MS);
 
   if (!entry) return null;
   const assessment = assessVital(convertToMeasurement(entry), thresholds);

@@ -31,3 +31,9 @@ export async function saveReading(page: Page, reading: TypedReading): Promise<vo
 export function getCriticalPrompt(page: Page): Locator {
   return page.getByRole('dialog', { name: / is (critical|very low|very high)$/ });
 }
+
+/** From an open chart. */
+export async function openVitalsCapture(page: Page): Promise<void> {
+  await page.getByRole('button', { name: 'Take vitals' }).click();
+  await expect(page.getByRole('button', { name: 'Save reading' })).toBeVisible();
+}

@@ -4,6 +4,7 @@ import {
   type VitalMeasure,
   type VitalType,
 } from '@tendline/clinical-rules';
+import minBy from 'lodash/minBy';
 
 /** The measure of a reading's `value`, then that of its `value2` if the type has one. */
 export function getMeasures(type: VitalType): VitalMeasure[] {
@@ -12,7 +13,6 @@ export function getMeasures(type: VitalType): VitalMeasure[] {
 
 /** The band that holds `value`. A boundary belongs to the less severe band. */
 export function findBand(bands: ThresholdBand[], value: number): ThresholdBand | undefined {
-  return bands
-    .filter(({ from, to }) => value >= from && value <= to)
-    .sort((a, b) => getFlagSeverity(a.flag) - getFlagSeverity(b.flag))[0];
+  const matchingBands = bands.filter(({ from, to }) => value >= from && value <= to);
+  return minBy(matchingBands, ({ flag }) => getFlagSeverity(flag));
 }

@@ -8,6 +8,7 @@ import {
   type VitalType,
   type VitalUnit,
 } from '@tendline/clinical-rules';
+import groupBy from 'lodash/groupBy';
 
 import type { VitalReading } from '@/lib/api/types';
 
@@ -58,13 +59,7 @@ export function findExtremes(samples: TrendSample[]): { lowest: TrendSample; hig
 
 /** Keeps the newest sample, and the lowest and highest of each `bucketMs`, so that no spike is lost. */
 export function downsample(samples: TrendSample[], bucketMs: number): TrendSample[] {
-  const buckets = new Map<number, TrendSample[]>();
-  for (const sample of samples) {
-    const bucketIndex = Math.floor(sample.timeMs / bucketMs);
-    const bucket = buckets.get(bucketIndex);
-    if (bucket) bucket.push(sample);
-    else buckets.set(bucketIndex, [sample]);
-  }
-  const extremes = new Set([...buckets.values()].flatMap((bucket) => Object.values(findExtremes(bucket))));
+  const buckets = Object.values(groupBy(samples, ({ timeMs }) => Math.floor(timeMs / bucketMs)));
+  const extremes = new Set(buckets.flatMap((bucket) => Object.values(findExtremes(bucket))));
   return samples.filter((sample, index) => index === 0 || extremes.has(sample));
 }

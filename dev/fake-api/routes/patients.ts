@@ -7,6 +7,7 @@ import type { FakeRecords } from '../records';
 import { defineFakeRoute, getPage, getRecordById } from '../route';
 
 const RECENT_PATIENT_COUNT = 5;
+const CHART_READING_COUNT = 50;
 
 /** Newest first. */
 function getReadings(records: FakeRecords, patientId: string): VitalReading[] {
@@ -96,7 +97,7 @@ export const patientRoutes = [
   defineFakeRoute('get', '/patients/{id}/chart', ({ records, path }) => ({
     patient: getRecordById(records.patients, path.id),
     latestVitals: getLatestReadings(records, path.id),
-    vitals: getReadings(records, path.id),
+    vitals: getReadings(records, path.id).slice(0, CHART_READING_COUNT),
     encounters: records.encounters.filter(({ patientId }) => patientId === path.id),
   })),
 ];

@@ -57,7 +57,7 @@ export const vitals = {
     severities: { critical: 'critical', low: 'very low', high: 'very high', normal: 'a warning sign' },
     saved: 'Saved to %{name}’s chart at %{time}',
     notSaved: 'Not saved to %{name}’s chart',
-    notSavedDetail: 'The value is kept on this screen. Save it again.',
+    saveAgain: 'The save failed. The value is kept here so that you can save it again.',
     reason: '%{reading} (%{flag})',
     inVisit: 'A visit is in progress. Make sure that everyone on it knows this reading.',
     backToVisit: 'Back to visit',

@@ -1,0 +1,102 @@
+import { act, screen } from '@testing-library/react-native';
+import moment from 'moment';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import type { VitalReading } from '@/lib/api/types';
+import { buildReading } from '@/test/builders';
+import { openScreen, pressControl, renderApp } from '@/test/renderApp';
+import { PATIENT } from '@/test/renderVitals';
+
+function buildPastReading(hoursAgo: number, overrides: Partial<VitalReading> = {}): VitalReading {
+  const takenAt = moment().subtract(hoursAgo, 'hours').toISOString();
+  return buildReading({ patientId: PATIENT.id, takenAt, ...overrides });
+}
+
+async function renderOverview(vitals: VitalReading[], options: Parameters<typeof renderApp>[0] = {}) {
+  const environment = await renderApp({ patients: [PATIENT], vitals, ...options });
+  await openScreen('PatientChart', { patientId: PATIENT.id });
+  return environment;
+}
+
+const FEVER = { type: 'temp', value: 38, unit: '°C', flag: 'high' } as const;
+
+test('leads from an empty chart to taking vitals', async () => {
+  await renderOverview([]);
+
+  await pressControl('Take a reading');
+
+  expect(await screen.findByRole('button', { name: 'Save reading' })).toBeOnTheScreen();
+});
+
+test('shows the latest reading with its age, in the user’s unit', async () => {
+  await renderOverview([buildPastReading(3, FEVER)]);
+
+  const tile = await screen.findByRole('radio', { name: /^Temperature · 100.4 °F · High/ });
+
+  expect(tile).toHaveTextContent(/Temp · 3\sh/);
+});
+
+test('starts on the trend of the worst latest reading', async () => {
+  await renderOverview([buildPastReading(1), buildPastReading(1, FEVER)]);
+
+  expect(await screen.findByRole('img', { name: /^Temperature, last 7 days/ })).toBeOnTheScreen();
+});
+
+test('shows the trend of a pressed tile', async () => {
+  await renderOverview([buildPastReading(1), buildPastReading(1, FEVER)]);
+
+  await pressControl(/^Oxygen saturation/, 'radio');
+
+  expect(screen.getByRole('img', { name: /^Oxygen saturation, last 7 days/ })).toBeOnTheScreen();
+});
+
+test('loads every page of the range', async () => {
+  await renderOverview(Array.from({ length: 450 }, (_, index) => buildPastReading(index)));
+
+  await pressControl('30 days', 'radio');
+
+  expect(await screen.findByRole('img', { name: /last 30 days: 450 readings/ })).toBeOnTheScreen();
+});
+
+test('draws the chart’s own readings, with a warning, when the range fails to load', async () => {
+  await renderOverview([buildPastReading(1), buildPastReading(2)], {
+    prepare: ({ api }) => api.setFault({ type: 'disconnect', requestPrefix: 'GET /vitals' }),
+  });
+
+  expect(await screen.findByText('Some readings may be missing')).toBeOnTheScreen();
+  expect(screen.getByRole('img', { name: /2 readings/ })).toBeOnTheScreen();
+});
+
+describe('reading a point', () => {
+  const readings = [
+    buildPastReading(160, { value: 88, flag: 'low', takenByName: 'Sam Ito', oxygenFlowLpm: 2 }),
+    buildPastReading(1),
+  ];
+  const EARLIER_READOUT = /^88 % · Low · .* · Sam Ito · oxygen at 2 L\/min$/;
+
+  test('a tap shows the nearest reading’s value, author and oxygen', async () => {
+    await renderOverview(readings);
+    await screen.findByRole('img', { name: /2 readings/ });
+
+    act(() => fireGestureHandler(getByGestureTestId('trend-tap'), [{ x: 50, y: 100 }]));
+
+    expect(screen.getByLabelText(EARLIER_READOUT)).toBeOnTheScreen();
+  });
+
+  test('the arrows reach it without a gesture', async () => {
+    await renderOverview(readings);
+
+    await pressControl('Earlier reading');
+
+    expect(screen.getByLabelText(EARLIER_READOUT)).toBeOnTheScreen();
+  });
+});
+
+test('offers the range that holds the last reading when the current one is empty', async () => {
+  await renderOverview([buildPastReading(10 * 24)]);
+  await screen.findByText('No readings in the last 7 days');
+
+  await pressControl('Show 30 days');
+
+  expect(screen.getByRole('img', { name: /last 30 days: 1 reading/ })).toBeOnTheScreen();
+});

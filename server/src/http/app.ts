@@ -23,7 +23,8 @@ function createRequestLogger(logger: Logger): RequestHandler {
     quietResLogger: true,
     customAttributeKeys: { reqId: 'requestId' },
     customSuccessObject: describeRequest,
-    customErrorObject: (request, response, _error, fields) => describeRequest(request, response, fields),
+    customErrorObject: (request, response, _error, fields: { responseTime: number }) =>
+      describeRequest(request, response, fields),
   });
 }
 

@@ -1,21 +1,21 @@
 import { sql } from 'kysely';
 import type { RequestContext } from '../context';
-import { formatTimestamp } from '../database/expressions';
+import { buildJsonObject } from '../database/expressions';
 import { loadPage, type Page } from '../database/pagination';
 import { selectPatientSummaries } from './queries';
-import type { PatientListItem, PatientQuery } from './schemas';
+import { alertReadingSchema, type PatientListItem, type PatientQuery } from './schemas';
 import { matchesSearch } from './searchTerms';
 
 const ALERT_WINDOW_MS = 24 * 3_600_000;
 const RECENT_PATIENT_COUNT = 5;
 const RECENT_AUDIT_EVENT_COUNT = 500;
 
+const alertReadingJson = buildJsonObject('latest_readings', alertReadingSchema);
+
 function selectListItems(context: RequestContext) {
   const windowStart = new Date(context.clock.now().getTime() - ALERT_WINDOW_MS);
   const alertReading = sql<PatientListItem['alertReading']>`(
-    select json_build_object(
-      'type', type, 'value', value, 'value2', value2, 'flag', flag, 'takenAt', ${formatTimestamp('taken_at')}
-    )
+    select ${alertReadingJson}
     from (
       select distinct on (type) type, value, value2, flag, taken_at from vital_readings
       where patient_id = patients.id and taken_at >= ${windowStart}

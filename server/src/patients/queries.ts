@@ -1,14 +1,12 @@
-import { sql } from 'kysely';
 import type { RequestContext } from '../context';
+import { buildJsonObject } from '../database/expressions';
 import { isPatientAccessible } from './access';
-import { patientSummarySchema, type PatientSummary } from './schemas';
+import { patientSummarySchema } from './schemas';
 
 const SUMMARY_COLUMNS = patientSummarySchema.keyof().options;
 
 /** The enclosing query's `patients` row as a PatientSummary. The caller checks patient access. */
-export const patientSummaryJson = sql<PatientSummary>`json_build_object(${sql.join(
-  SUMMARY_COLUMNS.map((column) => sql`${sql.lit(column)}, ${sql.ref(`patients.${column}`)}`),
-)})`;
+export const patientSummaryJson = buildJsonObject('patients', patientSummarySchema);
 
 export function selectPatientSummaries(context: RequestContext) {
   return context.db

@@ -42,11 +42,18 @@ export const patientSummarySchema = z
   })
   .meta({ id: 'PatientSummary' });
 
+export const alertReadingSchema = vitalReadingSchema.pick({
+  type: true,
+  value: true,
+  value2: true,
+  flag: true,
+  takenAt: true,
+});
+
 export const patientListItemSchema = z
   .object({
     ...patientSummarySchema.shape,
-    alertReading: vitalReadingSchema
-      .pick({ type: true, value: true, value2: true, flag: true, takenAt: true })
+    alertReading: alertReadingSchema
       .nullable()
       .describe("The worst flagged reading among each type's latest of the last 24 hours"),
   })

@@ -68,11 +68,12 @@ export function matchesSearch(search: string): RawBuilder<SqlBool> {
   const words = splitWords(search).map(removePunctuation).filter(Boolean).slice(0, MAX_SEARCH_WORD_COUNT);
   if (words.length === 0) return sql.lit(search.trim() === '');
 
-  // A range instead of a prefix operator, which a prepared statement's generic plan cannot index.
+  // A range instead of a prefix operator, which a prepared statement's generic plan cannot index. With
+  // `in` instead of `any(array(...))`, PostgreSQL plans the statement anew on every call.
   const conditions = words.map(
-    (word) => sql`patients.id in (
+    (word) => sql`patients.id = any(array(
       select patient_id from patient_search_terms where term >= ${word} and term < ${`${word}\u{10FFFF}`}
-    )`,
+    ))`,
   );
   return sql`${sql.join(conditions, sql` and `)}`;
 }

@@ -11,19 +11,25 @@ export function selectVitalReadings({ db }: OrganizationContext) {
     .select(sql<string>`(select name from users where id = taken_by)`.as('takenByName'));
 }
 
-/** Returns each patient's newest reading of each type, however old. The caller checks patient access. */
-export function loadLatestVitals(
-  context: OrganizationContext,
-  patientIds: string[],
-): Promise<VitalReading[]> {
-  // One index lookup per patient and type, so the cost does not grow with the patient's history.
+/** Each patient's newest reading of each type, however old. The caller checks patient access. */
+export function selectLatestVitals(context: OrganizationContext, patientIds: string[]) {
+  // One index lookup per patient and type, so the cost does not grow with the patient's history. The sub-selects
+  // hide the arrays' lengths from the planner, which otherwise plans the statement anew on every call.
   const isLatest = sql<SqlBool>`id = any(array(
     select (
       select id from vital_readings
       where patient_id = patient.id and type = vital_type.name
       order by taken_at desc, id desc limit 1
     )
-    from unnest(${patientIds}::uuid[]) as patient (id), unnest(${VITAL_TYPES}::text[]) as vital_type (name)
+    from unnest((select ${patientIds}::uuid[])) as patient (id),
+      unnest((select ${VITAL_TYPES}::text[])) as vital_type (name)
   ))`;
-  return selectVitalReadings(context).where(isLatest).orderBy('takenAt', 'desc').execute();
+  return selectVitalReadings(context).where(isLatest).orderBy('takenAt', 'desc');
+}
+
+export function loadLatestVitals(
+  context: OrganizationContext,
+  patientIds: string[],
+): Promise<VitalReading[]> {
+  return selectLatestVitals(context, patientIds).execute();
 }

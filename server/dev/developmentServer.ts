@@ -1,30 +1,42 @@
 import { systemClock } from '../src/clock';
 import type { Environment } from '../src/config';
+import type { ServerContext } from '../src/context';
 import { createLogger } from '../src/logger';
+import { migrateDatabase } from '../src/migrate';
 import { createPushProviders } from '../src/push/createProviders';
-import { startServer, type RunningServer } from '../src/server';
+import { createServerContext, startServer, type RunningServer } from '../src/server';
 import { loadDevelopmentConfig } from './config';
-import { createLoggingPushProviders } from './loggingPush';
 import { seedDemoIfMissing } from './demoAccounts';
+import { createLoggingPushProviders } from './loggingPush';
 
-/** Starts the real server with development settings and stand-ins. */
-export function startDevelopmentServer(environment: Environment): Promise<RunningServer> {
+function createDevelopmentSetup(environment: Environment) {
   const config = loadDevelopmentConfig({ LOG_LEVEL: 'warn', ...process.env, ...environment });
   const logger = createLogger(config.LOG_LEVEL);
   const pushProviders = {
     ...createLoggingPushProviders(logger),
     ...createPushProviders({ config, logger, clock: systemClock }),
   };
-  return startServer(config, { logger, clock: systemClock, pushProviders });
+  return { config, dependencies: { logger, clock: systemClock, pushProviders } };
 }
 
-/** Seeds through an instance on a private port first, so that no client reaches an empty database. */
-export async function startDemoServer(environment: Environment): Promise<RunningServer> {
-  const seedingServer = await startDevelopmentServer({ ...environment, HOST: '127.0.0.1', PORT: '0' });
+/** Migrates the database and runs `seed`, with no port open and nothing listening to events. */
+export async function prepareDatabase<Result>(
+  environment: Environment,
+  seed: (server: ServerContext) => Promise<Result>,
+): Promise<Result> {
+  const { config, dependencies } = createDevelopmentSetup(environment);
+  const server = createServerContext(config, dependencies);
   try {
-    await seedDemoIfMissing(seedingServer.context);
+    await migrateDatabase(server.systemDb);
+    return await seed(server);
   } finally {
-    await seedingServer.stop();
+    await server.systemDb.destroy();
   }
-  return startDevelopmentServer(environment);
+}
+
+/** Starts the real server with development settings, stand-ins and the demo organization. */
+export async function startDemoServer(environment: Environment): Promise<RunningServer> {
+  await prepareDatabase(environment, seedDemoIfMissing);
+  const { config, dependencies } = createDevelopmentSetup(environment);
+  return startServer(config, dependencies);
 }

@@ -5,7 +5,7 @@ import { createPatient } from '../../src/patients/service';
 import { getCyclicItem } from '../random';
 import { insertReadings } from '../readings';
 import { rewindClock } from '../userContext';
-import { PROFILES } from './profiles';
+import { PROFILES, type ClinicalProfile } from './profiles';
 import type { Resident } from './residents';
 import { buildVitalHistory } from './vitalHistory';
 
@@ -53,9 +53,14 @@ const REPRESENTATIVES = [
   ['Karen', 'Daughter'],
 ] as const;
 
+function getProfile(resident: Resident): ClinicalProfile {
+  const profileName = resident[7];
+  return PROFILES[profileName];
+}
+
 function buildPatient(resident: Resident, facilityId: string, index: number): CreatePatientRequest {
-  const [givenName, familyName, sex, birthDate, unit, room, mrn, profileName] = resident;
-  const { problems, medications, precautions } = PROFILES[profileName];
+  const [givenName, familyName, sex, birthDate, unit, room, mrn] = resident;
+  const { problems, medications, precautions } = getProfile(resident);
   const [representativeName, relationship] = getCyclicItem(REPRESENTATIVES, index);
   return {
     facilityId,
@@ -88,8 +93,8 @@ export async function insertResidents(
   const admissionContext = rewindClock(context, ADMISSION_HOURS_AGO);
   const patients = [];
   for (const [index, resident] of residents.entries()) {
+    const profile = getProfile(resident);
     const patient = await createPatient(admissionContext, buildPatient(resident, facilityId, index));
-    const profile = PROFILES[resident[7]];
     await insertReadings(context, buildVitalHistory(patient, profile, context.clock.now()));
     patients.push(patient);
   }

@@ -28,4 +28,5 @@ export const errors = {
   request_cancelled: 'The caller cancelled this call.',
   request_ended: 'This call has already ended.',
   invalid_call_state: 'This request has just changed. Check where it stands now.',
+  invalid_room_token: 'Could not join the visit. Try again.',
 };

@@ -7,6 +7,7 @@ import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Input } from '@/components/form/Input';
 import { Icon } from '@/components/Icon';
+import { IconButton } from '@/components/IconButton';
 import { PagedList } from '@/components/PagedList';
 import { ScreenFrame } from '@/components/ScreenFrame';
 import { ScreenHeader } from '@/components/ScreenHeader';
@@ -56,7 +57,8 @@ export function MemberPicker({ onClose }: { onClose: () => void }) {
         role="checkbox"
         aria-checked={isChecked}
         isSelected={isChecked}
-        trailing={
+        trailing={false}
+        leading={
           <Icon
             name={isChecked ? 'check-square' : 'square'}
             size={22}
@@ -78,6 +80,7 @@ export function MemberPicker({ onClose }: { onClose: () => void }) {
             onBack={onClose}
           />
           <Input
+            role="searchbox"
             icon="search"
             label={translate('queues.members.search')}
             placeholder={translate('queues.members.search')}
@@ -86,6 +89,16 @@ export function MemberPicker({ onClose }: { onClose: () => void }) {
             autoCapitalize="none"
             autoCorrect={false}
             returnKeyType="search"
+            trailing={
+              searchText !== '' && (
+                <IconButton
+                  isPlain
+                  icon="x"
+                  label={translate('queues.members.clearSearch')}
+                  onPress={() => setSearchText('')}
+                />
+              )
+            }
           />
           {isFull && (
             <Banner

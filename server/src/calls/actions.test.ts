@@ -51,7 +51,7 @@ describe('simultaneous answers', () => {
 });
 
 describe('an accept', () => {
-  test('is refused when the licence expired during the offer', async () => {
+  test('is refused when the license expired during the offer', async () => {
     const { call, clinician, run } = await createRingingCall(server);
     await run(({ db }) => db.updateTable('userLicenses').set({ expiresOn: '2020-01-01' }).execute());
 

@@ -167,7 +167,7 @@ describe("a clinician's call to a facility", () => {
     ]);
   });
 
-  test("is refused without a licence in the facility's state", async () => {
+  test("is refused without a license in the facility's state", async () => {
     const { facility, addClinician } = await createCallOrganization(server);
     const clinician = await addClinician('Owen Park', ['IN']);
 

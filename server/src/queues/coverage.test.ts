@@ -22,7 +22,7 @@ test('names each state in which no member is licensed, with its facilities', () 
   expect(unlicensedStates).toEqual([{ state: 'PA', facilityNames: ['Lakeside'] }]);
 });
 
-test("counts the licences of an escalation queue's members", () => {
+test("counts the licenses of an escalation queue's members", () => {
   const queues = [buildDailyQueue('00:00', '00:00'), { hours: null, members: [{ licensedStates: ['PA'] }] }];
 
   expect(getCoverage(queues, FACILITIES, NOW_MS).unlicensedStates).toEqual([]);

@@ -194,11 +194,12 @@ describe('a signal', () => {
   });
 
   test('is dropped after the call has ended', async () => {
-    const { call, caregiver, caregiverSocket, clinicianSocket, clinicianPeerId } =
+    const { call, caregiver, clinician, caregiverSocket, clinicianSocket, clinicianPeerId } =
       await createConnectedCall(server);
-    await waitUntil(() => expect(caregiverSocket.getEvents('call-request:changed')).toHaveLength(2));
     await actOnCall(caregiver, call.id, 'end');
-    await waitUntil(() => expect(caregiverSocket.getEvents('call-request:changed')).toHaveLength(3));
+    // Broadcasts keep their order, so the room has been closed when this later one arrives.
+    await clinician.put('/users/me/availability', { availability: 'busy' });
+    await waitUntil(() => expect(clinicianSocket.getEvents('user:changed')).toHaveLength(2));
 
     expect(
       await sendSignal(caregiverSocket, clinicianSocket, { toPeerId: clinicianPeerId, signal: OFFER }),

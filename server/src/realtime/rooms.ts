@@ -15,6 +15,10 @@ export interface RoomMembership {
 
 /** Takes the connection out of its room, if it is in one, which starts the call's rejoin window. */
 export async function leaveRoom(context: OrganizationContext, connectionId: string): Promise<void> {
+  const ownPeers = context.db.selectFrom('roomPeers').select('id').where('connectionId', '=', connectionId);
+  // Most sockets that close were in no room, and need not wait for the routing lock.
+  if (!(await ownPeers.executeTakeFirst())) return;
+
   await lockRouting(context);
   for (const { callRequestId, userId } of await removeRoomPeers(context, { connectionId })) {
     await routeCalls(context, { type: 'leave', callId: callRequestId, userId });

@@ -32,7 +32,7 @@ export function endOffer(
   recordEvent(pass, call, { type, userId: clinicianId });
 }
 
-/** Withdraws each offer whose holder went off duty, lost their licence or took another call. */
+/** Withdraws each offer whose holder went off duty, lost their license or took another call. */
 export function withdrawInvalidOffers(pass: RoutingPass): void {
   const occupiedIds = new Set(pass.calls.flatMap(getOccupiedUserIds));
   for (const call of pass.calls) {

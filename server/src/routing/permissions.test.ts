@@ -105,7 +105,7 @@ describe('a call to a site', () => {
     expect(simulator.getStatus(callId)).toBe(expectedStatus);
   });
 
-  test("needs a licence in the facility's state", () => {
+  test("needs a license in the facility's state", () => {
     expect(createSimulator().callSite('unlicensed').rejection).toBe('not_licensed');
   });
 

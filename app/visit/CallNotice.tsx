@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { Avatar } from '@/components/Avatar';
@@ -11,6 +11,8 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useColors } from '@/hooks/useColors';
 
 const GRAPHIC_SIZE = 88;
+// In a shorter window, the graphic would push the text and buttons out of view.
+const MIN_WINDOW_HEIGHT_FOR_GRAPHIC = 640;
 
 interface CallNoticeProps {
   title: string;
@@ -26,6 +28,7 @@ interface CallNoticeProps {
 export function CallNotice({ title, message, icon, avatarName, children }: CallNoticeProps) {
   const colors = useColors();
   const styles = useStyles();
+  const hasGraphic = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_GRAPHIC;
   useAnnouncement(title);
 
   function renderGraphic() {
@@ -37,7 +40,7 @@ export function CallNotice({ title, message, icon, avatarName, children }: CallN
   return (
     <ScrollView contentContainerStyle={styles.scroller}>
       <View style={styles.content}>
-        <View style={styles.graphic}>{renderGraphic()}</View>
+        {hasGraphic && <View style={styles.graphic}>{renderGraphic()}</View>}
         <Text role="heading" variant="heading" color="onCall" isCentered>
           {title}
         </Text>

@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Tag } from '@/components/Tag';
 import { useColors } from '@/hooks/useColors';
@@ -30,6 +30,9 @@ interface VideoStageProps {
 export function VideoStage({ callRequest, state, onRetry }: VideoStageProps) {
   const remoteMedia = isCallActive(state) ? state.remoteMedia : null;
   const isRemoteVideoShown = state.status === 'connected' && remoteMedia?.hasVideo;
+  const { width, height } = useWindowDimensions();
+  // In portrait, a notice has no room beside the overlay and goes below it.
+  const isOverlayFloating = isRemoteVideoShown || width > height;
   return (
     <StageBackground>
       {/* It stays mounted for an audio-only peer and during a brief drop, so that its state and sound persist. */}
@@ -38,8 +41,12 @@ export function VideoStage({ callRequest, state, onRetry }: VideoStageProps) {
           <RemoteVideo stream={remoteMedia.stream} />
         </View>
       )}
+      {isCallActive(state) && (
+        <View style={isOverlayFloating && styles.floating}>
+          <StageOverlay patientId={callRequest.patient?.id} state={state} />
+        </View>
+      )}
       {!isRemoteVideoShown && <CallStateNotice callRequest={callRequest} state={state} onRetry={onRetry} />}
-      {isCallActive(state) && <StageOverlay patientId={callRequest.patient?.id} state={state} />}
     </StageBackground>
   );
 }
@@ -62,14 +69,7 @@ function StageOverlay({ patientId, state }: { patientId: string | undefined; sta
 const styles = StyleSheet.create({
   stage: { flex: 1 },
   hidden: { display: 'none' },
-  overlay: {
-    position: 'absolute',
-    top: 12,
-    right: 12,
-    left: 12,
-    flexDirection: 'row',
-    gap: 8,
-    pointerEvents: 'none',
-  },
+  floating: { position: 'absolute', top: 0, right: 0, left: 0, pointerEvents: 'none' },
+  overlay: { flexDirection: 'row', gap: 8, paddingHorizontal: 12, paddingTop: 12 },
   tags: { flex: 1, alignItems: 'flex-start', gap: 6 },
 });

@@ -5,6 +5,7 @@ import { CodeStatusTag } from '@/components/PatientAlerts';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { SCREEN_GUTTER } from '@/constants/layout';
+import { useIsTablet } from '@/hooks/useIsTablet';
 import type { CallRequest } from '@/lib/api/types';
 import { formatUserName, joinDetails } from '@/lib/format/text';
 import { translate } from '@/lib/i18n';
@@ -15,36 +16,35 @@ import { useCounterpart } from './useCounterpart';
 export function VisitHeader({ callRequest }: { callRequest: CallRequest }) {
   const { patient, facility, startedAt, endedAt } = callRequest;
   const counterpart = useCounterpart(callRequest).user;
+  const isTablet = useIsTablet();
   return (
-    <View style={styles.header}>
-      <Row isSpread gap={12}>
-        <Text role="heading" variant="heading" color="onCall" numberOfLines={2} style={styles.shrinking}>
-          {patient ? formatFullName(patient) : facility.name}
-        </Text>
-        {startedAt && !endedAt && (
-          <Text role="timer" variant="item" color="onCall" isTabular>
-            <ElapsedTime since={startedAt} />
-          </Text>
-        )}
-      </Row>
-      {patient && (
+    <Row gap={12} style={styles.header}>
+      <View style={styles.identity}>
         <Row isWrapping>
-          <Text variant="caption" color="onCallSecondary">
-            {joinDetails(formatBirthDate(patient), facility.name)}
+          <Text role="heading" variant="heading" color="onCall" numberOfLines={2} style={styles.name}>
+            {patient ? formatFullName(patient) : facility.name}
           </Text>
-          <CodeStatusTag patient={patient} isOnDarkBackground />
+          {patient && <CodeStatusTag patient={patient} isOnDarkBackground />}
         </Row>
-      )}
-      {counterpart && (
         <Text variant="caption" color="onCallSecondary">
-          {translate('visit.with', { name: formatUserName(counterpart) })}
+          {joinDetails(
+            patient && formatBirthDate(patient),
+            counterpart && translate('visit.with', { name: formatUserName(counterpart) }),
+            patient && isTablet && facility.name,
+          )}
+        </Text>
+      </View>
+      {startedAt && !endedAt && (
+        <Text role="timer" variant="item" color="onCall" isTabular>
+          <ElapsedTime since={startedAt} />
         </Text>
       )}
-    </View>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: SCREEN_GUTTER, paddingTop: 16, paddingBottom: 12 },
-  shrinking: { flexShrink: 1 },
+  header: { paddingHorizontal: SCREEN_GUTTER, paddingVertical: 14 },
+  identity: { flex: 1, gap: 2 },
+  name: { maxWidth: '100%' },
 });

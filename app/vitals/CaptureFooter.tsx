@@ -5,13 +5,14 @@ import { useIsReadOnly } from '@/app/organization/queries';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Row } from '@/components/Row';
+import { TextButton } from '@/components/TextButton';
 import { getErrorMessage } from '@/lib/api/getErrorMessage';
 import { translate } from '@/lib/i18n';
 
 import type { VitalsCapture } from './useVitalsCapture';
 
 export function CaptureFooter({ capture }: { capture: VitalsCapture }) {
-  const { type, evaluation, saveError, savingType, savedReadings } = capture;
+  const { type, evaluation, saveError, otherFailedType, savingType, savedReadings } = capture;
   const navigation = useNavigation();
   const isReadOnly = useIsReadOnly();
 
@@ -23,6 +24,22 @@ export function CaptureFooter({ capture }: { capture: VitalsCapture }) {
           icon="alert-circle"
           title={translate('vitals.capture.saveFailed')}
           detail={getErrorMessage(saveError)}
+        />
+      )}
+      {otherFailedType && !saveError && (
+        <Banner
+          tone="critical"
+          icon="alert-circle"
+          title={translate('vitals.capture.otherSaveFailed', {
+            name: translate(`clinical.vitalAbbreviations.${otherFailedType}`),
+          })}
+          trailing={
+            <TextButton
+              label={translate('vitals.capture.show')}
+              color="critical"
+              onPress={() => capture.selectType(otherFailedType)}
+            />
+          }
         />
       )}
       <Row gap={12} isWrapping>

@@ -50,12 +50,10 @@ function SavedReadingRow({ reading, escalation }: { reading: VitalReading; escal
         <Text variant="item" color={FLAG_TEXT_COLORS[reading.flag]}>
           {title}
         </Text>
-        <Row isWrapping style={styles.details}>
-          <FlagLabel reading={reading} />
-          <Text variant="caption">
-            {joinDetails(formatTime(reading.takenAt), describeOxygen(reading.oxygenFlowLpm))}
-          </Text>
-        </Row>
+        <FlagLabel reading={reading} />
+        <Text variant="caption">
+          {joinDetails(formatTime(reading.takenAt), describeOxygen(reading.oxygenFlowLpm))}
+        </Text>
       </View>
       {reading.flag !== 'normal' && escalation.status === 'available' && (
         <Button
@@ -73,5 +71,4 @@ function SavedReadingRow({ reading, escalation }: { reading: VitalReading; escal
 const styles = StyleSheet.create({
   row: { minHeight: 64, paddingHorizontal: 14, paddingVertical: 12 },
   text: { flexGrow: 1, flexBasis: 140, gap: 1 },
-  details: { rowGap: 0 },
 });

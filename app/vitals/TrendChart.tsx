@@ -9,14 +9,13 @@ import { useColors } from '@/hooks/useColors';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import type { VitalReading } from '@/lib/api/types';
 import { translate } from '@/lib/i18n';
-import { findNearestPoint, layOutTrend } from '@/lib/vitals/trendLayout';
+import { findNearestPoint, layOutTrend, type TrendLayout } from '@/lib/vitals/trendLayout';
 import type { TrendRange } from '@/lib/vitals/trendRange';
 import { buildTrendSeries, findExtremes } from '@/lib/vitals/trendSeries';
 
 import { FLAG_MARKER_COLORS } from './flagColors';
 import { TrendPlot } from './TrendPlot';
 
-const CHART_HEIGHT = 190;
 const INITIAL_WIDTH = 315;
 const DRAG_ACTIVATION_DISTANCE = 10;
 
@@ -32,7 +31,6 @@ interface TrendChartProps {
 
 /** A tap or a sideways drag selects the nearest reading. A vertical drag scrolls the screen. */
 export function TrendChart({ type, readings, range, endMs, selectedId, onSelect }: TrendChartProps) {
-  const colors = useColors();
   const thresholds = useVitalThresholds();
   const unit = getDisplayUnit(type, useCurrentUser().unitSystem);
   const [width, setWidth] = useState(INITIAL_WIDTH);
@@ -41,10 +39,7 @@ export function TrendChart({ type, readings, range, endMs, selectedId, onSelect 
     () => buildTrendSeries(type, readings, unit, thresholds),
     [type, readings, unit, thresholds],
   );
-  const layout = useMemo(
-    () => layOutTrend({ type, series, range, endMs, width, height: CHART_HEIGHT }),
-    [type, series, range, endMs, width],
-  );
+  const layout = useMemo(() => layOutTrend(series, range, endMs, width), [series, range, endMs, width]);
   const summary = useMemo(() => {
     const { lowest, highest } = findExtremes(series.flatMap(({ samples }) => samples));
     return translate('vitals.trend.summary', {
@@ -76,27 +71,35 @@ export function TrendChart({ type, readings, range, endMs, selectedId, onSelect 
         aria-label={summary}
         onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)}
       >
-        <Svg width="100%" height={CHART_HEIGHT}>
+        <Svg width="100%" height={layout.height}>
           <TrendPlot layout={layout} />
-          {layout.locateReading(selectedId).map(({ x, y, flag }) => {
-            const color = colors[FLAG_MARKER_COLORS[flag]];
-            return (
-              <G key={y}>
-                <Line
-                  x1={x}
-                  x2={x}
-                  y1={layout.plot.top}
-                  y2={layout.plot.bottom}
-                  stroke={colors.placeholder}
-                  strokeDasharray="2 4"
-                />
-                <Circle cx={x} cy={y} r={8} fill={colors.surface} stroke={color} strokeWidth={2} />
-                <Circle cx={x} cy={y} r={4.5} fill={color} />
-              </G>
-            );
-          })}
+          <Selection layout={layout} readingId={selectedId} />
         </Svg>
       </View>
     </GestureDetector>
+  );
+}
+
+function Selection({ layout: { plot, panels }, readingId }: { layout: TrendLayout; readingId: string }) {
+  const colors = useColors();
+  const points = panels.flatMap((panel) => panel.locateReading(readingId));
+  const x = points[0]?.x;
+  return (
+    <G>
+      <Line x1={x} x2={x} y1={plot.top} y2={plot.bottom} stroke={colors.placeholder} strokeDasharray="2 4" />
+      {points.map(({ y, flag }) => (
+        <G key={y}>
+          <Circle
+            cx={x}
+            cy={y}
+            r={8}
+            fill={colors.surface}
+            stroke={colors[FLAG_MARKER_COLORS[flag]]}
+            strokeWidth={2}
+          />
+          <Circle cx={x} cy={y} r={4.5} fill={colors[FLAG_MARKER_COLORS[flag]]} />
+        </G>
+      ))}
+    </G>
   );
 }

@@ -1,37 +1,63 @@
 import { getFlagSeverity } from '@tendline/clinical-rules';
 import { memo } from 'react';
-import { Circle, G, Line, Polyline, Rect, Text as SvgText } from 'react-native-svg';
+import { Circle, G, Line, Polyline, Rect, Text as SvgText, type TextProps } from 'react-native-svg';
 
 import { fontFamilies } from '@/constants/typography';
 import { useColors } from '@/hooks/useColors';
+import { translate } from '@/lib/i18n';
 import { FLAG_TONES } from '@/lib/vitals/formatVital';
-import type { TrendLayout } from '@/lib/vitals/trendLayout';
+import type { TrendLayout, TrendPanel, TrendPoint } from '@/lib/vitals/trendLayout';
 
 import { FLAG_MARKER_COLORS } from './flagColors';
 
-// Above this count the markers of unflagged points would hide the line.
-const MAX_MARKED_POINT_COUNT = 40;
-const TIME_LABEL_HALF_WIDTH = 18;
+const MIN_MARKER_SPACING = 10;
+const LAST_TIME_LABEL_INSET = 9;
 
 /** Everything that does not depend on the selection. Memoized, so that dragging does not draw it again. */
-export const TrendPlot = memo(function TrendPlot({ layout }: { layout: TrendLayout }) {
-  const colors = useColors();
-  const { plot, bands, valueTicks, timeTicks, lines } = layout;
-  const labelProps = { fill: colors.secondaryText, fontFamily: fontFamilies.medium, fontSize: 11.5 };
-  const markedPoints = lines
-    .flatMap(({ points }) =>
-      points.filter(({ flag }) => flag !== 'normal' || points.length <= MAX_MARKED_POINT_COUNT),
-    )
-    .sort((a, b) => getFlagSeverity(a.flag) - getFlagSeverity(b.flag));
+export const TrendPlot = memo(function TrendPlot({
+  layout: { plot, timeTicks, panels },
+}: {
+  layout: TrendLayout;
+}) {
+  return (
+    <G>
+      {panels.map((panel) => (
+        <Panel key={panel.measure} panel={panel} left={plot.left} right={plot.right} />
+      ))}
+      {timeTicks.map(({ label, x }) => (
+        <Label
+          key={label}
+          x={Math.min(x, plot.right - LAST_TIME_LABEL_INSET)}
+          y={plot.bottom + 20}
+          textAnchor="middle"
+        >
+          {label}
+        </Label>
+      ))}
+    </G>
+  );
+});
 
+/** Flagged points always have a marker, the worst on top. The others have one unless they would hide the line. */
+function getMarkedPoints(points: TrendPoint[]): TrendPoint[] {
+  const lineWidth = (points[0]?.x ?? 0) - (points.at(-1)?.x ?? 0);
+  const isSparse = lineWidth >= (points.length - 1) * MIN_MARKER_SPACING;
+  return points
+    .filter(({ flag }) => isSparse || flag !== 'normal')
+    .sort((a, b) => getFlagSeverity(a.flag) - getFlagSeverity(b.flag));
+}
+
+function Panel({ panel, left, right }: { panel: TrendPanel; left: number; right: number }) {
+  const colors = useColors();
+  const { measure, bands, valueTicks, points } = panel;
   return (
     <G>
       {bands.map(({ flag, top, bottom }) => (
         <Rect
           key={top}
-          x={plot.left}
+          x={left}
           y={top}
-          width={plot.right - plot.left}
+          width={right - left}
           height={bottom - top}
           fill={colors.tones[FLAG_TONES[flag]].container}
           opacity={0.55}
@@ -39,36 +65,27 @@ export const TrendPlot = memo(function TrendPlot({ layout }: { layout: TrendLayo
       ))}
       {valueTicks.map(({ value, y }) => (
         <G key={value}>
-          <Line x1={plot.left} x2={plot.right} y1={y} y2={y} stroke={colors.track} />
-          <SvgText x={plot.left - 6} y={y + 4} textAnchor="end" {...labelProps}>
+          <Line x1={left} x2={right} y1={y} y2={y} stroke={colors.track} />
+          <Label x={left - 6} y={y + 4} textAnchor="end">
             {String(value)}
-          </SvgText>
+          </Label>
         </G>
       ))}
-      {timeTicks.map(({ label, x }) => (
-        <SvgText
-          key={label}
-          x={Math.min(x, plot.right - TIME_LABEL_HALF_WIDTH / 2)}
-          y={plot.bottom + 20}
-          textAnchor="middle"
-          {...labelProps}
-        >
-          {label}
-        </SvgText>
-      ))}
-      {lines.map(({ measure, points }) => (
-        <Polyline
-          key={measure}
-          points={points.map(({ x, y }) => `${x},${y}`).join(' ')}
-          fill="none"
-          stroke={colors.primary}
-          strokeWidth={2}
-          strokeLinejoin="round"
-        />
-      ))}
-      {markedPoints.map(({ x, y, flag }, index) => (
+      {(measure === 'systolic' || measure === 'diastolic') && (
+        <Label x={left + 6} y={panel.top - 4} fontFamily={fontFamilies.bold}>
+          {translate(`vitals.measures.${measure}`)}
+        </Label>
+      )}
+      <Polyline
+        points={points.map(({ x, y }) => `${x},${y}`).join(' ')}
+        fill="none"
+        stroke={colors.primary}
+        strokeWidth={2}
+        strokeLinejoin="round"
+      />
+      {getMarkedPoints(points).map(({ readingId, x, y, flag }) => (
         <Circle
-          key={index}
+          key={readingId}
           cx={x}
           cy={y}
           r={flag === 'normal' ? 3.2 : 5}
@@ -79,4 +96,9 @@ export const TrendPlot = memo(function TrendPlot({ layout }: { layout: TrendLayo
       ))}
     </G>
   );
-});
+}
+
+function Label(props: TextProps) {
+  const colors = useColors();
+  return <SvgText fill={colors.secondaryText} fontFamily={fontFamilies.medium} fontSize={11.5} {...props} />;
+}

@@ -28,7 +28,7 @@ const MAX_PRESSURE_LENGTH = 3;
 
 /** The large number of the value card, or the two of a blood pressure. */
 export function ValueInputs({ capture, color }: { capture: VitalsCapture; color: ColorName }) {
-  const { type, unit, draft, updateDraft, savingType } = capture;
+  const { type, unit, draft, updateDraft, evaluation, savingType } = capture;
   const colors = useColors();
   const styles = useStyles();
   const isReadOnly = useIsReadOnly();
@@ -84,6 +84,7 @@ export function ValueInputs({ capture, color }: { capture: VitalsCapture; color:
               width: fontSize * DIGIT_WIDTH_EM * (characterCount + separatorCount * 0.7) + 6,
               color: colors[color],
             },
+            evaluation.error?.field === field && styles.invalid,
           ]}
         />
         {isPair && (
@@ -131,5 +132,6 @@ const useStyles = createStylesHook((colors) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  invalid: { color: colors.text, borderBottomColor: colors.critical },
   slash: { fontSize: 32, lineHeight: 54 },
 }));

@@ -30,6 +30,8 @@ export function VitalTile({ reading, history, nowMs, isCompact, isSelected, onPr
   const styles = useStyles();
   const { unitSystem } = useCurrentUser();
   const { type, flag } = reading;
+  const name = translate(`clinical.vitalAbbreviations.${type}`);
+  const age = formatElapsedTime(reading.takenAt, nowMs);
   const isCritical = flag === 'critical';
   const weightChange =
     type === 'weight' && flag === 'normal' ? describeWeightChange(reading, history, unitSystem) : null;
@@ -49,12 +51,9 @@ export function VitalTile({ reading, history, nowMs, isCompact, isSelected, onPr
   const content = (
     <>
       <Text variant="tag" style={styles.name}>
-        {joinDetails(
-          translate(`clinical.vitalAbbreviations.${type}`),
-          formatElapsedTime(reading.takenAt, nowMs).replace(' ', '\u00A0'),
-        )}
+        {isCompact ? `${name}\n${age}` : joinDetails(name, age)}
       </Text>
-      <Row gap={0} isWrapping style={styles.valueRow}>
+      <Row gap={3} isWrapping style={styles.valueRow}>
         <Text
           variant="heading"
           color={FLAG_TEXT_COLORS[flag]}
@@ -88,20 +87,20 @@ const useStyles = createStylesHook((colors) => ({
   tile: {
     flexGrow: 1,
     justifyContent: 'space-between',
-    paddingLeft: 11,
-    paddingRight: 4,
+    paddingLeft: 10,
+    paddingRight: 2,
     paddingVertical: 9,
     backgroundColor: colors.surface,
     borderColor: colors.border,
     borderWidth: BORDER_WIDTH,
     borderRadius: radii.card,
   },
-  compactTile: { paddingLeft: 8, paddingRight: 2 },
+  compactTile: { paddingLeft: 8 },
   selected: { backgroundColor: colors.selectedSurface, borderColor: colors.primary },
   critical: { backgroundColor: colors.criticalSurface, borderColor: colors.tones.critical.border },
   selectedCritical: { borderColor: colors.critical },
-  name: { fontSize: 12 },
-  valueRow: { alignItems: 'baseline', columnGap: 2 },
+  name: { fontSize: 12, letterSpacing: -0.2 },
+  valueRow: { alignItems: 'baseline' },
   compactValue: { fontSize: 17, lineHeight: 24 },
   unit: { fontSize: 11.5 },
 }));

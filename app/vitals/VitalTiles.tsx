@@ -9,8 +9,7 @@ import { sortByType } from '@/lib/vitals/readingLists';
 import { VitalTile } from './VitalTile';
 
 const PHONE_COLUMN_COUNT = 3;
-const PREFERRED_CELL_WIDTH = 116;
-const MIN_REGULAR_CELL_WIDTH = 112;
+const PREFERRED_CELL_WIDTH = 110;
 const MIN_CELL_WIDTH = 84;
 const CELL_PADDING = 4;
 const AGE_REFRESH_INTERVAL_MS = 30_000;
@@ -53,7 +52,7 @@ export function VitalTiles({ readings, history = [], selectedType, onSelect }: V
             reading={reading}
             history={history}
             nowMs={nowMs}
-            isCompact={unscaledWidth / columnCount < MIN_REGULAR_CELL_WIDTH}
+            isCompact={unscaledWidth / columnCount < PREFERRED_CELL_WIDTH}
             isSelected={reading.type === selectedType}
             onPress={onSelect && (() => onSelect(reading.type))}
           />

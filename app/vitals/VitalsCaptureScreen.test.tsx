@@ -164,6 +164,14 @@ describe('a failed save', () => {
     expect(screen.queryByText(/^Saved/)).toBeNull();
   });
 
+  test('is still reported while another type is selected', async () => {
+    await renderFailedSave();
+
+    await pressControl('Pulse', 'radio');
+
+    expect(screen.getByText('SpO₂ is not saved')).toBeOnTheScreen();
+  });
+
   test('is retried with the same ID and capture time', async () => {
     const api = await renderFailedSave();
 

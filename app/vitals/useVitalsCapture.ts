@@ -1,4 +1,10 @@
-import { assessVital, convertToMeasurement, getDisplayUnit, type VitalType } from '@tendline/clinical-rules';
+import {
+  assessVital,
+  convertToMeasurement,
+  getDisplayUnit,
+  VITAL_TYPES,
+  type VitalType,
+} from '@tendline/clinical-rules';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
@@ -47,6 +53,8 @@ export function useVitalsCapture(patientId: string, initialType: VitalType) {
   const evaluation = evaluateDraft(type, draft, unit);
   const contentKey = JSON.stringify(evaluation.content);
   const previousAttempt = attempts[type]?.contentKey === contentKey ? attempts[type] : undefined;
+
+  const hasUnsavedValue = (otherType: VitalType) => hasTypedValue(drafts[otherType] ?? EMPTY_DRAFT);
 
   function updateDraft(update: (current: VitalDraft) => VitalDraft) {
     setDrafts((current) => ({ ...current, [type]: update(current[type] ?? EMPTY_DRAFT) }));
@@ -100,11 +108,15 @@ export function useVitalsCapture(patientId: string, initialType: VitalType) {
     draft,
     updateDraft,
     evaluation,
-    hasUnsavedValue: (otherType: VitalType) => hasTypedValue(drafts[otherType] ?? EMPTY_DRAFT),
+    hasUnsavedValue,
     saveReading,
     savingType: createReading.isPending ? createReading.variables.type : null,
     /** Why the values on screen were not saved. */
     saveError: previousAttempt?.error ?? null,
+    /** A save can fail after the user has moved on to another type. */
+    otherFailedType: VITAL_TYPES.find(
+      (other) => other !== type && attempts[other]?.error && hasUnsavedValue(other),
+    ),
     savedReadings,
     promptedReading,
     closePrompt: () => setPromptedReading(null),

@@ -1,6 +1,6 @@
 import { buildPatient, buildReading } from '@/test/builders';
 
-import { addReadingToChart } from './readingLists';
+import { addReadingToChart, findMostSevere } from './readingLists';
 
 const storedReading = buildReading({ takenAt: '2026-03-04T08:00:00Z' });
 const chart = {
@@ -24,4 +24,10 @@ test('keeps the latest reading when an older one is saved late', () => {
 
 test('does not list a reading twice when a refetch delivered it first', () => {
   expect(addReadingToChart(chart, storedReading).vitals).toEqual([storedReading]);
+});
+
+test('does not rank an old alert above the current readings', () => {
+  const oldAlert = buildReading({ type: 'glucose', flag: 'critical', takenAt: '2026-02-20T08:00:00Z' });
+
+  expect(findMostSevere([oldAlert, storedReading])).toBe(storedReading);
 });

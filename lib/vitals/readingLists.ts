@@ -5,13 +5,17 @@ import uniqBy from 'lodash/uniqBy';
 
 import type { Chart, VitalReading } from '@/lib/api/types';
 
+import { getRangeStartMs } from './trendRange';
+
 export function sortByType(readings: VitalReading[]): VitalReading[] {
   return orderBy(readings, ({ type }) => VITAL_TYPES.indexOf(type));
 }
 
-/** The reading with the worst flag. The order of `VITAL_TYPES` breaks a tie. */
+/** The worst flag within a day of the newest reading. The order of `VITAL_TYPES` breaks a tie. */
 export function findMostSevere(readings: VitalReading[]): VitalReading | undefined {
-  return maxBy(sortByType(readings), ({ flag }) => getFlagSeverity(flag));
+  const startMs = getRangeStartMs('day', Math.max(...readings.map(({ takenAt }) => Date.parse(takenAt))));
+  const currentReadings = readings.filter(({ takenAt }) => Date.parse(takenAt) >= startMs);
+  return maxBy(sortByType(currentReadings), ({ flag }) => getFlagSeverity(flag));
 }
 
 /** Each reading of `readings` once, newest first. */

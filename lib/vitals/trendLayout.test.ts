@@ -16,7 +16,7 @@ function layOutReadings(type: VitalType, overrides: Partial<VitalReading>[]) {
     buildReading({ type, takenAt: new Date(END_MS - index * SAMPLE_INTERVAL_MS).toISOString(), ...override }),
   );
   const series = buildTrendSeries(type, readings, getDisplayUnit(type, 'us'), DEFAULT_VITAL_THRESHOLDS);
-  return layOutTrend({ type, series, range: 'week', endMs: END_MS, width: WIDTH, height: 190 });
+  return layOutTrend(series, 'week', END_MS, WIDTH);
 }
 
 describe('with 5,000 readings', () => {
@@ -29,7 +29,8 @@ describe('with 5,000 readings', () => {
     'hr',
     Array.from({ length: 5000 }, (_, index) => outliers[index] ?? { value: 70 + (index % 9) }),
   );
-  const points = layout.lines.flatMap((line) => line.points);
+  const points = layout.panels.flatMap((panel) => panel.points);
+  const locateReading = (id: string) => layout.panels.flatMap((panel) => panel.locateReading(id));
 
   test('draws fewer points than the chart is wide', () => {
     expect(points.length).toBeLessThan(WIDTH / 2);
@@ -40,42 +41,49 @@ describe('with 5,000 readings', () => {
   });
 
   test('selects a spike that is tapped, not its neighbor in time', () => {
-    const [spike = { x: 0, y: 0 }] = layout.locateReading('high');
+    const [spike = { x: 0, y: 0 }] = locateReading('high');
 
     expect(findNearestPoint(layout, { x: spike.x + 6, y: spike.y }).readingId).toBe('high');
   });
 
   test('locates a reading that is not drawn', () => {
     expect(points.map(({ readingId }) => readingId)).not.toContain('omitted');
-    expect(layout.locateReading('omitted')).toHaveLength(1);
+    expect(locateReading('omitted')).toHaveLength(1);
   });
 });
 
 test('flags only the line of a blood pressure that is out of range', () => {
-  const { lines } = layOutReadings('bp', [{ value: 150, value2: 95, flag: 'high' }]);
+  const { panels } = layOutReadings('bp', [{ value: 150, value2: 95, flag: 'high' }]);
 
-  expect(lines).toMatchObject([
+  expect(panels).toMatchObject([
     { measure: 'systolic', points: [{ value: 150, flag: 'normal' }] },
     { measure: 'diastolic', points: [{ value: 95, flag: 'high' }] },
   ]);
 });
 
 test('labels the thresholds in the user’s unit', () => {
-  const { valueTicks } = layOutReadings('temp', [{ value: 37 }]);
+  const valueTicks = layOutReadings('temp', [{ value: 37 }]).panels.flatMap((panel) => panel.valueTicks);
 
   expect(valueTicks.map(({ value }) => value)).toEqual(expect.arrayContaining([96.9, 100.3]));
 });
 
 test('ends the oxygen axis at 100', () => {
-  const { valueTicks } = layOutReadings('spo2', [{ value: 100 }]);
+  const valueTicks = layOutReadings('spo2', [{ value: 100 }]).panels.flatMap((panel) => panel.valueTicks);
 
   expect(Math.max(...valueTicks.map(({ value }) => value))).toBe(100);
 });
 
 test('draws a single weight inside the plot, without bands', () => {
-  const { plot, lines, bands } = layOutReadings('weight', [{ value: 64 }]);
+  const { plot, panels } = layOutReadings('weight', [{ value: 64 }]);
 
-  expect(lines[0]?.points[0]?.y).toBeGreaterThan(plot.top);
-  expect(lines[0]?.points[0]?.y).toBeLessThan(plot.bottom);
-  expect(bands).toEqual([]);
+  expect(panels[0]?.points[0]?.y).toBeGreaterThan(plot.top);
+  expect(panels[0]?.points[0]?.y).toBeLessThan(plot.bottom);
+  expect(panels[0]?.bands).toEqual([]);
+});
+
+test('draws a normal diastolic pressure inside a normal band', () => {
+  const [, diastolic] = layOutReadings('bp', [{ value: 120, value2: 75 }]).panels;
+  const y = diastolic?.points[0]?.y ?? NaN;
+
+  expect(diastolic?.bands.find(({ top, bottom }) => y >= top && y <= bottom)?.flag).toBe('normal');
 });

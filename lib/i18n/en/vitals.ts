@@ -41,6 +41,8 @@ export const vitals = {
     saveAgain: 'Save again',
     saved: 'Saved %{value}',
     saveFailed: 'This reading is not saved',
+    otherSaveFailed: '%{name} is not saved',
+    show: 'Show',
     savedReadings: 'Saved to the chart',
     requestClinicianFor: 'Request clinician for %{reading}',
     typeStatuses: { saved: '%{name}, saved', unsaved: '%{name}, not saved' },

@@ -114,6 +114,14 @@ test('a retried signature returns the signed encounter', async () => {
   );
 });
 
+test('a submit of a signed encounter is a conflict', async () => {
+  const { id, revision } = await createSignedEncounter(clinician, patient.id);
+
+  expect(await caregiver.send('POST', `/encounters/${id}/submit`, { revision })).toMatchObject(
+    ENCOUNTER_SIGNED,
+  );
+});
+
 test('signing again with other content is a conflict', async () => {
   const { id, revision } = await createSignedEncounter(clinician, patient.id);
 

@@ -14,6 +14,7 @@ import type {
   SubmitEncounterRequest,
   UpdateEncounterRequest,
 } from './schemas';
+import { getEncounter } from './service';
 
 function lockEncounter(context: RequestContext, encounterId: string) {
   return selectVisibleEncounters(context)
@@ -65,9 +66,9 @@ async function saveChanges(
   return loadEncounter(context, id);
 }
 
-/** Whether the encounter already holds `content`, as it does when a response was lost and is retried. */
-function hasContent(encounter: LockedEncounter, content: Partial<LockedEncounter>): boolean {
-  return isDeepStrictEqual(encounter, { ...encounter, ...content });
+/** Whether a later revision already holds `content`, as it does when only the response was lost. */
+function isRetry(encounter: LockedEncounter, revision: number, content: Partial<LockedEncounter>): boolean {
+  return revision < encounter.revision && isDeepStrictEqual(encounter, { ...encounter, ...content });
 }
 
 export async function updateEncounter(
@@ -90,8 +91,9 @@ export async function submitEncounter(
   { revision, ...content }: SubmitEncounterRequest,
 ): Promise<Encounter> {
   const encounter = await lockEncounter(context, encounterId);
-  if (encounter.status !== 'draft' && hasContent(encounter, content))
-    return loadEncounter(context, encounterId);
+  if (encounter.status !== 'draft' && isRetry(encounter, revision, content)) {
+    return getEncounter(context, encounterId);
+  }
   assertEditable(context, encounter, revision);
   return saveChanges(context, encounter, 'encounter.submit', { ...content, status: 'submitted' });
 }
@@ -103,7 +105,7 @@ export async function signEncounter(
 ): Promise<Encounter> {
   const { id: signedBy, name, credential } = context.user;
   const encounter = await lockEncounter(context, encounterId);
-  if (hasContent(encounter, { ...content, signedBy })) return loadEncounter(context, encounterId);
+  if (isRetry(encounter, revision, { ...content, signedBy })) return getEncounter(context, encounterId);
   assertEditable(context, encounter, revision);
   return saveChanges(context, encounter, 'encounter.sign', {
     ...content,

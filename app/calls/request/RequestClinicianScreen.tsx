@@ -1,4 +1,5 @@
 import { useWatch } from 'react-hook-form';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import type { ScreenProps } from '@/app/navigation/routes';
 import { useIsReadOnly } from '@/app/organization/queries';
@@ -36,6 +37,7 @@ export function RequestClinicianScreen({ route, navigation }: ScreenProps<'Reque
   const { patientId } = route.params;
   const { facilityIds } = useCurrentUser();
   const isReadOnly = useIsReadOnly();
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
   const chartQuery = usePatientChart(patientId);
   const patient = chartQuery.data?.patient;
   // Offline and without the chart, the user's own facility still gives a number to call.
@@ -88,7 +90,8 @@ export function RequestClinicianScreen({ route, navigation }: ScreenProps<'Reque
       footer={
         <>
           <ErrorBanner error={sender.error} />
-          {emergencyBanner}
+          {/* Above the keyboard of a small phone, it would cover the reason. */}
+          {!isKeyboardVisible && emergencyBanner}
           <Button
             icon="video"
             label={translate('calls.request.send')}

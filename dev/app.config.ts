@@ -15,7 +15,7 @@ export default function buildConfig({ projectRoot }: ConfigContext): ExpoConfig 
     icon: '../assets/images/icon.png',
     ios: { bundleIdentifier: rootConfig.ios?.bundleIdentifier },
     android: { package: rootConfig.android?.package },
-    web: { output: 'single', favicon: '../assets/images/splash-icon.png' },
+    web: { output: 'single' },
     // Config plugins apply to native builds, which this project root never makes.
     plugins: [],
   };

@@ -10,6 +10,8 @@ const { metafile } = await build({
   absWorkingDir: fileURLToPath(serverDirectory),
   entryPoints: ['src/main.ts'],
   outfile: 'dist/bin/main.js',
+  // Named, or the rules package would take the app's, which needs the app's packages.
+  tsconfig: 'tsconfig.json',
   bundle: true,
   platform: 'node',
   target: 'node20',

@@ -1,9 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { translate } from '@/lib/i18n';
-
-import { ConfirmDialog } from './ConfirmDialog';
+import { DiscardDialog } from './DiscardDialog';
 
 /**
  * Asks before the screen is left with unsaved input. To leave after a save, navigate from an effect
@@ -16,13 +14,7 @@ export function DiscardGuard({ hasUnsavedInput }: { hasUnsavedInput: boolean }) 
 
   if (!blockedAction) return null;
   return (
-    <ConfirmDialog
-      icon="trash-2"
-      title={translate('common.discard.title')}
-      message={translate('common.discard.message')}
-      confirmLabel={translate('common.discard.confirm')}
-      cancelLabel={translate('common.discard.cancel')}
-      isDestructive
+    <DiscardDialog
       onConfirm={() => {
         setBlockedAction(null);
         navigation.dispatch(blockedAction);

@@ -1,6 +1,6 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { useDispatch, useSelector, useStore } from 'react-redux';
-import { PERSIST, persistReducer, persistStore, REHYDRATE } from 'redux-persist';
+import { PERSIST, persistReducer, persistStore, REHYDRATE, type Persistor } from 'redux-persist';
 
 import { reportError } from '@/lib/reportError';
 import type { UserStorage } from '@/lib/storage/userStorage';
@@ -32,11 +32,13 @@ export async function openUserStore(storage: UserStorage) {
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({ serializableCheck: { ignoredActions: [PERSIST, REHYDRATE] } }),
   });
-  await new Promise<void>((resolve) => persistStore(store, null, resolve));
-  return store;
+  const persistor = await new Promise<Persistor>((resolve) => {
+    const startedPersistor = persistStore(store, null, () => resolve(startedPersistor));
+  });
+  return { store, persistor };
 }
 
-export type UserStore = Awaited<ReturnType<typeof openUserStore>>;
+export type UserStore = Awaited<ReturnType<typeof openUserStore>>['store'];
 
 export const useAppDispatch = useDispatch.withTypes<UserStore['dispatch']>();
 export const useAppSelector = useSelector.withTypes<RootState>();

@@ -1,7 +1,10 @@
-import { configure } from '@testing-library/react-native';
+import { notifyManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
 
 // Screens wait for real HTTP responses from the fake API.
 configure({ asyncUtilTimeout: 10_000 });
+// Those responses arrive between a test's steps, where React expects updates inside act().
+notifyManager.setNotifyFunction((notify) => act(notify));
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual<object>('@react-native-async-storage/async-storage/jest/async-storage-mock'),

@@ -5,9 +5,8 @@ import { useController } from 'react-hook-form';
 import { useIsReadOnly } from '@/app/organization/queries';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { Input } from '@/components/form/Input';
+import { SearchInput } from '@/components/form/SearchInput';
 import { Icon } from '@/components/Icon';
-import { IconButton } from '@/components/IconButton';
 import { PagedList } from '@/components/PagedList';
 import { ScreenFrame } from '@/components/ScreenFrame';
 import { ScreenHeader } from '@/components/ScreenHeader';
@@ -79,26 +78,10 @@ export function MemberPicker({ onClose }: { onClose: () => void }) {
             subtitle={translate('queues.members.selected', { count: memberIds.length })}
             onBack={onClose}
           />
-          <Input
-            role="searchbox"
-            icon="search"
+          <SearchInput
             label={translate('queues.members.search')}
-            placeholder={translate('queues.members.search')}
-            value={searchText}
-            onChangeText={setSearchText}
-            autoCapitalize="none"
-            autoCorrect={false}
-            returnKeyType="search"
-            trailing={
-              searchText !== '' && (
-                <IconButton
-                  isPlain
-                  icon="x"
-                  label={translate('queues.members.clearSearch')}
-                  onPress={() => setSearchText('')}
-                />
-              )
-            }
+            text={searchText}
+            onChange={setSearchText}
           />
           {isFull && (
             <Banner

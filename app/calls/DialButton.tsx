@@ -1,6 +1,6 @@
 import type { ComponentProps } from 'react';
 
-import { Banner } from '@/components/Banner';
+import { DialFailureBanner } from '@/components/DialFailureBanner';
 import { Button } from '@/components/Button';
 import { useDialer } from '@/hooks/useDialer';
 import { formatPhoneNumber } from '@/lib/format/text';
@@ -15,7 +15,7 @@ interface DialButtonProps extends Partial<
 }
 
 export function DialButton({ phoneNumber, label, onDial, ...buttonProps }: DialButtonProps) {
-  const { dialNumber, errorMessage } = useDialer();
+  const { dialNumber, failedNumber } = useDialer();
   return (
     <>
       <Button
@@ -29,7 +29,7 @@ export function DialButton({ phoneNumber, label, onDial, ...buttonProps }: DialB
         }}
         {...buttonProps}
       />
-      {errorMessage && <Banner tone="warning" icon="phone-off" title={errorMessage} />}
+      <DialFailureBanner phoneNumber={failedNumber} />
     </>
   );
 }

@@ -1,6 +1,6 @@
 import type { Urgency } from '@tendline/clinical-rules';
 
-import { Banner } from '@/components/Banner';
+import { DialFailureBanner } from '@/components/DialFailureBanner';
 import { Icon } from '@/components/Icon';
 import { CodeStatusTag } from '@/components/PatientAlerts';
 import { Row } from '@/components/Row';
@@ -23,7 +23,7 @@ interface EmergencyBannerProps {
 export function EmergencyBanner({ urgency, patient }: EmergencyBannerProps) {
   const colors = useColors();
   const styles = useStyles();
-  const { dialNumber, errorMessage } = useDialer();
+  const { dialNumber, failedNumber } = useDialer();
   if (urgency === 'routine') return null;
 
   return (
@@ -37,7 +37,7 @@ export function EmergencyBanner({ urgency, patient }: EmergencyBannerProps) {
           {patient && <CodeStatusTag patient={patient} />}
         </Row>
       </Touchable>
-      {errorMessage && <Banner tone="warning" icon="phone-off" title={errorMessage} />}
+      <DialFailureBanner phoneNumber={failedNumber} />
     </>
   );
 }

@@ -7,6 +7,7 @@ import { MedicationsCard } from '@/app/patients/MedicationsCard';
 import { ProblemsCard } from '@/app/patients/ProblemsCard';
 import { VitalsOverview } from '@/app/vitals/VitalsOverview';
 import { Banner } from '@/components/Banner';
+import { DialFailureBanner } from '@/components/DialFailureBanner';
 import { PatientAlerts } from '@/components/PatientAlerts';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { useIsTablet } from '@/hooks/useIsTablet';
@@ -27,7 +28,7 @@ export function ChartContent({ chart }: { chart: Chart }) {
   const [tab, setTab] = useState<(typeof TABS)[number]>('vitals');
   const callRequests =
     useActiveCallRequests().data?.filter(({ patientId }) => patientId === patient.id) ?? [];
-  const { actions, dialErrorMessage } = useChartActions(patient);
+  const { actions, failedNumber } = useChartActions(patient);
 
   return (
     <>
@@ -42,7 +43,7 @@ export function ChartContent({ chart }: { chart: Chart }) {
           <ActionTiles actions={actions} />
         </>
       )}
-      {dialErrorMessage !== null && <Banner tone="warning" icon="phone-off" title={dialErrorMessage} />}
+      <DialFailureBanner phoneNumber={failedNumber} />
       {callRequests.map((callRequest) => (
         <ActiveRequestCard key={callRequest.id} callRequest={callRequest} />
       ))}

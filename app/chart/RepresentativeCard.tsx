@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { RecordCard } from '@/app/patients/RecordCard';
-import { Banner } from '@/components/Banner';
+import { DialFailureBanner } from '@/components/DialFailureBanner';
 import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
@@ -11,7 +11,7 @@ import { formatPhoneNumber, joinDetails } from '@/lib/format/text';
 import { translate } from '@/lib/i18n';
 
 export function RepresentativeCard({ patient: { representative } }: { patient: Patient }) {
-  const { dialNumber, errorMessage } = useDialer();
+  const { dialNumber, failedNumber } = useDialer();
   return (
     <RecordCard title={translate('patients.fields.representative')}>
       {representative && (
@@ -31,7 +31,7 @@ export function RepresentativeCard({ patient: { representative } }: { patient: P
           )}
         </Row>
       )}
-      {errorMessage !== null && <Banner tone="warning" icon="phone-off" title={errorMessage} />}
+      <DialFailureBanner phoneNumber={failedNumber} />
     </RecordCard>
   );
 }

@@ -28,7 +28,7 @@ export function useChartActions({ id: patientId, facilityId }: Patient) {
   const { role } = useCurrentUser();
   const isReadOnly = useIsReadOnly();
   const fallbackPhone = useFallbackPhone(facilityId);
-  const { dialNumber, errorMessage } = useDialer();
+  const { dialNumber, failedNumber } = useDialer();
 
   const actions: ChartAction[] = [
     {
@@ -70,5 +70,5 @@ export function useChartActions({ id: patientId, facilityId }: Patient) {
     }
   }
 
-  return { actions, dialErrorMessage: errorMessage };
+  return { actions, failedNumber };
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { ReadOnlyBanner } from '@/app/organization/ReadOnlyBanner';
 import { Button } from '@/components/Button';
+import { SearchInput } from '@/components/form/SearchInput';
 import { PagedList } from '@/components/PagedList';
 import { ScreenFrame } from '@/components/ScreenFrame';
 import { SplitPane } from '@/components/SplitPane';
@@ -15,7 +16,6 @@ import { FilterChips } from './FilterChips';
 import { NoMatchCard } from './NoMatchCard';
 import { NoPatientsCard } from './NoPatientsCard';
 import { PatientRow } from './PatientRow';
-import { SearchInput } from './SearchInput';
 import { useCanAddPatient } from './useCanAddPatient';
 import { useIsNarrowPane } from './useIsNarrowPane';
 import { usePatientFilter } from './usePatientFilter';
@@ -58,7 +58,12 @@ export function PatientList({ selectedPatientId, detailPane, onSelect }: Patient
           <TabHeader title={translate('common.tabs.Patients')} trailing={addButton} />
           {!hasNoPatients && (
             <>
-              <SearchInput text={text} onChange={setText} />
+              <SearchInput
+                label={translate('patients.search')}
+                placeholder={translate('patients.searchPlaceholder')}
+                text={text}
+                onChange={setText}
+              />
               <FilterChips />
             </>
           )}

@@ -31,5 +31,5 @@ test('replaces itself with the request for the patient that a search found', asy
   await pressControl(/Bennett/);
 
   expect(await screen.findByText(/Bennett, Walter · Born/)).toBeOnTheScreen();
-  expect(navigationRef.getRootState().routes.map(({ name }) => name)).toEqual(['Tabs', 'RequestClinician']);
+  expect(navigationRef.getRootState()?.routes.map(({ name }) => name)).toEqual(['Tabs', 'RequestClinician']);
 });

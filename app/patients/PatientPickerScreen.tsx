@@ -1,6 +1,7 @@
 import type { ScreenProps } from '@/app/navigation/routes';
 import { GroupLabel } from '@/components/GroupLabel';
 import { ListCard } from '@/components/ListCard';
+import { SearchInput } from '@/components/form/SearchInput';
 import { PagedList } from '@/components/PagedList';
 import { ScreenFrame } from '@/components/ScreenFrame';
 import { ScreenHeader } from '@/components/ScreenHeader';
@@ -10,7 +11,6 @@ import { NoMatchCard } from './NoMatchCard';
 import { NoPatientsCard } from './NoPatientsCard';
 import { PatientRow } from './PatientRow';
 import { useRecentPatients } from './queries';
-import { SearchInput } from './SearchInput';
 import { usePatientSearch } from './usePatientSearch';
 
 /** Ignores the list's remembered filter, which must not hide a patient who needs a clinician. */
@@ -39,7 +39,14 @@ export function PatientPickerScreen({ navigation }: ScreenProps<'PatientPicker'>
             title={translate('chart.actions.requestClinician')}
             subtitle={translate('patients.picker.subtitle')}
           />
-          {!hasNoPatients && <SearchInput text={text} onChange={setText} />}
+          {!hasNoPatients && (
+            <SearchInput
+              label={translate('patients.search')}
+              placeholder={translate('patients.searchPlaceholder')}
+              text={text}
+              onChange={setText}
+            />
+          )}
         </>
       }
     >

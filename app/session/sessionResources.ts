@@ -1,4 +1,5 @@
 import type { QueryClient } from '@tanstack/react-query';
+import type { Persistor } from 'redux-persist';
 
 import { createQueryClient } from '@/lib/api/queryClient';
 import type { User } from '@/lib/api/types';
@@ -12,17 +13,20 @@ import { setUser } from '@/store/profileSlice';
 export interface SessionResources {
   token: string;
   store: UserStore;
+  persistor: Persistor;
   queryClient: QueryClient;
 }
 
 async function openResources(services: Services, userId: string, token: string): Promise<SessionResources> {
-  const store = await openUserStore(await openUserStorage(services, userId));
-  return { token, store, queryClient: createQueryClient() };
+  const { store, persistor } = await openUserStore(await openUserStorage(services, userId));
+  return { token, store, persistor, queryClient: createQueryClient() };
 }
 
 export async function startSession(services: Services, user: User, token: string): Promise<SessionResources> {
   const resources = await openResources(services, user.id, token);
   resources.store.dispatch(setUser(user));
+  // `restoreSession` needs both, so the profile is stored before the credentials.
+  await resources.persistor.flush();
   await saveCredentials(services.secureStorage, { userId: user.id, token });
   return resources;
 }

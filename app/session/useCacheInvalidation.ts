@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import { useSession } from '@/context/SessionContext';
-import { invalidateCallRequest, invalidatePatient } from '@/lib/api/queryClient';
+import { invalidateByKey, invalidateCallRequest, invalidatePatient } from '@/lib/api/queryClient';
 import { queryKeys } from '@/lib/api/queryKeys';
 import type { ServerEvents } from '@/lib/realtime/socket';
 
@@ -13,14 +13,13 @@ export function useCacheInvalidation(): void {
   const queryClient = useQueryClient();
 
   useEffect(() => {
-    const invalidateAll = () => void queryClient.invalidateQueries();
+    const invalidateAll = () => invalidateByKey(queryClient);
     const handleCallRequest: ServerEvents['call-request:changed'] = ({ callRequestId }) =>
       invalidateCallRequest(queryClient, callRequestId);
     const handlePatient: ServerEvents['patient:changed'] = ({ patientId }) =>
       invalidatePatient(queryClient, patientId);
-    const handleNotification = () =>
-      void queryClient.invalidateQueries({ queryKey: queryKeys.notifications });
-    const handleUser = () => void queryClient.invalidateQueries({ queryKey: queryKeys.currentUser });
+    const handleNotification = () => invalidateByKey(queryClient, queryKeys.notifications);
+    const handleUser = () => invalidateByKey(queryClient, queryKeys.currentUser);
 
     socket
       .on('connect', invalidateAll)

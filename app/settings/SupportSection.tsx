@@ -1,5 +1,5 @@
 import { useOrganization } from '@/app/organization/queries';
-import { Banner } from '@/components/Banner';
+import { DialFailureBanner } from '@/components/DialFailureBanner';
 import { GroupLabel } from '@/components/GroupLabel';
 import { IconTile } from '@/components/IconTile';
 import { ListCard } from '@/components/ListCard';
@@ -10,7 +10,7 @@ import { translate } from '@/lib/i18n';
 
 export function SupportSection() {
   const organization = useOrganization().data;
-  const { dialNumber, errorMessage } = useDialer();
+  const { dialNumber, failedNumber } = useDialer();
   if (!organization) return null;
 
   const { phone, email } = organization.supportContact;
@@ -37,7 +37,7 @@ export function SupportSection() {
           />
         )}
       </ListCard>
-      {errorMessage && <Banner tone="warning" icon="phone-off" title={errorMessage} />}
+      <DialFailureBanner phoneNumber={failedNumber} />
     </>
   );
 }

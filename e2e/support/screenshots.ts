@@ -11,7 +11,7 @@ const SETTLE_INTERVAL_MS = 250;
 const MAX_SETTLE_ATTEMPT_COUNT = 6;
 
 /** The end-to-end fixtures, with a private copy of the demo organization. */
-export const test = baseTest.extend({ organizationOptions: [{ demo: true }, { option: true }] });
+export const test = baseTest.extend({ organizationOptions: { demo: true } });
 
 /** Writes screenshots/<project>/<name>.png. */
 export async function captureScreen(page: Page, name: string): Promise<void> {

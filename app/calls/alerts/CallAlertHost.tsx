@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
@@ -17,19 +17,13 @@ import { usePushResponses } from './usePushResponses';
 
 /** Rings and interrupts above `children`, and above any sheet or dialog that they open. */
 export function CallAlertHost({ children }: { children: ReactNode }) {
-  const { data: callRequests, refetch } = useActiveCallRequests();
+  const callRequests = useActiveCallRequests().data;
   const { alert, dismissAlert } = useCallAlert(callRequests);
   const answer = useAnswerCall(callRequests);
   usePushResponses(answer);
   // Held in the cache from the start, because their telephone numbers are needed when the connection is gone.
   useFacilities();
   useQueueDirectory();
-
-  // An invalidation does not restart a query's first fetch, and the socket's connect can itself cause an offer.
-  const hasLoaded = callRequests !== undefined;
-  useEffect(() => {
-    if (hasLoaded) void refetch();
-  }, [hasLoaded, refetch]);
 
   const { failure } = answer;
   const isRinging = alert?.kind === 'offer' || alert?.kind === 'join';

@@ -3,6 +3,7 @@ export const common = {
   add: 'Add',
   back: 'Back',
   cancel: 'Cancel',
+  clearSearch: 'Clear search',
   close: 'Close',
   done: 'Done',
   edit: 'Edit',

@@ -1,7 +1,6 @@
 export const patients = {
   search: 'Search patients',
   searchPlaceholder: 'Name or record number',
-  clearSearch: 'Clear search',
   allFacilities: 'All facilities',
   allUnits: 'All units',
   otherFacility: 'Another facility',

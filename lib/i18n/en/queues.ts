@@ -27,7 +27,6 @@ export const queues = {
     choose: 'Choose members',
     selected: '%{count} selected',
     search: 'Search by name or state',
-    clearSearch: 'Clear search',
     limit: 'A queue can have up to %{count} members.',
     noMatchTitle: 'No clinician matches',
     noMatchMessage: 'Check the spelling, or search by a state where they are licensed.',

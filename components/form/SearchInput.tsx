@@ -1,20 +1,23 @@
 import { INPUT_LIMITS } from '@tendline/clinical-rules';
 
-import { Input } from '@/components/form/Input';
-import { IconButton } from '@/components/IconButton';
 import { translate } from '@/lib/i18n';
 
+import { IconButton } from '../IconButton';
+import { Input } from './Input';
+
 interface SearchInputProps {
+  label: string;
+  placeholder?: string;
   text: string;
   onChange: (text: string) => void;
 }
 
-export function SearchInput({ text, onChange }: SearchInputProps) {
+export function SearchInput({ label, placeholder = label, text, onChange }: SearchInputProps) {
   return (
     <Input
       role="searchbox"
-      label={translate('patients.search')}
-      placeholder={translate('patients.searchPlaceholder')}
+      label={label}
+      placeholder={placeholder}
       icon="search"
       value={text}
       onChangeText={onChange}
@@ -25,12 +28,7 @@ export function SearchInput({ text, onChange }: SearchInputProps) {
       returnKeyType="search"
       trailing={
         text !== '' && (
-          <IconButton
-            isPlain
-            icon="x"
-            label={translate('patients.clearSearch')}
-            onPress={() => onChange('')}
-          />
+          <IconButton isPlain icon="x" label={translate('common.clearSearch')} onPress={() => onChange('')} />
         )
       }
     />

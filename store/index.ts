@@ -27,7 +27,7 @@ export async function openUserStore(storage: UserStorage) {
     writeFailHandler: (error: Error) => reportError('persistState', error),
   };
   const store = configureStore({
-    reducer: persistReducer(persistConfig, rootReducer),
+    reducer: persistReducer<RootState>(persistConfig, rootReducer),
     devTools: false,
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({ serializableCheck: { ignoredActions: [PERSIST, REHYDRATE] } }),

@@ -279,7 +279,24 @@ create table vital_readings (
 create index on vital_readings (patient_id, taken_at, id);
 create index on vital_readings (patient_id, type, taken_at, id);
 create index on vital_readings (encounter_id) where encounter_id is not null;
-call enable_tenant_isolation('vital_readings', 'select, insert');
+call enable_tenant_isolation('vital_readings', 'select, insert, update (encounter_id)');
+
+-- The only change to a reading is that one without an encounter joins an unsigned one.
+create trigger lock_attached_reading before update on vital_readings
+for each row when (old.encounter_id is not null) execute function reject_change();
+
+create function reject_signed_encounter() returns trigger
+language plpgsql as $$
+begin
+  if (select signed_at is not null from encounters where id = new.encounter_id for share) then
+    raise exception 'encounter id=% is signed and takes no further reading', new.encounter_id
+      using errcode = 'restrict_violation';
+  end if;
+  return new;
+end $$;
+
+create trigger lock_signed_readings before insert or update on vital_readings
+for each row when (new.encounter_id is not null) execute function reject_signed_encounter();
 
 -- Audit
 

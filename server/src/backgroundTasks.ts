@@ -32,10 +32,15 @@ export class BackgroundTasks {
     };
   }
 
-  /** Runs `task` until `stop`, with a pause of `intervalMs` before each run. */
-  repeat(intervalMs: number, task: Task): void {
+  /** Starts `task` every `intervalMs` until `stop`, unless `maxConcurrency` runs of it are still under way. */
+  repeat(intervalMs: number, task: Task, maxConcurrency = 1): void {
+    let runningCount = 0;
     void this.run(async () => {
-      while (await this.waitUnlessStopped(intervalMs)) await this.run(task);
+      while (await this.waitUnlessStopped(intervalMs)) {
+        if (runningCount === maxConcurrency) continue;
+        runningCount += 1;
+        void this.run(task).then(() => (runningCount -= 1));
+      }
     });
   }
 

@@ -1,8 +1,8 @@
-import { sql } from 'kysely';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { createTemporaryDatabase } from '../dev/databases';
 import { createApiClient } from '../test/apiClient';
 import { createOrganizationWithPatient } from '../test/builders';
+import { waitForBlockedStatement } from '../test/databaseActivity';
 import { buildError } from '../test/expectedErrors';
 import { startTestServer } from '../test/testServer';
 
@@ -10,13 +10,6 @@ const server = await startTestServer();
 afterAll(() => server.stop());
 
 const { DATABASE_URL } = server.context.config;
-
-async function countBlockedConnections(): Promise<number> {
-  const { rows } = await sql`
-    select from pg_stat_activity where datname = current_database() and wait_event = 'transactionid'
-  `.execute(server.context.systemDb);
-  return rows.length;
-}
 
 test('the health check needs no session', async () => {
   expect(await createApiClient(server.url).get('/health')).toEqual({ status: 'ok' });
@@ -67,7 +60,7 @@ test('shutdown lets a request in progress finish', async () => {
   const { edit, shutdown } = await run(async ({ db }) => {
     await db.selectFrom('patients').select('id').forUpdate().execute();
     const blockedEdit = client.patch(`/patients/${patient.id}`, { revision: 1, room: '2' });
-    await expect.poll(countBlockedConnections, { timeout: 10_000 }).toBe(1);
+    await waitForBlockedStatement(server);
     return { edit: blockedEdit, shutdown: stoppingServer.stop() };
   });
   await shutdown;

@@ -15,10 +15,10 @@ import { createApp } from './http/app';
 import { migrateDatabase } from './migrate';
 import { startPushDispatcher } from './push/dispatcher';
 import type { PushProviders } from './push/provider';
-import { PRESENCE_REFRESH_INTERVAL_MS } from './realtime/presence';
+import { PRESENCE_REFRESH_INTERVAL_MS, removeExpiredConnections } from './realtime/presence';
 import { startRealtime, type Realtime } from './realtime/realtime';
 import { routes } from './routes';
-import { DEADLINE_POLL_INTERVAL_MS, routeDueCalls } from './routing/deadlinePoller';
+import { startDeadlinePoller } from './routing/deadlinePoller';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 const IDLE_CHECK_INTERVAL_MS = 50;
@@ -99,8 +99,10 @@ export async function startServer(config: Config, dependencies: ServerDependenci
       realtime.closeConnections();
       await closed;
     });
-    tasks.repeat(DEADLINE_POLL_INTERVAL_MS, () => routeDueCalls(context));
+    startDeadlinePoller(context, tasks);
     tasks.repeat(PRESENCE_REFRESH_INTERVAL_MS, () => realtime.refreshPresence());
+    // Apart from the refresh, which must not wait for an organization's routing lock.
+    tasks.repeat(PRESENCE_REFRESH_INTERVAL_MS, () => removeExpiredConnections(context));
     logger.info({ port }, 'Server is listening');
     return { context, port, realtime, stop };
   } catch (error) {

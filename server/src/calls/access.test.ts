@@ -9,6 +9,7 @@ import {
   getCall,
   listCallIds,
 } from '../../test/callBuilders';
+import { FORBIDDEN } from '../../test/expectedErrors';
 import { startTestServer } from '../../test/testServer';
 import type { AuditEvent } from '../audit/schemas';
 import type { Page } from '../database/pagination';
@@ -92,6 +93,43 @@ describe("a remote clinician's access to the patient", () => {
 
     expect((await clinician.send('GET', `/patients/${patient.id}/chart`)).status).toBe(200);
   });
+});
+
+describe("a request's reason", () => {
+  test('is shown to a member while the request waits in their queue', async () => {
+    const { clinician, requestClinician } = await createCallOrganization(server);
+    const call = await requestClinician();
+
+    expect((await getCall(clinician, call.id)).reason).toBe(call.reason);
+  });
+
+  test('is shown to a member who let it ring out, for a call back', async () => {
+    const { call, clinician } = await createRingingCall(server);
+    await advanceTime(server, 30_000);
+
+    expect((await getCall(clinician, call.id)).reason).toBe(call.reason);
+  });
+
+  test('is hidden from a member who declined', async () => {
+    const { call, clinician } = await createRingingCall(server);
+
+    expect((await actOnCall(clinician, call.id, 'decline')).reason).toBe('');
+  });
+
+  test('is hidden from a member who was never rung, once the request has ended', async () => {
+    const { clinician, requestClinician } = await createCallOrganization(server);
+    const call = await requestClinician();
+    await advanceTime(server, 30_000);
+
+    expect((await getCall(clinician, call.id)).reason).toBe('');
+  });
+});
+
+test('an offer does not let a clinician move the patient to another facility', async () => {
+  const { clinician, patient, addFacility } = await createRingingCall(server);
+  const body = { revision: patient.revision, facilityId: (await addFacility()).id };
+
+  expect(await clinician.send('PATCH', `/patients/${patient.id}`, body)).toMatchObject(FORBIDDEN);
 });
 
 describe('the active list', () => {

@@ -26,7 +26,11 @@ function hasNotDeclined(actor: CallActor): Condition {
   return sql`not (coalesce(phase -> 'declinedIds', route -> 'declinedIds') ? ${actor.id})`;
 }
 
-export function isCallVisible(context: RequestContext, actor: CallActor): Condition {
+function isWaitingForActor(actor: CallActor): Condition {
+  return sql`(is_waiting and ${isInOwnQueue(actor)} and ${hasNotDeclined(actor)})`;
+}
+
+function isCallVisible(context: RequestContext, actor: CallActor): Condition {
   if (actor.role === 'admin') return sql`true`;
   if (actor.role === 'caregiver') return isAtOwnFacility(actor);
   return sql`(
@@ -37,6 +41,14 @@ export function isCallVisible(context: RequestContext, actor: CallActor): Condit
     )
     or exists (select from patients where patients.id = call_requests.patient_id and ${isPatientAccessible(context)})
   )`;
+}
+
+/** Whether `actor` needs the reason without having access to the patient: to pick the call up, or to call back. */
+export function needsReason(actor: CallActor): Condition {
+  if (actor.role !== 'clinician') return sql`true`;
+  return sql`(requester_id = ${actor.id} or ${isWaitingForActor(actor)} or (
+    call_requests.status = 'missed' and route -> 'unansweredIds' ? ${actor.id} and ${hasNotDeclined(actor)}
+  ))`;
 }
 
 /** A clinician's history is their own calls, and the missed requests that rang them. */
@@ -60,10 +72,7 @@ export function needsAttention(actor: CallActor): Condition {
       or (call_requests.status = 'ringing' and ${hasNotDeclined(actor)})
     ))`;
   }
-  return sql`(is_active and (
-    ${isEngagingActor(actor)} or requester_id = ${actor.id}
-    or (is_waiting and ${isInOwnQueue(actor)} and ${hasNotDeclined(actor)})
-  ))`;
+  return sql`(is_active and (${isEngagingActor(actor)} or requester_id = ${actor.id} or ${isWaitingForActor(actor)}))`;
 }
 
 /** Throws a NotFoundError for a call outside the user's scope. */

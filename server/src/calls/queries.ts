@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { insertAuditEvent } from '../audit/service';
 import type { RequestContext } from '../context';
-import { loadPage, type Page } from '../database/pagination';
+import { createCursorError, loadPage, type Page } from '../database/pagination';
 import { getAccessiblePatient } from '../patients/access';
 import { selectCallRows } from '../routing/callRows';
 import { loadCallActor } from '../routing/loadState';
@@ -50,7 +50,9 @@ async function listActiveCalls(context: RequestContext, actor: CallActor, query:
     .orderBy('urgency', 'desc')
     .orderBy('callRequests.createdAt')
     .execute();
-  const remainingIds = rows.slice(rows.findIndex(({ id }) => id === query.cursor) + 1).map(({ id }) => id);
+  const cursorIndex = rows.findIndex(({ id }) => id === query.cursor);
+  if (query.cursor !== undefined && cursorIndex === -1) throw createCursorError();
+  const remainingIds = rows.slice(cursorIndex + 1).map(({ id }) => id);
   const items = await loadCallRequests(context, actor, remainingIds.slice(0, query.limit), 'full');
   await auditPatientViews(context, items);
   return { items, nextCursor: remainingIds.length > query.limit ? (items.at(-1)?.id ?? null) : null };

@@ -40,7 +40,7 @@ export const callRequestSchema = z
     channel: z.enum(['video', 'phone']).meta({ id: 'CallChannel' }),
     status: z.enum(CALL_STATUSES).meta({ id: 'CallStatus' }),
     urgency: urgencySchema,
-    reason: z.string(),
+    reason: z.string().describe('Empty for a clinician who has no access to the patient and no use for it'),
     patientId: idSchema.nullable(),
     patient: createNullableSchema(patientSummarySchema).describe("Null also when outside the viewer's scope"),
     latestVitals: z.array(vitalReadingSchema).describe('Empty when patient is null, and in the history list'),

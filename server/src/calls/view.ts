@@ -7,6 +7,7 @@ import { parseCallRow, selectCallRows } from '../routing/callRows';
 import { getAllowedActions, type CallActor } from '../routing/permissions';
 import type { UserSummary } from '../users/schemas';
 import { loadLatestVitals } from '../vitals/queries';
+import { needsReason } from './access';
 import { describeProgress, type QueueNames } from './progress';
 import type { CallRequest } from './schemas';
 
@@ -17,7 +18,7 @@ function selectUserSummary<Summary = UserSummary | null>(idColumn: string): RawB
   )`;
 }
 
-function loadRows(context: RequestContext, callIds: string[]) {
+function loadRows(context: RequestContext, actor: CallActor, callIds: string[]) {
   return selectCallRows(context)
     .select(['facilities.name as facilityName', 'facilities.phone as facilityPhone'])
     .select([
@@ -28,6 +29,7 @@ function loadRows(context: RequestContext, callIds: string[]) {
         select ${patientSummaryJson} from patients
         where patients.id = call_requests.patient_id and ${isPatientAccessible(context)}
       )`.as('patient'),
+      needsReason(actor).as('needsReason'),
       sql<string | null>`(select id from encounters where call_request_id = call_requests.id)`.as(
         'encounterId',
       ),
@@ -66,7 +68,7 @@ export async function loadCallRequests(
   detail: 'summary' | 'full',
 ): Promise<CallRequest[]> {
   if (callIds.length === 0) return [];
-  const rows = await loadRows(context, callIds);
+  const rows = await loadRows(context, actor, callIds);
   const patientIds = rows.flatMap((row) => row.patient?.id ?? []);
   const readings = detail === 'full' ? await loadLatestVitals(context, patientIds) : [];
   const events = detail === 'full' ? await loadTimelines(context, callIds) : [];
@@ -79,7 +81,7 @@ export async function loadCallRequests(
       orgId: row.orgId,
       direction: row.direction,
       urgency: row.urgency,
-      reason: row.reason,
+      reason: row.patient || row.needsReason ? row.reason : '',
       patientId: row.patientId,
       patient: row.patient,
       latestVitals: readings.filter(({ patientId }) => patientId === row.patient?.id),

@@ -17,6 +17,10 @@ export type PageOrder = {
   [Table in keyof DB]: { table: Table; column: keyof DB[Table] & string; direction: 'asc' | 'desc' };
 }[keyof DB];
 
+export function createCursorError(): ValidationError {
+  return new ValidationError({ cursor: 'Must be the nextCursor of a page of this list' });
+}
+
 /** Executes `query` with keyset paging on (`order.column`, id). */
 export async function loadPage<Schema, Table extends keyof Schema, Row extends { id: string }>(
   query: SelectQueryBuilder<Schema, Table, Row>,
@@ -39,7 +43,7 @@ export async function loadPage<Schema, Table extends keyof Schema, Row extends {
   const rows = await pageQuery.execute();
   if (cursor !== undefined && rows.length === 0) {
     const cursorRow = await query.where(idColumn, '=', cursor).executeTakeFirst();
-    if (!cursorRow) throw new ValidationError({ cursor: 'Must be the nextCursor of a page of this list' });
+    if (!cursorRow) throw createCursorError();
   }
   const items = rows.slice(0, limit);
   return { items, nextCursor: rows.length > limit ? (items.at(-1)?.id ?? null) : null };

@@ -2,6 +2,7 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 
 const CONNECTION_TIMEOUT_MS = 5000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
 
 // Rows are returned in the API's formats. pg's default would also move a date to the local time zone.
 const types = new pg.TypeOverrides();
@@ -13,6 +14,9 @@ export function createPool(databaseUrl: string, size: number, logger: Logger): p
     connectionString: databaseUrl,
     max: size,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // Without it, an idle LISTEN connection that the network dropped is never noticed.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     types,
   });
   // An `error` event without a listener ends the process. The pool emits it for idle clients only.

@@ -1,17 +1,34 @@
 import { sql } from 'kysely';
 import { insertAuditEvent } from '../audit/service';
 import type { OrganizationContext } from '../context';
+import type { PatientReference } from '../patients/access';
 import { emitPatientChanged } from '../patients/events';
 import { getPublishedTemplate } from '../templates/service';
+
+const READING_LOOKBACK_MS = 3_600_000;
 
 export interface AcceptedCall {
   callRequestId: string;
   patientId: string;
   requesterId: string;
   clinicianId: string;
+  requestedAtMs: number;
 }
 
-// The call's own encounter exists if an earlier clinician accepted and never joined.
+/**
+ * Waits for the patient's readings that are being saved, and holds back new ones until they can see the
+ * call. The lock order is routing, patient, encounter.
+ */
+function lockPatient({ db }: OrganizationContext, patientId: string): Promise<PatientReference> {
+  return db
+    .selectFrom('patients')
+    .select(['id', 'facilityId'])
+    .where('id', '=', patientId)
+    .forUpdate()
+    .executeTakeFirstOrThrow();
+}
+
+// The call still has an encounter if an earlier clinician accepted, signed it and never joined.
 function findEncounterToAttach({ db }: OrganizationContext, call: AcceptedCall) {
   return db
     .selectFrom('encounters')
@@ -48,14 +65,23 @@ async function insertCallEncounter(context: OrganizationContext, call: AcceptedC
   return id;
 }
 
-/** Gives the call's clinician the requester's draft, or a new one. Returns the encounter's ID. */
-export async function attachEncounterToCall(
-  context: OrganizationContext,
-  call: AcceptedCall,
-): Promise<string> {
+async function attachRecentReadings(context: OrganizationContext, call: AcceptedCall, encounterId: string) {
+  await context.db
+    .updateTable('vitalReadings')
+    .set({ encounterId })
+    .where('patientId', '=', call.patientId)
+    .where('encounterId', 'is', null)
+    .where('takenAt', '>=', new Date(call.requestedAtMs - READING_LOOKBACK_MS).toISOString())
+    .where('takenAt', '<=', context.clock.now().toISOString())
+    .execute();
+}
+
+/** Gives the call's clinician the requester's draft, or a new one, with the readings that led to the call. */
+export async function attachEncounterToCall(context: OrganizationContext, call: AcceptedCall): Promise<void> {
   const { callRequestId, patientId, clinicianId } = call;
+  const patient = await lockPatient(context, patientId);
   const encounter = await findEncounterToAttach(context, call);
-  if (encounter?.signedAt) return encounter.id;
+  if (encounter?.signedAt) return;
 
   if (encounter) {
     const createdBy = encounter.createdBy === encounter.clinicianId ? clinicianId : encounter.createdBy;
@@ -66,16 +92,34 @@ export async function attachEncounterToCall(
       .execute();
   }
   const encounterId = encounter?.id ?? (await insertCallEncounter(context, call));
+  await attachRecentReadings(context, call, encounterId);
 
   await insertAuditEvent(
     { ...context, user: { id: clinicianId } },
     { action: encounter ? 'encounter.update' : 'encounter.create', entityId: encounterId, patientId },
   );
-  const patient = await context.db
-    .selectFrom('patients')
-    .select(['id', 'facilityId'])
-    .where('id', '=', patientId)
-    .executeTakeFirstOrThrow();
   emitPatientChanged(context, patient);
-  return encounterId;
+}
+
+/** Gives the call's unsigned encounter to the requester, after the clinician's accept was undone. */
+export async function detachEncounterFromCall(
+  context: OrganizationContext,
+  call: AcceptedCall,
+): Promise<void> {
+  const { callRequestId, patientId, requesterId, clinicianId } = call;
+  const patient = await lockPatient(context, patientId);
+  const encounter = await context.db
+    .updateTable('encounters')
+    .set({ callRequestId: null, clinicianId: null, createdBy: requesterId })
+    .where('callRequestId', '=', callRequestId)
+    .where('signedAt', 'is', null)
+    .returning('id')
+    .executeTakeFirst();
+  if (!encounter) return;
+
+  await insertAuditEvent(
+    { ...context, user: { id: clinicianId } },
+    { action: 'encounter.update', entityId: encounter.id, patientId },
+  );
+  emitPatientChanged(context, patient);
 }

@@ -101,11 +101,14 @@ test.each([
   expect(await caregiver.send('GET', path)).toMatchObject(expectedError);
 });
 
-test('a cursor that names no row is refused', async () => {
-  expect(await caregiver.send('GET', `/patients?cursor=${randomUUID()}`)).toMatchObject(
-    buildFieldError('cursor'),
-  );
-});
+test.each(['/patients?', '/call-requests?view=active&'])(
+  '%scursor= naming no row is refused',
+  async (path) => {
+    expect(await caregiver.send('GET', `${path}cursor=${randomUUID()}`)).toMatchObject(
+      buildFieldError('cursor'),
+    );
+  },
+);
 
 test.each([
   ['/patients', createPatientSchema.keyof().options, () => buildPatient({ facilityId: facility.id })],

@@ -1,11 +1,17 @@
 import type { ErrorRequestHandler } from 'express';
+import pg from 'pg';
 import type { Logger } from 'pino';
-import { ApiError, RateLimitError } from '../errors';
+import { ApiError, RateLimitError, ServiceUnavailableError } from '../errors';
 import type { ErrorResponse } from './schemas';
 
-// Express and its body parser mark the errors that a client caused with a 4xx `status`.
+const LOCK_NOT_AVAILABLE = '55P03';
+
 function convertToApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
+  if (error instanceof pg.DatabaseError && error.code === LOCK_NOT_AVAILABLE) {
+    return new ServiceUnavailableError('A database lock was not available in time; retry the request', error);
+  }
+  // Express and its body parser mark the errors that a client caused with a 4xx `status`.
   if (error instanceof Error && 'status' in error) {
     switch (error.status) {
       case 400:

@@ -28,12 +28,17 @@ export function isPatientAccessible({ user }: RequestContext): RawBuilder<SqlBoo
   }
 }
 
-/** Throws a NotFoundError for a patient outside the user's scope. */
-export function getAccessiblePatient(context: RequestContext, patientId: string): Promise<PatientReference> {
+/** Throws a NotFoundError for a patient outside the user's scope. `lock` waits for an accept in progress. */
+export function getAccessiblePatient(
+  context: RequestContext,
+  patientId: string,
+  { lock = false } = {},
+): Promise<PatientReference> {
   return context.db
     .selectFrom('patients')
     .select(['id', 'facilityId'])
     .where('id', '=', patientId)
     .where(isPatientAccessible(context))
+    .$if(lock, (query) => query.forKeyShare())
     .executeTakeFirstOrThrow(() => new NotFoundError('patient', patientId));
 }

@@ -4,7 +4,7 @@ import { insertAuditEvent } from '../audit/service';
 import type { RequestContext } from '../context';
 import { assertIsRetry, getRequestHash } from '../database/idempotency';
 import { assertRevision } from '../database/revision';
-import { ConflictError, NotFoundError } from '../errors';
+import { ConflictError, ForbiddenError, NotFoundError } from '../errors';
 import { getAccessibleFacility } from '../facilities/service';
 import { emitPatientChanged } from './events';
 import { buildPatientColumns } from './patientColumns';
@@ -81,6 +81,19 @@ export async function createPatient(
   return loadPatient(context, id);
 }
 
+async function assertCanMovePatient(context: RequestContext, patient: Patient, facilityId: string) {
+  if (facilityId === patient.facilityId) return;
+  await getAccessibleFacility(context, facilityId);
+  // Otherwise an offer would let a clinician take the patient away from the caregivers who asked for help.
+  const { role, facilityIds } = context.user;
+  if (role !== 'admin' && !(facilityIds.includes(patient.facilityId) && facilityIds.includes(facilityId))) {
+    throw new ForbiddenError(
+      'forbidden',
+      `role=${role} may move a patient only between their own facilities`,
+    );
+  }
+}
+
 export async function updatePatient(
   context: RequestContext,
   patientId: string,
@@ -88,7 +101,7 @@ export async function updatePatient(
 ): Promise<Patient> {
   const patient = await loadPatient(context, patientId, { lock: true });
   assertRevision(patient, revision);
-  if (changes.facilityId) await getAccessibleFacility(context, changes.facilityId);
+  if (changes.facilityId) await assertCanMovePatient(context, patient, changes.facilityId);
 
   // A changed list implies its status. An unchanged empty list must not erase "no known allergies".
   const keepsAllergyStatus = !changes.allergies || changes.allergies.length + patient.allergies.length === 0;

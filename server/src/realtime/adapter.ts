@@ -8,8 +8,11 @@ const POOL_SIZE = 2;
 // Below NOTIFY's limit of 8000 bytes.
 const PAYLOAD_THRESHOLD = 7900;
 
-/** Carries socket events between the server processes that share the database. */
-export function createSocketAdapter({ config, logger }: BaseContext) {
+/**
+ * Carries socket events between the server processes that share the database. `onListening` is called
+ * whenever this process starts to receive them, also after a lost connection.
+ */
+export function createSocketAdapter({ config, logger }: BaseContext, onListening: () => void) {
   const pool = createPool(config.DATABASE_URL, POOL_SIZE, logger);
   const acquiredClients = new Set<pg.PoolClient>();
   pool.on('acquire', (client) => acquiredClients.add(client));
@@ -17,6 +20,8 @@ export function createSocketAdapter({ config, logger }: BaseContext) {
   // The adapter never releases a LISTEN connection that it lost, which would use up the pool.
   pool.on('connect', (client) => {
     client.on('end', () => acquiredClients.has(client) && client.release(true));
+    // The adapter reports no reconnection. Its LISTEN is the only query of a client with this listener.
+    client.on('drain', () => client.listenerCount('notification') > 0 && onListening());
   });
 
   const listening = new Promise<void>((resolve) => {

@@ -50,7 +50,7 @@ export async function refreshConnections(
 
 /** Cleans up after a process that died, and after a disconnect that could not be written. */
 export async function removeExpiredConnections(server: ServerContext): Promise<void> {
-  // Calls first, because their rejoin windows wait for it. The limit keeps this process's own refresh on time.
+  // Calls first, because their rejoin windows wait for it.
   const connections = await server.systemDb
     .selectFrom('socketConnections')
     .select(['id', 'orgId'])
@@ -58,5 +58,12 @@ export async function removeExpiredConnections(server: ServerContext): Promise<v
     .orderBy(sql`id in (select connection_id from room_peers)`, 'desc')
     .limit(200)
     .execute();
-  for (const connection of connections) await removeConnection(server, connection);
+  for (const connection of connections) {
+    try {
+      await removeConnection(server, connection);
+    } catch (error) {
+      // The row stays expired, so the next run tries again.
+      server.logger.error({ error, orgId: connection.orgId }, 'Removing an expired connection failed');
+    }
+  }
 }

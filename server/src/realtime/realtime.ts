@@ -8,7 +8,7 @@ import { loadCallActor } from '../routing/loadState';
 import { createSocketAdapter } from './adapter';
 import { broadcastDomainEvents } from './broadcasts';
 import { broadcastPatientChanges } from './patientChanges';
-import { insertConnection, refreshConnections, removeConnection, removeExpiredConnections } from './presence';
+import { insertConnection, refreshConnections, removeConnection } from './presence';
 import { handleSocket } from './socketHandlers';
 import type { SocketData, SocketServer, UserSocket } from './socketTypes';
 
@@ -18,7 +18,7 @@ const PING_INTERVAL_MS = 10_000;
 const PING_TIMEOUT_MS = 10_000;
 
 export interface Realtime {
-  /** Keeps this process's connections alive, closes those whose session ended, and removes expired ones. */
+  /** Keeps this process's connections alive, and closes those whose session ended. */
   refreshPresence(): Promise<void>;
   /** Closes every transport, after which clients reconnect by themselves. Events are still broadcast. */
   closeConnections(): void;
@@ -41,7 +41,10 @@ export async function startRealtime(
   httpServer: HttpServer,
   tasks: BackgroundTasks,
 ): Promise<Realtime> {
-  const socketAdapter = createSocketAdapter(server);
+  // Events of other processes are lost while nothing listens. A client that reconnects refetches its data.
+  const socketAdapter = createSocketAdapter(server, () => {
+    for (const socket of io.sockets.sockets.values()) socket.conn.close();
+  });
   const io: SocketServer = new Server(httpServer, {
     adapter: socketAdapter.adapter,
     transports: ['websocket'],
@@ -76,7 +79,6 @@ export async function startRealtime(
       const connectionIds = sockets.map(({ data }) => data.connection.id);
       const validIds = await refreshConnections(server, connectionIds);
       for (const socket of sockets) if (!validIds.has(socket.data.connection.id)) socket.conn.close();
-      await removeExpiredConnections(server);
     },
     closeConnections: () => void io.engine.close(),
     async stop() {

@@ -133,6 +133,11 @@ export function getOfferHolderId(call: RoutedCall): string | null {
   return call.phase.name === 'offered' ? call.phase.clinicianId : null;
 }
 
+/** The clinician who made or accepted `call`. */
+export function getClinicianId(call: RoutedCall): string | null {
+  return call.direction === 'clinician_to_site' ? call.requesterId : call.acceptedById;
+}
+
 /** The users whom `call` keeps from taking another call. An offer does not: taking a call withdraws it. */
 export function getOccupiedUserIds(call: RoutedCall): string[] {
   if (call.phase.name === 'ringing_site') return [call.requesterId];

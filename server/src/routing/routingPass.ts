@@ -1,5 +1,6 @@
 import type { QueueHours } from '../queues/hours';
 import {
+  getClinicianId,
   isFinalPhase,
   LEGAL_TRANSITIONS,
   type CallPhase,
@@ -73,6 +74,6 @@ export function completeCall(
 ): void {
   enterPhase(pass, call, { name: 'completed', reason });
   recordEvent(pass, call, { type: 'completed', userId });
-  const clinicianId = call.direction === 'clinician_to_site' ? call.requesterId : call.acceptedById;
+  const clinicianId = getClinicianId(call);
   if (clinicianId !== null) pass.releasedIds.add(clinicianId);
 }

@@ -44,9 +44,10 @@ export function createRejectionError(rejection: Rejection, action: string): Erro
  * before reading or writing anything that a decision depends on.
  */
 export async function lockRouting({ db, orgId }: OrganizationContext): Promise<void> {
-  // The timeout frees the lock of a process that froze, or whose host vanished without closing its sockets.
+  // The first timeout frees the lock of a process that froze, or whose host vanished without closing its
+  // sockets. The second keeps one organization's waiting requests from holding the whole connection pool.
   await sql`
-    select set_config('idle_in_transaction_session_timeout', '10s', true),
+    select set_config('idle_in_transaction_session_timeout', '10s', true), set_config('lock_timeout', '3s', true),
       pg_advisory_xact_lock(hashtextextended(${`routing:${orgId}`}, 0))
   `.execute(db);
 }
@@ -59,7 +60,7 @@ async function applyAcceptanceChange(
   const hasAcceptorChanged = before.acceptedAtMs !== after.acceptedAtMs;
   if (hasOpenRoom(before) && (hasAcceptorChanged || !hasOpenRoom(after)))
     await removeRoomPeers(context, { callRequestId: after.id });
-  if (hasAcceptorChanged) await syncCallEncounter(context, after);
+  if (hasAcceptorChanged) await syncCallEncounter(context, before, after);
 }
 
 /** Decides, stores and announces. The caller must hold `lockRouting`. Throws if `command` is rejected. */

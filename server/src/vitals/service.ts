@@ -14,7 +14,7 @@ export async function createVital(
   request: CreateVitalRequest,
 ): Promise<VitalReading> {
   const reading = buildReadingColumns(context, request);
-  const patient = await getAccessiblePatient(context, reading.patientId);
+  const patient = await getAccessiblePatient(context, reading.patientId, { lock: true });
   const requestHash = getRequestHash(context, request);
 
   const insertedRow = await context.db

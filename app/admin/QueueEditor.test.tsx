@@ -36,6 +36,21 @@ test('keeps the input when saving fails', async () => {
   expect(screen.getByLabelText('Queue name')).toHaveDisplayValue('Nights');
 });
 
+test('keeps a change that is undone after its response was lost', async () => {
+  const { api } = await openQueueEditor(buildQueue({ name: 'Night coverage' }));
+  api.setFault({ type: 'drop_response', requestPrefix: 'PUT /queues' });
+  enterText('Queue name', 'Nights');
+  await pressControl('Save queue');
+  await screen.findByText(/Tendline cannot be reached/);
+  api.setFault(null);
+
+  enterText('Queue name', 'Night coverage');
+  await pressControl('Save queue');
+
+  await screen.findByText(/Save again to apply your edits/);
+  expect(screen.getByLabelText('Queue name')).toHaveDisplayValue('Night coverage');
+});
+
 test('opens the step whose number the server rejects', async () => {
   const { api } = await openQueueEditor(
     buildQueue({ escalation: [buildPhoneStep(30), buildPhoneStep(60, '911')] }),

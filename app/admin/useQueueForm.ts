@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { useFacilities } from '@/app/organization/queries';
-import { ApiError } from '@/lib/api/ApiError';
+import { ApiError, isTransientError } from '@/lib/api/ApiError';
 import type { CallQueue } from '@/lib/api/types';
 import { getRejectedFields } from '@/lib/queues/fieldErrors';
 import { getChangedSections, mergeEdits, type QueueSection } from '@/lib/queues/mergeEdits';
@@ -22,6 +22,8 @@ export function useQueueForm(queueId: string, queue: CallQueue | undefined) {
   const defaultTimezone = useFacilities().data?.[0]?.timezone ?? DEFAULT_TIMEZONE;
   const { mutate: saveQueue } = useSaveQueue(queueId);
   const [saveState, setSaveState] = useState<SaveState>({ status: 'idle' });
+  // The server may have stored a failed save, whose response was lost.
+  const [failedValues, setFailedValues] = useState<QueueFormValues | null>(null);
   const form = useForm({
     resolver: zodResolver(queueFormSchema),
     defaultValues: getFormValues(queue, defaultTimezone),
@@ -41,11 +43,9 @@ export function useQueueForm(queueId: string, queue: CallQueue | undefined) {
     const latestValues = getFormValues(result.queue, defaultTimezone);
     const isSaved = result.status === 'saved';
     // After a save, only what was typed while the request was in flight is still an edit.
-    const mergedValues = mergeEdits(
-      isSaved ? submittedValues : originalValues,
-      form.getValues(),
-      latestValues,
-    );
+    const baselines = isSaved ? [submittedValues] : [originalValues, failedValues ?? originalValues];
+    const mergedValues = mergeEdits(baselines, form.getValues(), latestValues);
+    setFailedValues(null);
     form.reset(latestValues);
     form.reset(mergedValues, { keepDefaultValues: true });
     setSaveState(
@@ -56,6 +56,7 @@ export function useQueueForm(queueId: string, queue: CallQueue | undefined) {
   }
 
   function applyError(error: Error, submittedValues: QueueFormValues) {
+    if (isTransientError(error)) setFailedValues(submittedValues);
     const fieldErrors = error instanceof ApiError ? error.fieldErrors : {};
     const fields = getRejectedFields(fieldErrors, submittedValues.escalation.length);
     fields.forEach(({ path, message }, index) =>

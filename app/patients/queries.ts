@@ -58,25 +58,25 @@ export function usePatientChart(patientId: string) {
 }
 
 export type SaveRequest =
-  | { type: 'create'; body: Schemas['CreatePatientRequest'] }
+  | { type: 'create'; patientId: string; body: Schemas['CreatePatientRequest'] }
   | { type: 'update'; patientId: string; body: Schemas['UpdatePatientRequest'] };
 
-/** On a conflict, `patient` is the record as the other user saved it. */
+/** On a conflict, `patient` is the record that the server has. */
 type SaveResult = { status: 'saved' | 'conflict'; patient: Patient };
 
 export function useSavePatient() {
   const { api } = useSession();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: async (request: SaveRequest): Promise<SaveResult> => {
-      if (request.type === 'create') {
-        return { status: 'saved', patient: await api.post('/patients', { body: request.body }) };
-      }
-      const path = { id: request.patientId };
+    mutationFn: async ({ type, patientId, body }: SaveRequest): Promise<SaveResult> => {
+      const path = { id: patientId };
       try {
-        return { status: 'saved', patient: await api.patch('/patients/{id}', { path, body: request.body }) };
+        const patient = await (type === 'create'
+          ? api.post('/patients', { body: { ...body, id: patientId } })
+          : api.patch('/patients/{id}', { path, body }));
+        return { status: 'saved', patient };
       } catch (error) {
-        if (!hasErrorCode(error, 'revision_conflict')) throw error;
+        if (!hasErrorCode(error, 'revision_conflict') && !hasErrorCode(error, 'id_conflict')) throw error;
         return { status: 'conflict', patient: await api.get('/patients/{id}', { path }) };
       }
     },

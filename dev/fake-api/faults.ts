@@ -8,6 +8,7 @@ export type Fault = {
 } & (
   | { type: 'delay'; delayMs: number }
   | { type: 'disconnect' }
+  | { type: 'drop_response' }
   | { type: 'error'; status: number; code: Schemas['ErrorCode']; fieldErrors?: Record<string, string> }
 );
 
@@ -23,6 +24,11 @@ export function createFaultMiddleware(getFault: () => Fault | null): RequestHand
         break;
       case 'disconnect':
         request.socket.destroy();
+        break;
+      // The request is processed, but the connection closes instead of answering.
+      case 'drop_response':
+        response.json = () => response.destroy();
+        next();
         break;
       case 'error': {
         const { status, code, fieldErrors } = fault;

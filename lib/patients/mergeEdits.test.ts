@@ -59,3 +59,9 @@ test("merges the representative's fields separately", () => {
 
   expect(mergeEdits(edits).representative).toMatchObject({ relationship: 'Daughter', phone: '216 555 0188' });
 });
+
+test('drops a unit of the facility that the other user moved the patient out of', () => {
+  const edits = buildEdits({ local: { unit: 'West' }, remote: { facilityId: 'oak-terrace', unit: 'North' } });
+
+  expect(mergeEdits(edits)).toMatchObject({ facilityId: 'oak-terrace', unit: 'North' });
+});

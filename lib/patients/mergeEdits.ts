@@ -37,6 +37,15 @@ function mergeAllergies(edits: ConcurrentEdits): Pick<PatientFormValues, 'allerg
   return { allergies: [], allergyStatus: status === 'recorded' ? 'not_recorded' : status };
 }
 
+/** A unit belongs to its facility, so it comes from a user who has the merged facility. */
+function mergeLocation(edits: ConcurrentEdits): Pick<PatientFormValues, 'facilityId' | 'unit'> {
+  const { local, remote } = edits;
+  const facilityId = mergeValue(selectField(edits, 'facilityId'));
+  if (local.facilityId === remote.facilityId)
+    return { facilityId, unit: mergeValue(selectField(edits, 'unit')) };
+  return { facilityId, unit: facilityId === local.facilityId ? local.unit : remote.unit };
+}
+
 /** A three-way merge: the local value where this user changed it, and the remote value elsewhere. */
 export function mergeEdits(edits: ConcurrentEdits): PatientFormValues {
   const representative = selectField(edits, 'representative');
@@ -46,8 +55,7 @@ export function mergeEdits(edits: ConcurrentEdits): PatientFormValues {
     birthDate: mergeValue(selectField(edits, 'birthDate')),
     sex: mergeValue(selectField(edits, 'sex')),
     mrn: mergeValue(selectField(edits, 'mrn')),
-    facilityId: mergeValue(selectField(edits, 'facilityId')),
-    unit: mergeValue(selectField(edits, 'unit')),
+    ...mergeLocation(edits),
     room: mergeValue(selectField(edits, 'room')),
     ...mergeAllergies(edits),
     codeStatus: mergeValue(selectField(edits, 'codeStatus')),

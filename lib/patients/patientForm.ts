@@ -5,6 +5,7 @@ import {
   isValidBirthDate,
   SEXES,
 } from '@tendline/clinical-rules';
+import isEmpty from 'lodash/isEmpty';
 import isEqual from 'lodash/isEqual';
 import pickBy from 'lodash/pickBy';
 import { z } from 'zod';
@@ -106,7 +107,7 @@ export const EMPTY_FORM_VALUES: PatientFormValues = {
   representative: { name: '', relationship: '', phone: '' },
 };
 
-export function getFormValues(patient: Patient): PatientFormValues {
+export function getFormValues(patient: PatientFields): PatientFormValues {
   const getRows = (texts: string[]) => texts.map((text) => ({ text }));
   return {
     givenName: patient.givenName,
@@ -133,4 +134,8 @@ export function getFormValues(patient: Patient): PatientFormValues {
 
 export function getChangedFields(patient: Patient, fields: PatientFields): Partial<PatientFields> {
   return pickBy(fields, (value, name) => !isEqual(value, patient[name as keyof PatientFields]));
+}
+
+export function matchesFields(patient: Patient, fields: PatientFields): boolean {
+  return isEmpty(getChangedFields(patient, fields));
 }

@@ -9,14 +9,12 @@ export function getChangedSections(before: Sections, after: Sections): QueueSect
   return SECTIONS.filter((section) => JSON.stringify(before[section]) !== JSON.stringify(after[section]));
 }
 
-/** Applies the sections that the user changed, from `original` to `edited`, on top of `latest`. */
+/** Applies the sections in which `edited` differs from any of `baselines` on top of `latest`. */
 export function mergeEdits(
-  original: Sections,
+  baselines: Sections[],
   edited: QueueFormValues,
   latest: QueueFormValues,
 ): QueueFormValues {
-  return getChangedSections(original, edited).reduce(
-    (merged, section) => ({ ...merged, [section]: edited[section] }),
-    latest,
-  );
+  const sections = baselines.flatMap((baseline) => getChangedSections(baseline, edited));
+  return sections.reduce((merged, section) => ({ ...merged, [section]: edited[section] }), latest);
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useIsReadOnly } from '@/app/organization/queries';
 import { ReadOnlyBanner } from '@/app/organization/ReadOnlyBanner';
+import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { DiscardGuard } from '@/components/DiscardGuard';
 import { ErrorBanner } from '@/components/ErrorBanner';
@@ -36,8 +37,8 @@ interface PatientFormProps {
 
 export function PatientForm({ header, patient, facilities, onSaved }: PatientFormProps) {
   const isReadOnly = useIsReadOnly();
-  const { form, conflict, savedPatient, submitForm, isSaving, saveError } = usePatientForm(patient);
-  const { isDirty } = form.formState;
+  const { form, conflict, savedPatient, hasNewerInput, hasUnsavedInput, submitForm, isSaving, saveError } =
+    usePatientForm(patient);
   const handleSaved = useEffectEvent(onSaved);
   useEffect(() => {
     if (savedPatient) handleSaved(savedPatient);
@@ -46,6 +47,7 @@ export function PatientForm({ header, patient, facilities, onSaved }: PatientFor
   const footer = (
     <>
       {conflict && <ConflictNotice changes={describeChanges(conflict, facilities)} onSave={submitForm} />}
+      {hasNewerInput && <Banner tone="warning" icon="edit-2" title={translate('patients.form.newerInput')} />}
       <ErrorSummary />
       {isReadOnly ? <ReadOnlyBanner /> : <ErrorBanner error={saveError} />}
       <Button
@@ -73,7 +75,7 @@ export function PatientForm({ header, patient, facilities, onSaved }: PatientFor
         <OptionalSectionHeader icon="user" title={translate('patients.fields.representative')} />
         <RepresentativeFields />
       </Screen>
-      <DiscardGuard hasUnsavedInput={isDirty && savedPatient === null} />
+      <DiscardGuard hasUnsavedInput={hasUnsavedInput} />
     </FormProvider>
   );
 }

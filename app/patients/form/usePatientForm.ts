@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import isEmpty from 'lodash/isEmpty';
 import isEqual from 'lodash/isEqual';
 import { useState } from 'react';
 import { useForm, useFormContext } from 'react-hook-form';
@@ -14,12 +13,13 @@ import {
   EMPTY_FORM_VALUES,
   getChangedFields,
   getFormValues,
+  matchesFields,
   patientFormSchema,
   type PatientFields,
   type PatientFormValues,
 } from '@/lib/patients/patientForm';
 
-import { useSavePatient } from '../queries';
+import { useSavePatient, type SaveRequest } from '../queries';
 import { usePatientFilter } from '../usePatientFilter';
 
 export function usePatientFormContext() {
@@ -35,6 +35,9 @@ export function usePatientForm(initialPatient: Patient | undefined) {
   // The revision that the input is based on. A background refetch must not advance it.
   const [basePatient, setBasePatient] = useState(initialPatient);
   const [savedPatient, setSavedPatient] = useState<Patient | null>(null);
+  // A request can be stored although its response is lost, so the server may hold any of these.
+  const [submissions, setSubmissions] = useState<PatientFields[]>([]);
+  const [hasNewerInput, setHasNewerInput] = useState(false);
   const [conflict, setConflict] = useState<ConcurrentEdits | null>(null);
   const form = useForm({
     resolver: zodResolver(patientFormSchema),
@@ -43,9 +46,16 @@ export function usePatientForm(initialPatient: Patient | undefined) {
       : { ...EMPTY_FORM_VALUES, facilityId: facility?.id ?? '', unit: filter.unit },
   });
 
-  function finishSave(patient: Patient) {
-    playHaptic('success');
-    setSavedPatient(patient);
+  /** Keeps the form open if its input changed while `fields` were being saved. */
+  function finishSave(patient: Patient, fields: PatientFields) {
+    const currentFields = patientFormSchema.safeParse(form.getValues()).data;
+    if (isEqual(currentFields, fields)) {
+      playHaptic('success');
+      setSavedPatient(patient);
+    } else {
+      setBasePatient(patient);
+      setHasNewerInput(true);
+    }
   }
 
   function reportFailure(error: Error) {
@@ -55,44 +65,52 @@ export function usePatientForm(initialPatient: Patient | undefined) {
     }
   }
 
-  function mergeRemoteEdit(base: Patient, remote: Patient) {
+  function mergeRemoteEdit(base: PatientFields, remote: Patient) {
     const edits = { base: getFormValues(base), local: form.getValues(), remote: getFormValues(remote) };
-    const mergedValues = mergeEdits(edits);
-    // The conflicting edit was this user's own, and its response was lost.
-    if (isEqual(edits.local, edits.remote)) return finishSave(remote);
-
     playHaptic('warning');
     setBasePatient(remote);
     setConflict(edits);
     form.reset(edits.remote);
-    form.reset(mergedValues, { keepDefaultValues: true });
+    form.reset(mergeEdits(edits), { keepDefaultValues: true });
+  }
+
+  function sendFields(fields: PatientFields, base: Patient | undefined) {
+    const request: SaveRequest = base
+      ? {
+          type: 'update',
+          patientId: base.id,
+          body: { ...getChangedFields(base, fields), revision: base.revision },
+        }
+      : { type: 'create', patientId: newPatientId, body: fields };
+
+    savePatient.mutate(request, {
+      onSuccess: ({ status, patient }) => {
+        if (status === 'saved' || matchesFields(patient, fields)) return finishSave(patient, fields);
+        const isOwnRevision = submissions.some((submission) => matchesFields(patient, submission));
+        if (!isOwnRevision) return mergeRemoteEdit(base ?? submissions[0] ?? fields, patient);
+        setBasePatient(patient);
+        sendFields(fields, patient);
+      },
+      onError: reportFailure,
+    });
   }
 
   function saveFields(fields: PatientFields) {
-    setConflict(null);
-    if (!basePatient) {
-      return savePatient.mutate(
-        { type: 'create', body: { ...fields, id: newPatientId } },
-        { onSuccess: ({ patient }) => finishSave(patient), onError: reportFailure },
-      );
+    if (basePatient && submissions.length === 0 && matchesFields(basePatient, fields)) {
+      return finishSave(basePatient, fields);
     }
-
-    const changes = getChangedFields(basePatient, fields);
-    if (isEmpty(changes)) return finishSave(basePatient);
-    savePatient.mutate(
-      { type: 'update', patientId: basePatient.id, body: { ...changes, revision: basePatient.revision } },
-      {
-        onSuccess: ({ status, patient }) =>
-          status === 'saved' ? finishSave(patient) : mergeRemoteEdit(basePatient, patient),
-        onError: reportFailure,
-      },
-    );
+    setConflict(null);
+    setHasNewerInput(false);
+    setSubmissions([...submissions, fields]);
+    sendFields(fields, basePatient);
   }
 
   return {
     form,
     conflict,
     savedPatient,
+    hasNewerInput,
+    hasUnsavedInput: savedPatient === null && (form.formState.isDirty || submissions.length > 0),
     submitForm: form.handleSubmit(saveFields, () => playHaptic('error')),
     isSaving: savePatient.isPending,
     /** A failure that belongs to no field. */

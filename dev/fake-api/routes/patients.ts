@@ -62,6 +62,7 @@ export const patientRoutes = [
     return { items: patients.map((patient) => buildListItem(records, patient)), nextCursor: null };
   }),
   defineFakeRoute('post', '/patients', ({ records, body }) => {
+    if (records.patients.some(({ id }) => id === body.id)) throw new ApiError('id_conflict', 409);
     const patient: Patient = {
       id: randomUUID(),
       orgId: records.organization.id,

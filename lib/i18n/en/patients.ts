@@ -1,6 +1,7 @@
 export const patients = {
   search: 'Search patients',
   searchPlaceholder: 'Name or record number',
+  searching: 'Searching',
   allFacilities: 'All facilities',
   allUnits: 'All units',
   otherFacility: 'Another facility',
@@ -43,6 +44,7 @@ export const patients = {
     addTitle: 'Add patient',
     editTitle: 'Edit patient',
     save: 'Save patient',
+    newerInput: 'Your latest changes are not saved yet. Save again to add them.',
     alerts: 'Alerts',
     noUnit: 'No unit',
     noFacility: {

@@ -1,4 +1,4 @@
-import { getThresholdBands } from '@tendline/clinical-rules';
+import { getThresholdBands, roundVitalValue } from '@tendline/clinical-rules';
 import { StyleSheet, View } from 'react-native';
 
 import { useVitalThresholds } from '@/app/organization/queries';
@@ -45,11 +45,12 @@ export function ValueCard({ capture, previousReading }: ValueCardProps) {
       </View>
       {getMeasures(type).map((measure) => {
         const field = measure === 'diastolic' ? 'value2' : 'value';
+        const value = assessedEntry?.[field] ?? null;
         return (
           <RangeBar
             key={measure}
             bands={getThresholdBands(measure, unit, thresholds)}
-            value={assessedEntry?.[field] ?? null}
+            value={value === null ? null : roundVitalValue(type, value)}
             label={type === 'bp' ? getFieldName(type, field) : undefined}
           />
         );

@@ -5,8 +5,9 @@ import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { joinDetails } from '@/lib/format/text';
 import { translate } from '@/lib/i18n';
-import { describeAssessment } from '@/lib/vitals/describeAssessment';
+import { describeAssessment, describeRounding } from '@/lib/vitals/describeAssessment';
 import { FLAG_TONES, formatVitalWithUnit } from '@/lib/vitals/formatVital';
 import { hasTypedValue } from '@/lib/vitals/vitalDraft';
 
@@ -24,7 +25,7 @@ export function ValueStatus({
 }: ValueStatusProps) {
   const thresholds = useVitalThresholds();
   const { unitSystem } = useCurrentUser();
-  const { error } = evaluation;
+  const { entry, error } = evaluation;
   const savedReading = savedReadings.find((reading) => reading.type === type);
 
   if (error && error.field !== 'oxygenFlow') return <ValueError message={error.message} />;
@@ -33,7 +34,10 @@ export function ValueStatus({
       <AnnouncedTag
         tone={FLAG_TONES[assessment.flag]}
         icon={assessment.flag === 'normal' ? undefined : 'alert-triangle'}
-        label={describeAssessment(assessment, unit, thresholds)}
+        label={joinDetails(
+          entry && describeRounding(entry),
+          describeAssessment(assessment, unit, thresholds),
+        )}
       />
     );
   }

@@ -16,6 +16,14 @@ describe('typing', () => {
     expect(screen.getByText('Critical · below 85')).toBeOnTheScreen();
   });
 
+  test('names the rounded value that sets the flag', async () => {
+    await renderCapture();
+
+    typeValue(SPO2, '84.6');
+
+    expect(screen.getByText('Rounds to 85 · Low · below 90')).toBeOnTheScreen();
+  });
+
   test('shows no range error for the first digit of a value', async () => {
     await renderCapture();
 
@@ -182,7 +190,19 @@ describe('a failed save', () => {
     expect(second?.body).toEqual(first?.body);
   });
 
-  test('does not lend its ID to a corrected value', async () => {
+  test('is listed beside its correction if the server stored it', async () => {
+    const { api } = await renderCapture();
+    api.setFault({ type: 'drop_response', requestPrefix: 'POST /vitals' });
+    await submitValue(SPO2, '96');
+    await screen.findByText('This reading is not saved');
+    api.setFault(null);
+
+    await submitValue(SPO2, '97');
+
+    expect(await screen.findByText('SpO₂ 96 %')).toBeOnTheScreen();
+  });
+
+  test('does not reuse its ID for a corrected value', async () => {
     const api = await renderFailedSave();
 
     await submitValue(SPO2, '97');

@@ -23,7 +23,7 @@ import { ValueCard } from './ValueCard';
 export function VitalsCaptureScreen({ route }: ScreenProps<'VitalsCapture'>) {
   const { patientId, type: initialType = 'spo2' } = route.params;
   const chartQuery = usePatientChart(patientId);
-  const capture = useVitalsCapture(patientId, initialType);
+  const capture = useVitalsCapture(patientId, initialType, chartQuery.data?.vitals);
   const escalation = useEscalation(patientId);
   const patient = hasErrorCode(chartQuery.error, 'not_found') ? undefined : chartQuery.data?.patient;
 

@@ -37,7 +37,11 @@ export interface PromptedReading {
 export type VitalsCapture = ReturnType<typeof useVitalsCapture>;
 
 /** The state of one set of vitals: a draft for each type, the readings saved so far and the prompt. */
-export function useVitalsCapture(patientId: string, initialType: VitalType) {
+export function useVitalsCapture(
+  patientId: string,
+  initialType: VitalType,
+  chartReadings: VitalReading[] = [],
+) {
   const { cryptography } = useServices();
   const { unitSystem } = useCurrentUser();
   const thresholds = useVitalThresholds();
@@ -46,6 +50,8 @@ export function useVitalsCapture(patientId: string, initialType: VitalType) {
   const [drafts, setDrafts] = useState<Partial<Record<VitalType, VitalDraft>>>({});
   const [attempts, setAttempts] = useState<Partial<Record<VitalType, SaveAttempt>>>({});
   const [savedReadings, setSavedReadings] = useState<VitalReading[]>([]);
+  // Failed attempts that a corrected value replaced. The server has one whose response was lost.
+  const [replacedIds, setReplacedIds] = useState<string[]>([]);
   const [promptedReading, setPromptedReading] = useState<PromptedReading | null>(null);
 
   const unit = getDisplayUnit(type, unitSystem);
@@ -75,6 +81,8 @@ export function useVitalsCapture(patientId: string, initialType: VitalType) {
     };
     const measurement = convertToMeasurement(content);
     const { flag, requiresPrompt } = assessVital(measurement, thresholds);
+    const lastAttempt = attempts[type];
+    if (lastAttempt && lastAttempt.id !== id) setReplacedIds([...replacedIds, lastAttempt.id]);
     setAttempt({ id, takenAt, contentKey, error: null });
     Keyboard.dismiss();
 
@@ -84,7 +92,7 @@ export function useVitalsCapture(patientId: string, initialType: VitalType) {
         onSuccess: (reading) => {
           setAttempt(undefined);
           updateDraft(() => EMPTY_DRAFT);
-          setSavedReadings((current) => mergeReadings([reading, ...current]));
+          setSavedReadings((current) => [reading, ...current]);
           // The server's thresholds can be newer than the cached ones.
           if (requiresPrompt || reading.flag === 'critical') {
             setPromptedReading({ measurement: reading, savedAt: reading.takenAt });
@@ -117,7 +125,10 @@ export function useVitalsCapture(patientId: string, initialType: VitalType) {
     otherFailedType: VITAL_TYPES.find(
       (other) => other !== type && attempts[other]?.error && hasUnsavedValue(other),
     ),
-    savedReadings,
+    savedReadings: mergeReadings([
+      ...savedReadings,
+      ...chartReadings.filter(({ id }) => replacedIds.includes(id)),
+    ]),
     promptedReading,
     closePrompt: () => setPromptedReading(null),
   };

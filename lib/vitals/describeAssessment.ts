@@ -1,6 +1,8 @@
 import {
   getThresholdBands,
+  roundVitalValue,
   type VitalAssessment,
+  type VitalEntry,
   type VitalThresholds,
   type VitalUnit,
 } from '@tendline/clinical-rules';
@@ -22,4 +24,10 @@ export function describeAssessment(
   const reason = translate(direction === 'low' ? 'vitals.capture.below' : 'vitals.capture.above', { bound });
   if (measure !== 'systolic' && measure !== 'diastolic') return joinDetails(label, reason);
   return joinDetails(label, `${translate(`vitals.measures.${measure}`).toLowerCase()} ${reason}`);
+}
+
+/** "Rounds to 85", or null when `value` is flagged and saved as it was typed. */
+export function describeRounding({ type, value }: VitalEntry): string | null {
+  const roundedValue = roundVitalValue(type, value);
+  return roundedValue === value ? null : translate('vitals.capture.rounded', { value: roundedValue });
 }

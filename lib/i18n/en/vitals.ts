@@ -32,6 +32,7 @@ export const vitals = {
     hint: 'Type the reading',
     below: 'below %{bound}',
     above: 'above %{bound}',
+    rounded: 'Rounds to %{value}',
     previous: 'Previous %{value}',
     noPrevious: 'No previous reading',
     oxygen: 'Oxygen',

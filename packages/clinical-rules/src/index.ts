@@ -11,5 +11,6 @@ export {
   getDisplayUnit,
   getStoredUnit,
   getVitalPrecision,
+  roundVitalValue,
 } from './units';
 export * from './vitalTypes';

@@ -9,6 +9,7 @@ import { SCREEN_GUTTER } from '@/constants/layout';
 import { translate } from '@/lib/i18n';
 
 import { ChartContent } from './ChartContent';
+import { ChartSkeleton } from './ChartSkeleton';
 
 /** The chart beside the patient list. None opens by itself, because each view is audited. */
 export function ChartPane({ patientId }: { patientId: string | undefined }) {
@@ -32,7 +33,9 @@ function SelectedChart({ patientId }: { patientId: string }) {
   return (
     <Screen isWide onRefresh={refreshPatient}>
       <View style={styles.content}>
-        <QueryBoundary query={chartQuery}>{(chart) => <ChartContent chart={chart} />}</QueryBoundary>
+        <QueryBoundary query={chartQuery} skeleton={<ChartSkeleton />}>
+          {(chart) => <ChartContent chart={chart} />}
+        </QueryBoundary>
       </View>
     </Screen>
   );

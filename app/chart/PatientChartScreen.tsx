@@ -11,6 +11,7 @@ import { translate } from '@/lib/i18n';
 import { formatBirthDate, formatListName, formatMrn } from '@/lib/patients/formatPatient';
 
 import { ChartContent } from './ChartContent';
+import { ChartSkeleton } from './ChartSkeleton';
 import { EditButton } from './EditButton';
 
 export function PatientChartScreen({ route }: ScreenProps<'PatientChart'>) {
@@ -35,7 +36,9 @@ export function PatientChartScreen({ route }: ScreenProps<'PatientChart'>) {
   return (
     <Screen isWide header={header} onRefresh={refreshPatient}>
       <ReadOnlyBanner />
-      <QueryBoundary query={chartQuery}>{(chart) => <ChartContent chart={chart} />}</QueryBoundary>
+      <QueryBoundary query={chartQuery} skeleton={<ChartSkeleton />}>
+        {(chart) => <ChartContent chart={chart} />}
+      </QueryBoundary>
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import { ReadOnlyBanner } from '@/app/organization/ReadOnlyBanner';
 import { Button } from '@/components/Button';
 import { SearchInput } from '@/components/form/SearchInput';
 import { PagedList } from '@/components/PagedList';
+import { Row } from '@/components/Row';
 import { ScreenFrame } from '@/components/ScreenFrame';
 import { SplitPane } from '@/components/SplitPane';
 import { TabHeader } from '@/components/TabHeader';
@@ -16,6 +17,7 @@ import { FilterChips } from './FilterChips';
 import { NoMatchCard } from './NoMatchCard';
 import { NoPatientsCard } from './NoPatientsCard';
 import { PatientRow } from './PatientRow';
+import { SearchIndicator } from './SearchIndicator';
 import { useCanAddPatient } from './useCanAddPatient';
 import { useIsNarrowPane } from './useIsNarrowPane';
 import { usePatientFilter } from './usePatientFilter';
@@ -55,7 +57,15 @@ export function PatientList({ selectedPatientId, detailPane, onSelect }: Patient
     <ScreenFrame
       header={
         <>
-          <TabHeader title={translate('common.tabs.Patients')} trailing={addButton} />
+          <TabHeader
+            title={translate('common.tabs.Patients')}
+            trailing={
+              <Row gap={12}>
+                {query.isPlaceholderData && <SearchIndicator />}
+                {addButton}
+              </Row>
+            }
+          />
           {!hasNoPatients && (
             <>
               <SearchInput

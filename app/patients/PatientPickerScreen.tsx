@@ -11,6 +11,7 @@ import { NoMatchCard } from './NoMatchCard';
 import { NoPatientsCard } from './NoPatientsCard';
 import { PatientRow } from './PatientRow';
 import { useRecentPatients } from './queries';
+import { SearchIndicator } from './SearchIndicator';
 import { usePatientSearch } from './usePatientSearch';
 
 /** Ignores the list's remembered filter, which must not hide a patient who needs a clinician. */
@@ -38,6 +39,7 @@ export function PatientPickerScreen({ navigation }: ScreenProps<'PatientPicker'>
           <ScreenHeader
             title={translate('chart.actions.requestClinician')}
             subtitle={translate('patients.picker.subtitle')}
+            trailing={query.isPlaceholderData && <SearchIndicator />}
           />
           {!hasNoPatients && (
             <SearchInput

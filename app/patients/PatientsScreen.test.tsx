@@ -54,6 +54,16 @@ test('keeps the previous rows while a search loads', async () => {
   expect(screen.getByRole('button', { name: /Alvarez/ })).toBeOnTheScreen();
 });
 
+test('shows that a search is loading', async () => {
+  const { api } = await renderList();
+  await screen.findByRole('button', { name: /Alvarez/ });
+  api.setFault({ type: 'delay', delayMs: 60_000, requestPrefix: 'GET /patients' });
+
+  await typeSearch('ben');
+
+  expect(await screen.findByLabelText('Searching')).toBeOnTheScreen();
+});
+
 test('tells a search without a match from an empty list', async () => {
   await renderList();
 

@@ -1,6 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-export interface NoteDraft {
+import type { Chart } from '@/lib/api/types';
+
+interface NoteDraft {
   encounterId: string;
   patientId: string;
   /** True for a note that was started on this device, and that the server may not have yet. */
@@ -23,8 +25,12 @@ export const noteDraftsSlice = createSlice({
   },
   selectors: {
     selectNoteDraft: (state, encounterId: string) => state[encounterId],
-    selectNewNoteDraft: (state, patientId: string) =>
-      Object.values(state).find((draft) => draft.isNew && draft.patientId === patientId),
+    /** The draft of a note that is not on the chart yet. A failed submission can have put it there. */
+    selectNewNoteDraft: (state, { patient, encounters }: Chart) =>
+      Object.values(state).find(
+        ({ isNew, patientId, encounterId }) =>
+          isNew && patientId === patient.id && !encounters.some(({ id }) => id === encounterId),
+      ),
   },
 });
 

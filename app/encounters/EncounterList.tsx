@@ -23,7 +23,7 @@ const CHART_ENCOUNTER_COUNT = 20;
 export function EncounterList({ chart }: { chart: Chart }) {
   const navigation = useNavigation();
   const patientId = chart.patient.id;
-  const hasLocalDraft = useAppSelector((state) => selectNewNoteDraft(state, patientId) !== undefined);
+  const hasLocalDraft = useAppSelector((state) => selectNewNoteDraft(state, chart) !== undefined);
   const [isShowingOlder, setIsShowingOlder] = useState(false);
   const pagedQuery = usePatientEncounters(patientId, isShowingOlder);
 

@@ -121,6 +121,12 @@ describe('a caregiver', () => {
     expect(screen.queryByLabelText('Plan')).toBeNull();
   });
 
+  test("is told that a visit's plan follows the signature", async () => {
+    await renderNote(buildUser(), { callRequestId: 'call-1' });
+
+    expect(screen.getByText(/The plan shows here once it is signed/)).toBeOnTheScreen();
+  });
+
   test('does not see an unsigned plan', async () => {
     await renderNote(buildUser(), { status: 'in_review', plan: 'Undecided.' });
 

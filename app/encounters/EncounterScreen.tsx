@@ -1,4 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
+
 import type { ScreenProps } from '@/app/navigation/routes';
+import { Banner } from '@/components/Banner';
 import { IconButton } from '@/components/IconButton';
 import { PatientAlerts } from '@/components/PatientAlerts';
 import { QueryBoundary, StaleDataBanner } from '@/components/QueryBoundary';
@@ -15,9 +18,15 @@ import { NoteRecord } from './NoteRecord';
 import { NoteTextCard } from './NoteTextCard';
 import { useEncounter } from './queries';
 
-export function EncounterScreen({ navigation, route }: ScreenProps<'Encounter'>) {
+export function EncounterScreen({ route }: ScreenProps<'Encounter'>) {
+  return <StoredNote encounterId={route.params.encounterId} />;
+}
+
+/** A note that the server has: a form while the user may write to it, then a record. */
+export function StoredNote({ encounterId }: { encounterId: string }) {
+  const navigation = useNavigation();
   const user = useCurrentUser();
-  const query = useEncounter(route.params.encounterId);
+  const query = useEncounter(encounterId);
   const note = query.data;
 
   const header = (
@@ -45,8 +54,9 @@ export function EncounterScreen({ navigation, route }: ScreenProps<'Encounter'>)
   }
 
   const { encounter, template } = note;
-  const { id: encounterId, patientId, patient, templateId, revision, reason } = encounter;
-  const bedsideAnswers = user.role === 'clinician' ? getBedsideFields(template, encounter) : [];
+  const { patientId, patient, templateId, revision, reason, callRequestId } = encounter;
+  const isClinician = user.role === 'clinician';
+  const bedsideAnswers = isClinician ? getBedsideFields(template, encounter) : [];
   return (
     <NoteForm
       header={header}
@@ -57,6 +67,14 @@ export function EncounterScreen({ navigation, route }: ScreenProps<'Encounter'>)
     >
       <StaleDataBanner query={query} />
       <PatientAlerts patient={patient} />
+      {callRequestId && !isClinician && (
+        <Banner
+          tone="info"
+          icon="clock"
+          title={translate('encounters.awaitingSignature')}
+          detail={translate('encounters.addBeforeSignature')}
+        />
+      )}
       <NoteTextCard
         entries={[{ label: translate('encounters.reason'), savedValue: reason }, ...bedsideAnswers]}
       />

@@ -44,6 +44,56 @@ test('creates one encounter when a failed submission is retried', async () => {
   expect(api.records.encounters).toHaveLength(1);
 });
 
+describe('after a submission whose response was lost', () => {
+  async function renderLostResponse() {
+    const environment = await renderNewEncounter();
+    const { api, patient } = environment;
+    api.setFault({ type: 'disconnect', requestPrefix: 'POST /encounters/' });
+    await pressControl('Submit for signing');
+    await screen.findByText(/Tendline cannot be reached/);
+
+    function announceSubmission() {
+      for (const encounter of api.records.encounters) {
+        Object.assign(encounter, { status: 'submitted', answers: { concern: 'New cough' } });
+      }
+      api.sockets.emit('patient:changed', { patientId: patient.id });
+    }
+    return { ...environment, announceSubmission };
+  }
+
+  test('shows the note as submitted once the chart has it', async () => {
+    const { announceSubmission } = await renderLostResponse();
+
+    announceSubmission();
+
+    expect(await screen.findByText('Waiting for a clinician to sign')).toBeOnTheScreen();
+    expect(screen.queryByText('Your text below is not part of this note')).toBeNull();
+  });
+
+  test('keeps a later edit readable beside the note', async () => {
+    const { announceSubmission } = await renderLostResponse();
+    fireEvent.changeText(screen.getByLabelText('What has changed?'), 'New cough and fever');
+
+    announceSubmission();
+
+    expect(await screen.findByText('Your text below is not part of this note')).toBeOnTheScreen();
+    expect(screen.getByText('New cough and fever')).toBeOnTheScreen();
+  });
+
+  test("starts the patient's next note empty", async () => {
+    const { announceSubmission, patient } = await renderLostResponse();
+    await pressControl('Back');
+    announceSubmission();
+    await openScreen('PatientChart', { patientId: patient.id });
+    await pressControl('Notes', 'tab');
+    await screen.findByText('To be signed');
+
+    await pressControl('New encounter');
+
+    expect(await screen.findByLabelText('What has changed?')).toHaveDisplayValue('');
+  });
+});
+
 test("resumes an unsent draft from the chart's notes", async () => {
   const { patient } = await renderNewEncounter();
   await pressControl('Back');

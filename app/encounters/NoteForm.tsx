@@ -52,13 +52,13 @@ export function NoteForm({ header, target, patient, template, encounter, onSent,
     else setError('root', { message: translate('encounters.emptyNote') });
   });
 
-  const problem = hasErrorCode(sendNote.error, 'revision_conflict')
+  const warningMessage = hasErrorCode(sendNote.error, 'revision_conflict')
     ? translate('encounters.changed')
     : formState.errors.root?.message;
   const footer = (
     <>
-      {problem ? (
-        <Banner tone="warning" icon="alert-circle" title={problem} />
+      {warningMessage ? (
+        <Banner tone="warning" icon="alert-circle" title={warningMessage} />
       ) : (
         <ErrorBanner error={sendNote.error} />
       )}

@@ -1,7 +1,7 @@
 import { Banner } from '@/components/Banner';
 import { PatientAlerts } from '@/components/PatientAlerts';
 import type { Encounter, FormTemplate } from '@/lib/api/types';
-import { getBedsideFields, getClinicianFields } from '@/lib/encounters/noteFields';
+import { formatSignatureStatus, getBedsideFields, getClinicianFields } from '@/lib/encounters/noteFields';
 import { joinDetails } from '@/lib/format/text';
 import { formatDate, formatTime } from '@/lib/format/time';
 import { translate } from '@/lib/i18n';
@@ -17,27 +17,22 @@ interface NoteRecordProps {
 
 /** A note that the user can no longer write to. Assessment and plan come first: the bedside acts on them. */
 export function NoteRecord({ encounter, template }: NoteRecordProps) {
-  const { signedAt, signedByName, createdByName } = encounter;
+  const { signedAt, createdByName } = encounter;
   const bedsideFields = getBedsideFields(template, encounter);
   const clinicianFields = getClinicianFields(encounter);
   return (
     <>
       <PatientAlerts patient={encounter.patient} />
-      {signedAt ? (
-        <Banner
-          tone="primary"
-          icon="check-circle"
-          title={translate('encounters.signedBy', { name: signedByName })}
-          detail={joinDetails(formatDate(signedAt), formatTime(signedAt))}
-        />
-      ) : (
-        <Banner
-          tone="info"
-          icon="clock"
-          title={translate('encounters.awaitingSignature')}
-          detail={translate('encounters.startedBy', { name: createdByName })}
-        />
-      )}
+      <Banner
+        tone={signedAt ? 'primary' : 'info'}
+        icon={signedAt ? 'check-circle' : 'clock'}
+        title={formatSignatureStatus(encounter)}
+        detail={
+          signedAt
+            ? joinDetails(formatDate(signedAt), formatTime(signedAt))
+            : translate('encounters.startedBy', { name: createdByName })
+        }
+      />
       {signedAt && <NoteTextCard entries={clinicianFields} />}
       <NoteTextCard
         entries={[{ label: translate('encounters.reason'), savedValue: encounter.reason }, ...bedsideFields]}

@@ -1,3 +1,5 @@
+import { useEffect } from 'react';
+
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import type { NoteField } from '@/lib/encounters/noteFields';
@@ -12,15 +14,21 @@ interface UnsentDraftNoticeProps {
   fields: NoteField[];
 }
 
-/** Keeps the user's text readable when someone else closed the note while they were writing. */
+/** Keeps the user's text readable when the note was submitted or signed without it. */
 export function UnsentDraftNotice({ encounterId, fields }: UnsentDraftNoticeProps) {
   const dispatch = useAppDispatch();
   const draft = useAppSelector((state) => selectNoteDraft(state, encounterId));
-  // A draft that equals the note was sent, and only the response was lost.
   const unsentEntries = fields.flatMap(({ name, label, savedValue }) => {
     const text = draft?.values[name]?.trim();
     return text && text !== savedValue ? [{ label, savedValue: text }] : [];
   });
+
+  // A draft that equals the note was sent, and only the response was lost.
+  const isDraftSent = draft !== undefined && unsentEntries.length === 0;
+  useEffect(() => {
+    if (isDraftSent) dispatch(removeNoteDraft(encounterId));
+  }, [isDraftSent, dispatch, encounterId]);
+
   if (unsentEntries.length === 0) return null;
 
   return (

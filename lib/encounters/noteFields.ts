@@ -37,6 +37,12 @@ export function canWriteNote({ status, signedAt }: Encounter, { role }: User): b
   return role === 'clinician' ? signedAt === null : status === 'draft';
 }
 
+export function formatSignatureStatus({ signedByName }: Encounter): string {
+  return signedByName
+    ? translate('encounters.signedBy', { name: signedByName })
+    : translate('encounters.awaitingSignature');
+}
+
 export function createNoteSchema(fields: NoteField[]) {
   const maxLength = INPUT_LIMITS.freeTextLength;
   const textSchema = z.string().trim().max(maxLength, translate('encounters.tooLong', { maxLength }));

@@ -1,6 +1,6 @@
 import { createContext, use } from 'react';
 
-export interface AcceptCall {
+interface AcceptCall {
   /** Opens the visit room, or explains why the call could not be taken. */
   acceptCall: (callRequestId: string) => void;
   pendingRequestId: string | null;

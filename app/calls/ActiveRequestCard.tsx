@@ -8,9 +8,8 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import type { CallRequest } from '@/lib/api/types';
-import { getOfferProgress, isActionAllowed } from '@/lib/calls/callStage';
+import { getOfferProgress, isActionAllowed, isIncomingRequest } from '@/lib/calls/callStage';
 import { formatCallHeadline, formatFacility } from '@/lib/calls/describeCallStatus';
-import { isIncomingRequest } from '@/lib/calls/isIncomingRequest';
 import { joinDetails } from '@/lib/format/text';
 import { formatDateTime } from '@/lib/format/time';
 import { formatAgeAndSex, formatListName, formatLocation } from '@/lib/patients/formatPatient';
@@ -113,7 +112,7 @@ function ProgressSummary({ callRequest }: ActiveRequestCardProps) {
 }
 
 function OfferProgressBar({ callRequest }: ActiveRequestCardProps) {
-  return <ProgressBar fraction={getOfferProgress(callRequest, useServerNow()) ?? 0} />;
+  return <ProgressBar fraction={getOfferProgress(callRequest, useServerNow())} />;
 }
 
 const styles = StyleSheet.create({

@@ -8,6 +8,7 @@ import {
 } from '@tanstack/react-query';
 
 import { useSession } from '@/context/SessionContext';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useIsSocketConnected } from '@/hooks/useIsSocketConnected';
 import { hasErrorCode } from '@/lib/api/ApiError';
 import type { ApiClient } from '@/lib/api/client';
@@ -19,15 +20,21 @@ import { isOpenRequestFor } from '@/lib/calls/callStage';
 import { recordServerTime } from '@/lib/calls/serverClock';
 
 const DISCONNECTED_POLL_INTERVAL_MS = 2_000;
-// A dead socket counts as connected until its heartbeat fails, which takes longer than an offer rings.
+// A dead socket counts as connected until its heartbeat fails, up to 20 s later.
 const CONNECTED_POLL_INTERVAL_MS = 15_000;
+// An emergent offer rings for only 15 s.
+const AVAILABLE_CLINICIAN_POLL_INTERVAL_MS = 5_000;
 
 const ACTIVE_REQUESTS_KEY = [...queryKeys.callRequestLists, 'active'];
 
 export type NewCallRequest = Schemas['CreateCallRequest'];
 
 function usePollInterval(): number {
-  return useIsSocketConnected() ? CONNECTED_POLL_INTERVAL_MS : DISCONNECTED_POLL_INTERVAL_MS;
+  const { role, availability } = useCurrentUser();
+  const isSocketConnected = useIsSocketConnected();
+  if (!isSocketConnected) return DISCONNECTED_POLL_INTERVAL_MS;
+  const canGetOffers = role === 'clinician' && availability === 'available';
+  return canGetOffers ? AVAILABLE_CLINICIAN_POLL_INTERVAL_MS : CONNECTED_POLL_INTERVAL_MS;
 }
 
 function fetchActiveRequests(api: ApiClient): Promise<CallRequest[]> {

@@ -11,7 +11,7 @@ import { QueryBoundary } from '@/components/QueryBoundary';
 import { SectionHeader } from '@/components/SectionHeader';
 import { TextButton } from '@/components/TextButton';
 import type { EncounterSummary } from '@/lib/api/types';
-import { isIncomingRequest } from '@/lib/calls/isIncomingRequest';
+import { isIncomingRequest } from '@/lib/calls/callStage';
 import { joinDetails } from '@/lib/format/text';
 import { translate } from '@/lib/i18n';
 import { formatListName } from '@/lib/patients/formatPatient';

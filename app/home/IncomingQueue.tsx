@@ -5,7 +5,7 @@ import { QueryBoundary } from '@/components/QueryBoundary';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Text } from '@/components/Text';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
-import { isIncomingRequest } from '@/lib/calls/isIncomingRequest';
+import { isIncomingRequest } from '@/lib/calls/callStage';
 import { translate } from '@/lib/i18n';
 
 import { EmptySection } from './EmptySection';

@@ -19,12 +19,9 @@ export function isActionAllowed(
   return allowedActions.includes(action);
 }
 
-/** The share of the current offer's time that has passed, from 0 to 1. Null while nobody is rung. */
-export function getOfferProgress(
-  { offerStartedAt, offerExpiresAt }: CallRequest,
-  nowMs: number,
-): number | null {
-  if (!offerStartedAt || !offerExpiresAt) return null;
+/** The share of the current offer's time that has passed, from 0 to 1. 0 while nobody is rung. */
+export function getOfferProgress({ offerStartedAt, offerExpiresAt }: CallRequest, nowMs: number): number {
+  if (!offerStartedAt || !offerExpiresAt) return 0;
   const startMs = Date.parse(offerStartedAt);
   return Math.min(1, Math.max(0, (nowMs - startMs) / (Date.parse(offerExpiresAt) - startMs)));
 }
@@ -45,4 +42,9 @@ export function getFallbackContact({ direction, facility, fallbackPhone }: CallR
 export function isOpenRequestFor(callRequest: CallRequest, patientId: string | undefined): boolean {
   const { direction, endedAt } = callRequest;
   return callRequest.patientId === patientId && direction === 'site_to_clinician' && endedAt === null;
+}
+
+/** Whether one of a clinician's active requests waits in their queue, as opposed to being their own call. */
+export function isIncomingRequest({ direction, allowedActions }: CallRequest): boolean {
+  return direction === 'site_to_clinician' && !allowedActions.includes('join');
 }

@@ -1,11 +1,13 @@
 import { Button } from '@/components/Button';
+import { isTransientError } from '@/lib/api/ApiError';
 import { getErrorMessage } from '@/lib/api/getErrorMessage';
 import { translate } from '@/lib/i18n';
 
 import { NoticeSheet } from '../NoticeSheet';
 import type { AnswerFailure } from './useAnswerCall';
 
-export function AnswerFailureSheet({ failure: { action, error, dismiss } }: { failure: AnswerFailure }) {
+export function AnswerFailureSheet({ failure }: { failure: AnswerFailure }) {
+  const { action, error, retry, dismiss } = failure;
   return (
     <NoticeSheet
       icon="phone-off"
@@ -14,7 +16,14 @@ export function AnswerFailureSheet({ failure: { action, error, dismiss } }: { fa
       detail={getErrorMessage(error)}
       onClose={dismiss}
     >
-      <Button label={translate('common.done')} onPress={dismiss} />
+      {isTransientError(error) ? (
+        <>
+          <Button icon="refresh-cw" label={translate('common.retry')} onPress={retry} />
+          <Button variant="secondary" label={translate('common.notNow')} onPress={dismiss} />
+        </>
+      ) : (
+        <Button label={translate('common.done')} onPress={dismiss} />
+      )}
     </NoticeSheet>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
@@ -18,7 +18,7 @@ import { usePushResponses } from './usePushResponses';
 /** Rings and interrupts above `children`, and above any sheet or dialog that they open. */
 export function CallAlertHost({ children }: { children: ReactNode }) {
   const callRequests = useActiveCallRequests().data;
-  const { alert, dismissAlert } = useCallAlert(callRequests);
+  const { alert, dismissAlert, postponeAlert } = useCallAlert(callRequests);
   const answer = useAnswerCall(callRequests);
   usePushResponses(answer);
   // Held in the cache from the start, because their telephone numbers are needed when the connection is gone.
@@ -27,6 +27,13 @@ export function CallAlertHost({ children }: { children: ReactNode }) {
 
   const { failure } = answer;
   const isRinging = alert?.kind === 'offer' || alert?.kind === 'join';
+
+  // The failure of an earlier answer says nothing about a new offer, even one of the same request.
+  const offerKey = alert?.kind === 'offer' ? alert.key : null;
+  const dismissFailure = useEffectEvent(() => failure?.dismiss());
+  useEffect(() => {
+    if (offerKey) dismissFailure();
+  }, [offerKey]);
 
   function renderAlert() {
     if (!alert) return failure && <AnswerFailureSheet failure={failure} />;
@@ -45,8 +52,9 @@ export function CallAlertHost({ children }: { children: ReactNode }) {
           kind === 'offer' ? answer.acceptCall(callRequest.id) : openVisitRoom(callRequest.id)
         }
         onDecline={() => {
+          if (kind === 'join') return postponeAlert(key);
           dismiss();
-          if (kind === 'offer') answer.declineCall(callRequest.id);
+          answer.declineCall(callRequest.id);
         }}
       />
     );

@@ -31,7 +31,7 @@ export function IncomingCallDetails({ alert: { kind, callRequest } }: { alert: C
     callRequest;
   const caller = (kind === 'join' && acceptedByUser) || requester;
   const headingPatient = kind === 'offer' && direction === 'site_to_clinician' ? patient : null;
-  const place = joinDetails(formatFacility(callRequest), patient && formatLocation(patient));
+  const location = joinDetails(formatFacility(callRequest), patient && formatLocation(patient));
 
   return (
     <>
@@ -51,7 +51,7 @@ export function IncomingCallDetails({ alert: { kind, callRequest } }: { alert: C
           <Text color="onCallSecondary" isCentered>
             {joinDetails(formatAgeAndSex(headingPatient), formatBirthDate(headingPatient))}
             {'\n'}
-            {place}
+            {location}
           </Text>
         ) : (
           <Text color="onCallSecondary" isCentered>

@@ -11,6 +11,7 @@ export interface AnswerFailure {
   action: 'accept' | 'decline';
   callRequestId: string;
   error: Error;
+  retry: () => void;
   dismiss: () => void;
 }
 
@@ -19,16 +20,26 @@ export function useAnswerCall(callRequests: CallRequest[] | undefined) {
   const accept = useCallAction('accept');
   const decline = useCallAction('decline');
 
-  // The accept went through although its response was lost, or it was the second of two taps.
-  const wonRequestId = callRequests?.find(
-    (item) => accept.isError && item.id === accept.variables && isActionAllowed(item, 'join'),
+  // The accept went through although its response is late or lost, or it was the second of two taps.
+  const acceptedRequestId = callRequests?.find(
+    (item) => !accept.isSuccess && item.id === accept.variables && isActionAllowed(item, 'join'),
   )?.id;
   const resetAccept = accept.reset;
   useEffect(() => {
-    if (!wonRequestId) return;
+    if (!acceptedRequestId) return;
     resetAccept();
-    openVisitRoom(wonRequestId);
-  }, [wonRequestId, resetAccept]);
+    openVisitRoom(acceptedRequestId);
+  }, [acceptedRequestId, resetAccept]);
+
+  function acceptCall(callRequestId: string) {
+    decline.reset();
+    accept.mutate(callRequestId, { onSuccess: () => openVisitRoom(callRequestId) });
+  }
+
+  function declineCall(callRequestId: string) {
+    accept.reset();
+    decline.mutate(callRequestId);
+  }
 
   function getFailure(): AnswerFailure | null {
     if (accept.isError) {
@@ -36,6 +47,7 @@ export function useAnswerCall(callRequests: CallRequest[] | undefined) {
         action: 'accept',
         callRequestId: accept.variables,
         error: accept.error,
+        retry: () => acceptCall(accept.variables),
         dismiss: accept.reset,
       };
     }
@@ -45,6 +57,7 @@ export function useAnswerCall(callRequests: CallRequest[] | undefined) {
         action: 'decline',
         callRequestId: decline.variables,
         error: decline.error,
+        retry: () => declineCall(decline.variables),
         dismiss: decline.reset,
       };
     }
@@ -52,16 +65,10 @@ export function useAnswerCall(callRequests: CallRequest[] | undefined) {
   }
 
   return {
-    acceptCall: (callRequestId: string) => {
-      decline.reset();
-      accept.mutate(callRequestId, { onSuccess: () => openVisitRoom(callRequestId) });
-    },
-    declineCall: (callRequestId: string) => {
-      accept.reset();
-      decline.mutate(callRequestId);
-    },
+    acceptCall,
+    declineCall,
     pendingRequestId: accept.isPending ? accept.variables : null,
-    failure: wonRequestId ? null : getFailure(),
+    failure: acceptedRequestId ? null : getFailure(),
   };
 }
 

@@ -27,6 +27,13 @@ export function useCallAlert(callRequests: CallRequest[] | undefined) {
   }
   const dismissAlert = useCallback((key: string) => setDismissedKeys((keys) => [...(keys ?? []), key]), []);
 
+  // A clinician who accepted during another visit is still waiting when that visit ends.
+  const [postponedKeys, setPostponedKeys] = useState<string[]>([]);
+  function postponeAlert(key: string) {
+    if (openVisitId) setPostponedKeys((keys) => [...keys, key]);
+    else dismissAlert(key);
+  }
+
   const hasLoaded = callRequests !== undefined;
   const resumeCall = useEffectEvent(() => {
     const ongoingCall = callRequests?.find((item) => isActionAllowed(item, 'join'));
@@ -34,7 +41,14 @@ export function useCallAlert(callRequests: CallRequest[] | undefined) {
   });
   useEffect(() => resumeCall(), [hasLoaded]);
 
-  const alert = alerts.find(({ key }) => dismissedKeys?.includes(key) === false);
+  const pendingAlerts = dismissedKeys ? alerts.filter(({ key }) => !dismissedKeys.includes(key)) : [];
+  const joinedAlert = pendingAlerts.find(
+    ({ kind, callRequest }) => kind === 'join' && callRequest.id === openVisitId,
+  );
+  // Otherwise the alert would come back for a user who leaves the room before the call connects.
+  if (joinedAlert) dismissAlert(joinedAlert.key);
+
+  const alert = pendingAlerts.find(({ key }) => !openVisitId || !postponedKeys.includes(key));
   const key = alert?.key;
   const expiresAt = alert?.expiresAt;
   useEffect(() => {
@@ -44,15 +58,11 @@ export function useCallAlert(callRequests: CallRequest[] | undefined) {
   }, [key, expiresAt, dismissAlert]);
 
   const joinId = alert?.kind === 'join' ? alert.callRequest.id : null;
-  const hasJoined = alert?.callRequest.id === openVisitId && joinId !== null;
-  // Otherwise the alert would come back for a user who leaves the room before the call connects.
-  if (hasJoined && key) dismissAlert(key);
-
   // The camera cannot start in the background, where the push notification rings instead.
   const shouldJoin = joinId !== null && joinId === viewedRequestId && !openVisitId && isInForeground;
   useEffect(() => {
     if (shouldJoin) openVisitRoom(joinId);
   }, [shouldJoin, joinId]);
 
-  return { alert: shouldJoin ? undefined : alert, dismissAlert };
+  return { alert: shouldJoin ? undefined : alert, dismissAlert, postponeAlert };
 }

@@ -35,9 +35,12 @@ export function CallFacilityForm({ header, facilities, patient, initialReason }:
   const [pickedId, setPickedId] = useState<string | null>(null);
   const [hasSubmitted, setHasSubmitted] = useState(false);
 
-  const callable = facilities.filter(({ state }) => licensedStates.includes(state));
-  const facility = callable.length === 1 ? callable[0] : callable.find(({ id }) => id === pickedId);
-  const canCall = callable.length > 0;
+  const licensedFacilities = facilities.filter(({ state }) => licensedStates.includes(state));
+  const facility =
+    licensedFacilities.length === 1
+      ? licensedFacilities[0]
+      : licensedFacilities.find(({ id }) => id === pickedId);
+  const canCall = licensedFacilities.length > 0;
   const submit = handleSubmit(async (values) => {
     if (facility) await sender.sendRequest({ ...values, facilityId: facility.id, patientId: patient?.id });
   });

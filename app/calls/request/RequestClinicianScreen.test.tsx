@@ -6,6 +6,7 @@ import type { StackRoutes } from '@/app/navigation/routes';
 import { buildOrganization, buildPatient, QUEUE_ID } from '@/test/builders';
 import { buildCallRequest, buildQueue, FALLBACK_PHONE } from '@/test/callBuilders';
 import { openScreen, pressControl, renderApp, renderSignedOutApp, signIn } from '@/test/renderApp';
+import { getRouteNames } from '@/test/renderVisit';
 
 const patient = buildPatient({ codeStatus: 'dnr' });
 const CREATE_LINE = 'POST /call-requests';
@@ -93,6 +94,15 @@ test('a retry after a lost response repeats the ID', async () => {
   await screen.findByRole('heading', { name: 'Looking for a clinician' });
   const [first, second] = api.getRequests(CREATE_LINE);
   expect(second?.body).toEqual(first?.body);
+});
+
+test('a late response leaves the screen that has opened above the form', async () => {
+  await renderForm();
+  fireEvent.press(await screen.findByRole('button', { name: 'Send request' }));
+
+  await openScreen('Notifications', undefined);
+
+  await waitFor(() => expect(getRouteNames()).toEqual(['Tabs', 'CallStatus', 'Notifications']));
 });
 
 test('shows the request that a colleague opened a moment earlier', async () => {

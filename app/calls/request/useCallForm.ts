@@ -1,15 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { callFormSchema, type CallFormValues } from '@/lib/calls/callForm';
 
+import { useReplaceWithCallStatus } from '../useReplaceWithCallStatus';
 import { useSendCallRequest } from './useSendCallRequest';
 
 /** The form of a call in either direction. Once the request is made, its status replaces the screen. */
 export function useCallForm({ reason = '', urgency = 'routine' }: Partial<CallFormValues>) {
-  const navigation = useNavigation();
+  const replaceWithCallStatus = useReplaceWithCallStatus();
   const sender = useSendCallRequest();
   const { control, handleSubmit, formState } = useForm<CallFormValues>({
     resolver: zodResolver(callFormSchema),
@@ -18,9 +18,8 @@ export function useCallForm({ reason = '', urgency = 'routine' }: Partial<CallFo
   const callRequestId = sender.createdRequest?.id;
 
   useEffect(() => {
-    if (!callRequestId) return;
-    navigation.dispatch(StackActions.replace('CallStatus', { callRequestId }));
-  }, [callRequestId, navigation]);
+    if (callRequestId) replaceWithCallStatus(callRequestId);
+  }, [callRequestId, replaceWithCallStatus]);
 
   return {
     control,

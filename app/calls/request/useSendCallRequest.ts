@@ -10,7 +10,7 @@ import { isDeviceOffline } from '@/lib/isDeviceOffline';
 import { useCreateCallRequest, type NewCallRequest } from '../queries';
 
 /** `unconfirmed`: an attempt left the device and got no answer, so the server may have it. */
-export type DeliveryFailure = 'not_sent' | 'unconfirmed';
+type DeliveryFailure = 'not_sent' | 'unconfirmed';
 
 /** Sends a request once for each press. Nothing is queued: a request that failed is never sent later. */
 export function useSendCallRequest() {

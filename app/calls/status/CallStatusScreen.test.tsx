@@ -11,16 +11,24 @@ import {
   FALLBACK_PHONE,
 } from '@/test/callBuilders';
 import { publishCallRequest, renderIdleApp, waitForRoute } from '@/test/callEvents';
+import { buildEncounter, buildSignature, buildTemplate } from '@/test/encounterBuilders';
 import { openScreen, pressControl, pressDialogButton } from '@/test/renderApp';
 
 const patient = buildPatient();
 
 async function renderStatus(overrides: Partial<CallRequest> = {}, user = buildUser()) {
   const callRequest = buildCallRequest({ requester: user, patient, ...overrides });
-  const environment = await renderIdleApp({ user, patients: [patient], callRequests: [callRequest] });
+  const encounter = buildEncounter(patient, { id: 'encounter-1' });
+  const environment = await renderIdleApp({
+    user,
+    patients: [patient],
+    callRequests: [callRequest],
+    encounters: [encounter],
+    templates: [buildTemplate()],
+  });
   await openScreen('CallStatus', { callRequestId: callRequest.id });
   await screen.findByText('Alvarez, Rosa · Born Mar 4, 1941');
-  return { ...environment, callRequest };
+  return { ...environment, callRequest, encounter };
 }
 
 describe('an open request', () => {
@@ -34,6 +42,18 @@ describe('an open request', () => {
     );
 
     expect(await screen.findByRole('heading', { name: 'Ringing Priya Nair, NP' })).toBeOnTheScreen();
+  });
+
+  test('does not tell a clinician to request a clinician', async () => {
+    await renderStatus({ allowedActions: ['accept'] }, buildClinician());
+
+    expect(screen.getByRole('heading', { name: 'Request' })).toBeOnTheScreen();
+  });
+
+  test('tells a colleague who can join it', async () => {
+    await renderStatus({ requester: buildUser({ name: 'Tessa Brooks' }) });
+
+    expect(screen.getByText('Only Tessa Brooks, RN can join this visit')).toBeOnTheScreen();
   });
 
   test('counts down to the next step', async () => {
@@ -176,6 +196,16 @@ describe('a completed visit', () => {
     await pressControl(/Open note/);
 
     await waitForRoute('Encounter', { encounterId: 'encounter-1' });
+  });
+
+  test('says when its note is signed', async () => {
+    const { api, encounter } = await renderStatus(COMPLETED);
+    await screen.findByText('Waiting for a clinician to sign');
+
+    Object.assign(encounter, buildSignature());
+    api.sockets.emit('patient:changed', { patientId: patient.id });
+
+    expect(await screen.findByText('Signed by Marcus Hale, MD')).toBeOnTheScreen();
   });
 
   test('lets a clinician call back about the patient', async () => {

@@ -8,6 +8,7 @@ import { hasErrorCode } from '@/lib/api/ApiError';
 import type { CallRequest } from '@/lib/api/types';
 import { isActionAllowed } from '@/lib/calls/callStage';
 import { formatFacility } from '@/lib/calls/describeCallStatus';
+import { formatUserName } from '@/lib/format/text';
 import { translate } from '@/lib/i18n';
 import { formatIdentity } from '@/lib/patients/formatPatient';
 
@@ -40,8 +41,9 @@ export function CallStatusScreen({ route }: ScreenProps<'CallStatus'>) {
 
 function StatusHeader({ callRequest }: { callRequest: CallRequest | undefined }) {
   if (!callRequest) return <ScreenHeader title={translate('calls.status.titles.request')} />;
-  const { direction, patient, urgency, endedAt } = callRequest;
-  const requestTitle = translate(endedAt ? 'calls.status.titles.request' : 'calls.request.title');
+  const { direction, patient, urgency } = callRequest;
+  const isRequesting = isActionAllowed(callRequest, 'cancel');
+  const requestTitle = translate(isRequesting ? 'calls.request.title' : 'calls.status.titles.request');
   return (
     <ScreenHeader
       title={direction === 'clinician_to_site' ? translate('calls.status.titles.siteCall') : requestTitle}
@@ -53,9 +55,11 @@ function StatusHeader({ callRequest }: { callRequest: CallRequest | undefined })
 
 function StatusContent({ callRequest, isLive }: { callRequest: CallRequest; isLive: boolean }) {
   const user = useCurrentUser();
-  const { requester, phoneNumber, endedAt } = callRequest;
+  const { requester, direction, status, phoneNumber, endedAt } = callRequest;
   const canCancel = isActionAllowed(callRequest, 'cancel');
   const isWaiting = canCancel && !phoneNumber;
+  const isOwnRequest = requester.id === user.id;
+  const isColleagueRequest = !isOwnRequest && direction === 'site_to_clinician' && user.role !== 'clinician';
   // Without a connection the app cannot ring, so it offers the telephone in place of that promise.
   const needsTelephone = isActionAllowed(callRequest, 'acknowledge') || (isWaiting && !isLive);
 
@@ -65,8 +69,16 @@ function StatusContent({ callRequest, isLive }: { callRequest: CallRequest; isLi
       {needsTelephone && <MissedCallNumbers callRequest={callRequest} />}
       {endedAt && !needsTelephone && <RelatedRecords callRequest={callRequest} />}
       <CallTimeline callRequest={callRequest} />
-      {isWaiting && isLive && requester.id === user.id && (
+      {isWaiting && isLive && isOwnRequest && (
         <Banner tone="info" icon="info" title={translate('calls.status.keepWorking')} />
+      )}
+      {isColleagueRequest && (isWaiting || status === 'accepted') && (
+        <Banner
+          tone="info"
+          icon="user"
+          title={translate('calls.status.requesterJoins', { name: formatUserName(requester) })}
+          detail={translate('calls.status.takeOver')}
+        />
       )}
       {/* During a telephone step the footer is taken by the call's own buttons. */}
       {canCancel && phoneNumber && <CancelButton callRequest={callRequest} />}

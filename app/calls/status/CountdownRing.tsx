@@ -17,7 +17,7 @@ const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
 /** The initials of whoever is rung, inside the time that their offer has left. */
 export function CountdownRing({ callRequest }: { callRequest: CallRequest }) {
   const colors = useColors();
-  const progress = getOfferProgress(callRequest, useServerNow()) ?? 0;
+  const progress = getOfferProgress(callRequest, useServerNow());
   const circle = { cx: SIZE / 2, cy: SIZE / 2, r: RADIUS, fill: 'none', strokeWidth: STROKE_WIDTH };
 
   return (

@@ -8,6 +8,8 @@ import { joinDetails } from '@/lib/format/text';
 import { translate } from '@/lib/i18n';
 import { formatLocation } from '@/lib/patients/formatPatient';
 
+import { NoteRow } from './NoteRow';
+
 /** Links to the note and the chart, for a user who may see the patient. */
 export function RelatedRecords({ callRequest }: { callRequest: CallRequest }) {
   const navigation = useNavigation();
@@ -16,14 +18,7 @@ export function RelatedRecords({ callRequest }: { callRequest: CallRequest }) {
 
   return (
     <ListCard>
-      {encounterId && status === 'completed' && (
-        <ListRow
-          title={translate('calls.actions.openNote')}
-          subtitle={translate('calls.status.noteHint')}
-          leading={<IconTile icon="file-text" />}
-          onPress={() => navigation.navigate('Encounter', { encounterId })}
-        />
-      )}
+      {encounterId && status === 'completed' && <NoteRow encounterId={encounterId} />}
       <ListRow
         title={translate('calls.actions.openChart')}
         subtitle={joinDetails(facility.name, formatLocation(patient))}

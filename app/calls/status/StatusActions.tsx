@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 
 import { Button } from '@/components/Button';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
@@ -9,23 +9,18 @@ import { translate } from '@/lib/i18n';
 import { EnterCallButton } from '../EnterCallButton';
 import { MissedRequestActions } from '../MissedRequestActions';
 import { TelephoneStepActions } from '../TelephoneStepActions';
+import { useReplaceWithCallStatus } from '../useReplaceWithCallStatus';
 import { CancelButton } from './CancelButton';
 
 /** The footer of the status screen. */
 export function StatusActions({ callRequest }: { callRequest: CallRequest }) {
   const navigation = useNavigation();
+  const replaceWithCallStatus = useReplaceWithCallStatus();
   const { role } = useCurrentUser();
   const { allowedActions, facility, patient, reason, endedAt } = callRequest;
 
   if (isActionAllowed(callRequest, 'acknowledge')) {
-    return (
-      <MissedRequestActions
-        callRequest={callRequest}
-        onRetried={(callRequestId) =>
-          navigation.dispatch(StackActions.replace('CallStatus', { callRequestId }))
-        }
-      />
-    );
+    return <MissedRequestActions callRequest={callRequest} onRetried={replaceWithCallStatus} />;
   }
   if (allowedActions.length > 0) {
     return (

@@ -125,6 +125,8 @@ export const calls = {
   status: {
     titles: { request: 'Request', siteCall: 'Call to facility' },
     keepWorking: 'You can keep working. We will ring you.',
+    requesterJoins: 'Only %{name} can join this visit',
+    takeOver: 'To take over, cancel the request while it is unanswered and send your own.',
     hints: {
       awaiting_dial: 'No clinician answered in Tendline. This number is next.',
       dialed: 'Say how the call went, so that the request can move on.',

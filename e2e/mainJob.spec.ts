@@ -1,6 +1,6 @@
 import { answerIncomingCall, getIncomingCall, setAvailability } from './steps/calls';
-import { addPatient, openChart } from './steps/patients';
-import { pressButton } from './steps/visit';
+import { pressButton } from './steps/controls';
+import { addPatient } from './steps/patients';
 import { getCriticalPrompt, saveReading } from './steps/vitals';
 import { expect, test } from './support/fixtures';
 import { expectDecodedFrames } from './support/video';
@@ -38,9 +38,15 @@ test('a critical reading leads to a video visit and a signed note', async ({ ope
     await Promise.all([expectDecodedFrames(caregiver), expectDecodedFrames(clinician)]);
   });
 
-  await test.step('the clinician ends the visit and signs the note', async () => {
+  await test.step("the clinician ends the visit, and the caregiver opens the chart's notes", async () => {
     await pressButton(clinician, 'End');
     await pressButton(clinician, 'End visit');
+
+    await pressButton(caregiver, /^Open chart/);
+    await caregiver.getByRole('tab', { name: 'Notes' }).click();
+  });
+
+  await test.step('the clinician signs the note', async () => {
     await clinician.getByRole('textbox', { name: 'Assessment' }).fill('Hypoxia, likely fluid overload.');
     await clinician.getByRole('textbox', { name: 'Plan' }).fill('Oxygen at 2 L. Recheck in 30 minutes.');
     await pressButton(clinician, 'Sign note');
@@ -49,11 +55,8 @@ test('a critical reading leads to a video visit and a signed note', async ({ ope
     await expect(clinician.getByText('Signed by Priya Nair, NP')).toBeVisible();
   });
 
-  await test.step('the caregiver reads the note on the chart', async () => {
-    await caregiver.reload();
-    await openChart(caregiver, 'Alvarez, Rosa');
-    await caregiver.getByRole('tab', { name: 'Notes' }).click();
-    await caregiver.getByRole('button', { name: /Signed/ }).click();
+  await test.step('the signed note appears on the open chart', async () => {
+    await pressButton(caregiver, /Signed/);
 
     await expect(caregiver.getByText('Oxygen at 2 L. Recheck in 30 minutes.')).toBeVisible();
   });

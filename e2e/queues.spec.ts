@@ -1,4 +1,5 @@
-import { getButton, openQueueList, pickOption, setDailyHours, toggleMember } from './steps/queues';
+import { getButton } from './steps/controls';
+import { openQueueList, pickOption, setDailyHours, toggleMember } from './steps/queues';
 import { expect, test } from './support/fixtures';
 
 test('an admin adds a night queue, clears its gaps in coverage and reopens it', async ({

@@ -1,4 +1,5 @@
-import { pressButton, test } from './steps/visit';
+import { pressButton } from './steps/controls';
+import { test } from './steps/visit';
 import { expect } from './support/fixtures';
 import { expectDecodedFrames } from './support/video';
 

@@ -12,7 +12,7 @@ import {
   setAvailability,
   updateQueue,
 } from '../steps/calls';
-import { pressButton } from '../steps/visit';
+import { pressButton } from '../steps/controls';
 import { captureScreen, expect, test } from '../support/screenshots';
 
 const TIMER_WAIT = { timeout: 45_000 };

@@ -60,10 +60,6 @@ export const test = baseTest.extend<{ joinVisit: JoinVisit }>({
   },
 });
 
-export function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 // Playwright can only grant a permission.
 async function denyPermission(page: Page, deniedName: 'camera' | 'microphone'): Promise<void> {
   const session = await page.context().newCDPSession(page);

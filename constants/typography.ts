@@ -7,6 +7,9 @@ export const fontFamilies = {
   extraBold: 'PlusJakartaSans_800ExtraBold',
 } as const;
 
+/** The font scale limit of text that does not scroll, which would otherwise leave no room for the content. */
+export const MAX_FIXED_FONT_SCALE = 1.4;
+
 export const typography = {
   title: { fontFamily: fontFamilies.extraBold, fontSize: 28, lineHeight: 36, letterSpacing: -0.5 },
   heading: { fontFamily: fontFamilies.extraBold, fontSize: 21, lineHeight: 28, letterSpacing: -0.3 },

@@ -2,11 +2,11 @@ import { useMutation } from '@tanstack/react-query';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/Banner';
+import { CallButton } from '@/components/CallButton';
 import { IconButton } from '@/components/IconButton';
 import { isCallActive, type CallSession, type CallState } from '@/lib/calls/callSession';
 import { translate } from '@/lib/i18n';
 
-import { CallControl } from './CallControl';
 import { CameraBanner } from './CameraBanner';
 
 interface CallControlsProps {
@@ -39,28 +39,28 @@ export function CallControls({ session, state, isChartOpen, onToggleChart, onEnd
         />
       )}
       <View style={styles.controls}>
-        <CallControl
+        <CallButton
           icon={isMuted ? 'mic-off' : 'mic'}
           label={translate(isMuted ? 'visit.unmute' : 'visit.mute')}
           isActive={isMuted}
           isDisabled={!isCallActive(state)}
           onPress={() => session.setMuted(!isMuted)}
         />
-        <CallControl
+        <CallButton
           icon="refresh-cw"
           label={translate('visit.flip')}
           isDisabled={cameraStatus !== 'on' || cameraSwitch.isPending}
           onPress={() => cameraSwitch.mutate()}
         />
         {onToggleChart && (
-          <CallControl
+          <CallButton
             icon="clipboard"
             label={translate('visit.chart')}
             isActive={isChartOpen}
             onPress={onToggleChart}
           />
         )}
-        <CallControl icon="phone-off" label={translate('visit.end')} isDestructive onPress={onEnd} />
+        <CallButton icon="phone-off" label={translate('visit.end')} fill="callEnd" onPress={onEnd} />
       </View>
     </View>
   );

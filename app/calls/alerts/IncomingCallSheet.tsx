@@ -5,6 +5,7 @@ import { useEffect } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { CallButton } from '@/components/CallButton';
 import { ErrorBanner } from '@/components/ErrorBanner';
 import { Row } from '@/components/Row';
 import { getColumnStyle } from '@/components/ScreenFrame';
@@ -12,13 +13,13 @@ import { Text } from '@/components/Text';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useColors } from '@/hooks/useColors';
+import { useIsInForeground } from '@/hooks/useIsInForeground';
 import type { CallAlert } from '@/lib/calls/callAlerts';
 import { getRemainingSeconds } from '@/lib/calls/callStage';
 import { translate } from '@/lib/i18n';
 
 import { useOpenVisitId } from '../callNavigation';
 import { useServerNow } from '../useServerNow';
-import { AnswerButton } from './AnswerButton';
 import { IncomingCallDetails } from './IncomingCallDetails';
 import { useDismissCallNotifications } from './useDismissCallNotifications';
 import { useRinger } from './useRinger';
@@ -44,6 +45,7 @@ export function IncomingCallSheet({
 }: IncomingCallSheetProps) {
   const { top, bottom, left, right } = useSafeAreaInsets();
   const dismissNotifications = useDismissCallNotifications();
+  const isInForeground = useIsInForeground();
   const { id } = alert.callRequest;
   const isOffer = alert.kind === 'offer';
   const isInOtherVisit = useOpenVisitId() !== null && !isOffer;
@@ -54,6 +56,10 @@ export function IncomingCallSheet({
   // Back must neither answer the call nor leave the screen underneath.
   useAndroidBack(() => undefined);
   useEffect(() => Keyboard.dismiss(), []);
+  // The notification's ringtone would play on top of the app's own.
+  useEffect(() => {
+    if (isInForeground) dismissNotifications(id);
+  }, [isInForeground, dismissNotifications, id]);
   useEffect(() => () => dismissNotifications(id), [dismissNotifications, id]);
 
   return (
@@ -87,17 +93,19 @@ export function IncomingCallSheet({
               </Text>
             )}
             <Countdown alert={alert} />
-            <Row gap={72} style={styles.buttons}>
-              <AnswerButton
+            <Row gap={0} style={styles.buttons}>
+              <CallButton
+                size="large"
                 icon="x"
-                color={isOffer ? 'callEnd' : 'callControl'}
+                fill={isOffer ? 'callEnd' : 'callControl'}
                 label={translate(isOffer ? 'calls.actions.decline' : 'common.notNow')}
                 isDisabled={isAccepting}
                 onPress={onDecline}
               />
-              <AnswerButton
+              <CallButton
+                size="large"
                 icon="video"
-                color="callAccept"
+                fill="callAccept"
                 label={translate(isOffer ? 'calls.actions.accept' : 'calls.incoming.join')}
                 isDisabled={isInOtherVisit}
                 isLoading={isAccepting}

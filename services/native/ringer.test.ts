@@ -1,5 +1,5 @@
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
-import { Vibration } from 'react-native';
+import { AppState, Vibration, type AppStateStatus } from 'react-native';
 
 import { startCallAudioSession, stopCallAudioSession } from './callAudioSession';
 import { createNativeRinger } from './ringer';
@@ -25,6 +25,10 @@ async function startRinger() {
   ringer.startRinging();
   await jest.runAllTimersAsync();
   return ringer;
+}
+
+function emitAppState(appState: AppStateStatus) {
+  jest.mocked(AppState.addEventListener).mock.lastCall?.[1](appState);
 }
 
 test('loops the ringtone and the vibration', async () => {
@@ -54,6 +58,24 @@ test('stops the vibration and releases the player', async () => {
 
   expect(Vibration.cancel).toHaveBeenCalledTimes(1);
   expect(mockPlayer.release).toHaveBeenCalledTimes(1);
+});
+
+test('stops the vibration when the app goes to the background', async () => {
+  await startRinger();
+
+  emitAppState('background');
+
+  expect(Vibration.cancel).toHaveBeenCalledTimes(1);
+});
+
+test('rings again when the app returns to the foreground', async () => {
+  await startRinger();
+  emitAppState('background');
+
+  emitAppState('active');
+  await jest.runAllTimersAsync();
+
+  expect(mockPlayer.play).toHaveBeenCalledTimes(2);
 });
 
 test('ignores a second start', async () => {

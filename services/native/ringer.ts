@@ -1,5 +1,11 @@
 import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-audio';
-import { Platform, Vibration } from 'react-native';
+import {
+  AppState,
+  Platform,
+  Vibration,
+  type AppStateStatus,
+  type NativeEventSubscription,
+} from 'react-native';
 
 import ringtone from '@/assets/sounds/ringtone.wav';
 import { reportError } from '@/lib/reportError';
@@ -21,38 +27,56 @@ function createRingtonePlayer(): AudioPlayer {
 }
 
 export function createNativeRinger(): Ringer {
-  let isRinging = false;
+  let appStateSubscription: NativeEventSubscription | null = null;
+  let isAlerting = false;
   let player: AudioPlayer | null = null;
 
   async function playRingtone() {
     await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'doNotMix' });
-    if (isRinging && !player) {
+    if (isAlerting && !player) {
       player = createRingtonePlayer();
       player.play();
     }
   }
 
+  function startAlert() {
+    if (isAlerting) return;
+    isAlerting = true;
+    Vibration.vibrate(
+      Platform.OS === 'ios' ? IOS_RING_VIBRATION_PATTERN_MS : RING_VIBRATION_PATTERN_MS,
+      true,
+    );
+    // Changing the audio mode during a visit would turn its microphone off.
+    if (isCallAudioSessionActive()) return;
+    playRingtone().catch((error: unknown) => reportError('Ringtone playback', error));
+  }
+
+  function stopAlert() {
+    if (!isAlerting) return;
+    isAlerting = false;
+    Vibration.cancel();
+    player?.pause();
+    player?.remove();
+    player?.release();
+    player = null;
+  }
+
+  // Android suspends JavaScript timers in the background, so nothing there would end the ring.
+  function handleAppState(appState: AppStateStatus) {
+    if (appState === 'background') stopAlert();
+    else startAlert();
+  }
+
   return {
     startRinging() {
-      if (isRinging) return;
-      isRinging = true;
-      Vibration.vibrate(
-        Platform.OS === 'ios' ? IOS_RING_VIBRATION_PATTERN_MS : RING_VIBRATION_PATTERN_MS,
-        true,
-      );
-      // Changing the audio mode during a visit would turn its microphone off.
-      if (isCallAudioSessionActive()) return;
-      playRingtone().catch((error: unknown) => reportError('Ringtone playback', error));
+      appStateSubscription ??= AppState.addEventListener('change', handleAppState);
+      handleAppState(AppState.currentState);
     },
 
     stopRinging() {
-      if (!isRinging) return;
-      isRinging = false;
-      Vibration.cancel();
-      player?.pause();
-      player?.remove();
-      player?.release();
-      player = null;
+      appStateSubscription?.remove();
+      appStateSubscription = null;
+      stopAlert();
     },
   };
 }

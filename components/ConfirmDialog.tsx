@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { Keyboard, ScrollView, View } from 'react-native';
+import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 
 import { radii, SCREEN_GUTTER } from '@/constants/layout';
@@ -10,6 +10,8 @@ import { Button } from './Button';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
+
+const MAX_DIALOG_WIDTH = 400;
 
 interface ConfirmDialogProps {
   icon: IconName;
@@ -34,6 +36,8 @@ export function ConfirmDialog({
   onCancel,
 }: ConfirmDialogProps) {
   const styles = useStyles();
+  // On iOS, Paper paints an outer layer that takes `width` but not `maxWidth`.
+  const width = Math.min(MAX_DIALOG_WIDTH, useWindowDimensions().width - 2 * SCREEN_GUTTER);
   useEffect(() => Keyboard.dismiss(), []);
   return (
     <Portal>
@@ -42,7 +46,7 @@ export function ConfirmDialog({
         onDismiss={onCancel}
         overlayAccessibilityLabel={translate('common.close')}
         style={styles.overlay}
-        contentContainerStyle={styles.dialog}
+        contentContainerStyle={[styles.dialog, { width }]}
       >
         <ScrollView role="alertdialog" aria-label={title} contentContainerStyle={styles.content}>
           <View style={styles.summary}>
@@ -64,13 +68,7 @@ export function ConfirmDialog({
 
 const useStyles = createStylesHook((colors) => ({
   overlay: { alignItems: 'center', padding: SCREEN_GUTTER },
-  dialog: {
-    width: '100%',
-    maxWidth: 400,
-    maxHeight: '100%',
-    backgroundColor: colors.surface,
-    borderRadius: radii.sheet,
-  },
+  dialog: { maxHeight: '100%', backgroundColor: colors.surface, borderRadius: radii.sheet },
   content: { gap: 12, padding: 24 },
   summary: { alignItems: 'center', gap: 8, marginBottom: 8 },
 }));

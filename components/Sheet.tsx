@@ -3,6 +3,7 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Portal } from 'react-native-paper';
@@ -29,7 +30,19 @@ interface SheetProps {
 }
 
 /** A modal bottom sheet, open while it is mounted. It has no keyboard avoidance: put text inputs on a screen. */
-export function Sheet({
+export function Sheet(props: SheetProps) {
+  const isFocused = useIsFocused();
+  // The portal is above every screen, so the sheet would otherwise cover a visit room that opens meanwhile.
+  if (!isFocused) return null;
+  return (
+    <Portal>
+      <SheetOverlay {...props} />
+    </Portal>
+  );
+}
+
+/** Reads the window's insets from inside the portal. A screen below the ongoing visit bar has no top inset. */
+function SheetOverlay({
   title,
   hasCustomHeading,
   isContentDraggable = true,
@@ -45,51 +58,41 @@ export function Sheet({
   useEffect(() => Keyboard.dismiss(), []);
 
   return (
-    <Portal>
-      <View
-        role="dialog"
-        aria-modal
-        aria-label={title}
-        onAccessibilityEscape={onClose}
-        style={styles.overlay}
+    <View role="dialog" aria-modal aria-label={title} onAccessibilityEscape={onClose} style={styles.overlay}>
+      <BottomSheet
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        enablePanDownToClose
+        enableContentPanningGesture={isContentDraggable}
+        onClose={onClose}
+        topInset={insets.top + 24}
+        backdropComponent={Backdrop}
+        backgroundStyle={styles.background}
+        handleIndicatorStyle={styles.handle}
+        style={{ marginHorizontal: Math.max(0, (width - MAX_FORM_WIDTH) / 2) }}
       >
-        <BottomSheet
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          enablePanDownToClose
-          enableContentPanningGesture={isContentDraggable}
-          onClose={onClose}
-          topInset={insets.top + 24}
-          backdropComponent={Backdrop}
-          backgroundStyle={styles.background}
-          handleIndicatorStyle={styles.handle}
-          style={{ marginHorizontal: Math.max(0, (width - MAX_FORM_WIDTH) / 2) }}
-        >
-          <BottomSheetScrollView>
-            <View
-              style={[styles.content, { paddingBottom: footer ? footerHeight + 16 : insets.bottom + 24 }]}
-            >
-              {!hasCustomHeading && (
-                <Text role="heading" variant="heading">
-                  {title}
-                </Text>
-              )}
-              {children}
-            </View>
-          </BottomSheetScrollView>
-          {/* The sheet is sized by its scroll content alone, so the footer overlaps that content's padding. */}
-          {footer ? (
-            <View
-              onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-              style={[styles.footer, { marginTop: -footerHeight, paddingBottom: insets.bottom + 12 }]}
-            >
-              {footer}
-            </View>
-          ) : null}
-        </BottomSheet>
-      </View>
-    </Portal>
+        <BottomSheetScrollView>
+          <View style={[styles.content, { paddingBottom: footer ? footerHeight + 16 : insets.bottom + 24 }]}>
+            {!hasCustomHeading && (
+              <Text role="heading" variant="heading">
+                {title}
+              </Text>
+            )}
+            {children}
+          </View>
+        </BottomSheetScrollView>
+        {/* The sheet is sized by its scroll content alone, so the footer overlaps that content's padding. */}
+        {footer ? (
+          <View
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+            style={[styles.footer, { marginTop: -footerHeight, paddingBottom: insets.bottom + 12 }]}
+          >
+            {footer}
+          </View>
+        ) : null}
+      </BottomSheet>
+    </View>
   );
 }
 

@@ -1,4 +1,5 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { NavigationContainer } from '@react-navigation/native';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import type { PropsWithChildren } from 'react';
 import { Platform } from 'react-native';
@@ -19,8 +20,12 @@ const SELECTED_DATE = new Date(1941, 2, 4);
 const CHANGE_EVENT = { nativeEvent: { timestamp: SELECTED_DATE.getTime(), utcOffset: 0 } };
 const openDialog = jest.mocked(DateTimePickerAndroid.open);
 
-function ThemeProvider({ children }: PropsWithChildren) {
-  return <PaperProvider theme={lightTheme}>{children}</PaperProvider>;
+function Providers({ children }: PropsWithChildren) {
+  return (
+    <NavigationContainer>
+      <PaperProvider theme={lightTheme}>{children}</PaperProvider>
+    </NavigationContainer>
+  );
 }
 
 function renderPicker() {
@@ -32,7 +37,7 @@ function renderPicker() {
     onConfirm: jest.fn(),
     onCancel: jest.fn(),
   };
-  render(<NativeDateTimePicker {...props} />, { wrapper: ThemeProvider });
+  render(<NativeDateTimePicker {...props} />, { wrapper: Providers });
   return props;
 }
 

@@ -20,10 +20,13 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
+// From iOS 26, a drag anywhere on a screen goes back by default, which competes with reading a trend chart.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 // No screen is presented as a native modal, because that would cover sheets and the incoming call.
 export function StackNavigator() {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       {/*
         Navigating to the current screen replaces its params. The key mounts it again, so that no state of the

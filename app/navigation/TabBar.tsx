@@ -26,8 +26,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const colors = useColors();
   const styles = useStyles();
   const isRail = useIsTablet();
+  // The rail starts below the status bar, whose dark clock would be unreadable on it.
   const barStyle = isRail
-    ? [styles.rail, { paddingTop: insets.top + 24 }]
+    ? [styles.rail, { marginTop: insets.top }]
     : [styles.bar, { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }];
 
   return (
@@ -66,7 +67,7 @@ const useStyles = createStylesHook((colors) => ({
   bar: { backgroundColor: colors.tabBar },
   barTabs: { flexDirection: 'row' },
   barTab: { flex: 1 },
-  rail: { width: 92, alignItems: 'center', gap: 12, backgroundColor: colors.tabBar },
+  rail: { width: 92, alignItems: 'center', gap: 12, paddingTop: 24, backgroundColor: colors.tabBar },
   railTabs: { alignSelf: 'stretch' },
   tab: { alignItems: 'center', gap: 2, paddingVertical: 10 },
   indicator: {

@@ -14,7 +14,7 @@ interface ConnectableSession extends Session {
 
 export function createSession(
   apiUrl: string,
-  { token, queryClient }: SessionResources,
+  { token, queryClient }: Pick<SessionResources, 'token' | 'queryClient'>,
   onEnd: (reason: SignOutReason) => void,
 ): ConnectableSession {
   let hasEnded = false;
@@ -50,6 +50,8 @@ export function createSession(
       const disconnect = maintainConnection(socket, () => endOnce('expired'));
       return () => {
         disconnect();
+        // A response that is still on its way would otherwise stay in memory for the default gcTime.
+        queryClient.setQueryDefaults([], { gcTime: 0 });
         queryClient.clear();
       };
     },

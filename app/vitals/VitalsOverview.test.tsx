@@ -1,11 +1,11 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import moment from 'moment';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import type { VitalReading } from '@/lib/api/types';
 import { buildReading } from '@/test/builders';
 import { openScreen, pressControl, renderApp } from '@/test/renderApp';
-import { PATIENT } from '@/test/renderVitals';
+import { PATIENT, submitValue } from '@/test/renderVitals';
 
 function buildPastReading(hoursAgo: number, overrides: Partial<VitalReading> = {}): VitalReading {
   const takenAt = moment().subtract(hoursAgo, 'hours').toISOString();
@@ -99,4 +99,20 @@ test('offers the range that holds the last reading when the current one is empty
   await pressControl('Show 30 days');
 
   expect(screen.getByRole('img', { name: /last 30 days: 1 reading/ })).toBeOnTheScreen();
+});
+
+test('does not refetch a trend while another screen covers it', async () => {
+  const { api } = await renderOverview([buildPastReading(1)]);
+  await screen.findByRole('img', { name: /^Oxygen saturation/ });
+  await pressControl('Take vitals');
+  await screen.findByRole('button', { name: 'Save reading' });
+  await waitFor(() => expect(api.getRequests('GET /vitals')).not.toEqual([]));
+  const requestCount = api.getRequests('GET /vitals').length;
+
+  await submitValue('Oxygen saturation', '96');
+  await screen.findByText('Saved 96 %');
+  await submitValue('Oxygen saturation', '97');
+  await screen.findByText('Saved 97 %');
+
+  expect(api.getRequests('GET /vitals')).toHaveLength(requestCount);
 });

@@ -16,7 +16,7 @@ import { translate } from '@/lib/i18n';
 export const OXYGEN_SUPPLIES = ['room_air', 'supplemental'] as const;
 
 export type ValueField = 'value' | 'value2';
-export type DraftField = ValueField | 'oxygenFlow';
+type DraftField = ValueField | 'oxygenFlow';
 
 /** What has been typed for one vital type. */
 export interface VitalDraft extends Record<DraftField, string> {

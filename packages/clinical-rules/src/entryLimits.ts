@@ -3,7 +3,7 @@ import { getMeasureType, getPrimaryMeasure, UNIT_SYSTEMS } from './vitalTypes';
 import type { VitalEntry, VitalMeasure, VitalUnit } from './vitalTypes';
 
 /** Both limits are inclusive. */
-export type EntryLimits = { min: number; max: number };
+type EntryLimits = { min: number; max: number };
 
 export type VitalEntryError =
   | { reason: 'out_of_range'; field: 'value' | 'value2'; min: number; max: number; unit: VitalUnit }

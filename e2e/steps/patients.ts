@@ -1,5 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
+import type { ApiClient } from '@/lib/api/client';
+
 export interface PatientInput {
   givenName: string;
   familyName: string;
@@ -60,4 +62,10 @@ export async function openChart(page: Page, listName: string): Promise<void> {
   await page.getByRole('searchbox', { name: 'Search patients' }).fill(listName);
   await getPatientRow(page, listName).click();
   await expectChart(page, listName);
+}
+
+export async function findPatientId(api: ApiClient, search: string): Promise<string> {
+  const [patient] = (await api.get('/patients', { query: { search } })).items;
+  if (!patient) throw new Error(`No patient matches search=${search}`);
+  return patient.id;
 }

@@ -67,3 +67,37 @@ test('keeps both edits when two people change one patient', async ({ organizatio
   await expect(secondPage.getByText('214', { exact: true })).toBeVisible();
   await expect(secondPage.getByText('Allergy: Penicillin')).toBeVisible();
 });
+
+test('saves an edit that is undone after its response was lost', async ({ organization, openApp }) => {
+  const page = await openApp(organization.caregivers[0]);
+  await addPatient(page, { mrn: '20418' });
+  await page.getByRole('button', { name: 'Edit patient' }).click();
+  await page.route(
+    /\/patients\/[\da-f-]{36}$/,
+    async (route) => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+  const mrnField = page.getByLabel('Record number', { exact: true });
+  await mrnField.fill('99999');
+  await savePatientForm(page);
+  await expect(page.getByText(/cannot be reached/)).toBeVisible();
+
+  await mrnField.fill('20418');
+  await savePatientForm(page);
+
+  await expect(mrnField).toBeHidden();
+  await expect(page.getByText('MRN 20418').filter({ visible: true })).toBeVisible();
+});
+
+for (const timezoneId of ['Pacific/Kiritimati', 'Pacific/Pago_Pago']) {
+  test(`keeps the entered birth date in ${timezoneId}`, async ({ organization, openApp }) => {
+    const page = await openApp(organization.caregivers[0], { timezoneId });
+
+    await addPatient(page, { birthDate: '1941-01-01' });
+
+    await expect(page.getByText('Born Jan 1, 1941')).toBeVisible();
+  });
+}

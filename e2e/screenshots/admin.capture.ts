@@ -1,4 +1,5 @@
-import { getButton, openQueueList, setDailyHours } from '../steps/queues';
+import { getButton } from '../steps/controls';
+import { openQueueList, setDailyHours } from '../steps/queues';
 import { captureScreen, expect, test } from '../support/screenshots';
 
 test('the Admin tab and a saved queue', async ({ openApp, organization }) => {
@@ -43,4 +44,16 @@ test('a new queue', async ({ openApp, organization }) => {
   await page.getByRole('checkbox', { name: 'Sunday' }).click();
   await page.getByRole('heading', { name: 'Hours' }).evaluate((heading) => heading.scrollIntoView());
   await captureScreen(page, 'queue-hours');
+});
+
+test.describe('suspended organization', () => {
+  test.use({ organizationOptions: { demo: true, status: 'suspended' } });
+
+  test('a read-only queue', async ({ openApp, organization }) => {
+    const page = await openApp(organization.admin);
+    await openQueueList(page);
+    await getButton(page, new RegExp(`^${organization.queues.primary.name}`)).click();
+    await expect(page.getByText(organization.clinicians[0].name)).toBeVisible();
+    await captureScreen(page, 'queue-read-only');
+  });
 });

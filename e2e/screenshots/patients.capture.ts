@@ -1,4 +1,11 @@
-import { getPatientRow, expectChart, openChart, openPatientsTab, savePatientForm } from '../steps/patients';
+import {
+  findPatientId,
+  getPatientRow,
+  expectChart,
+  openChart,
+  openPatientsTab,
+  savePatientForm,
+} from '../steps/patients';
 import { captureScreen, expect, test } from '../support/screenshots';
 
 const PATIENT_NAME = 'Alvarez, Rosa';
@@ -48,9 +55,7 @@ test('patient edit and conflict', async ({ organization, openApp, createApi }) =
   await captureScreen(page, 'patient-form-medications');
 
   const api = await createApi(organization.admin);
-  const [listItem] = (await api.get('/patients', { query: { search: PATIENT_NAME } })).items;
-  if (!listItem) throw new Error(`The demo organization has no patient named ${PATIENT_NAME}`);
-  const path = { id: listItem.id };
+  const path = { id: await findPatientId(api, PATIENT_NAME) };
   const { revision, allergies } = await api.get('/patients/{id}', { path });
   await api.patch('/patients/{id}', {
     path,
@@ -66,6 +71,39 @@ test('patient picker', async ({ organization, openApp }) => {
   await page.getByRole('button', { name: 'Request clinician' }).click();
   await expect(page.getByRole('heading', { name: 'All patients' })).toBeVisible();
   await captureScreen(page, 'patient-picker');
+});
+
+test('loading and failed', async ({ organization, openApp }) => {
+  const page = await openApp(organization.caregivers[0]);
+  await openPatientsTab(page);
+  await expect(getPatientRow(page, PATIENT_NAME)).toBeVisible();
+  // A routed request stays pending until its handler answers it.
+  await page.route('**/patients?search=*', () => undefined);
+  await page.getByRole('searchbox').fill('Dubois');
+  await expect(page.getByLabel('Searching')).toBeVisible();
+  await captureScreen(page, 'patients-searching');
+
+  await page.getByRole('button', { name: 'Clear search' }).click();
+  await page.route('**/chart', () => undefined);
+  await getPatientRow(page, PATIENT_NAME).click();
+  await captureScreen(page, 'chart-loading');
+
+  await page.route('**/chart', (route) => route.abort());
+  await page.reload();
+  await openPatientsTab(page);
+  await getPatientRow(page, PATIENT_NAME).click();
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await captureScreen(page, 'chart-failed');
+});
+
+test.describe('suspended organization', () => {
+  test.use({ organizationOptions: { demo: true, status: 'suspended' } });
+
+  test('read-only chart', async ({ organization, openApp }) => {
+    const page = await openApp(organization.caregivers[0]);
+    await openChart(page, PATIENT_NAME);
+    await captureScreen(page, 'chart-read-only');
+  });
 });
 
 test.describe('new organization', () => {

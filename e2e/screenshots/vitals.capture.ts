@@ -21,6 +21,8 @@ test('taking a set of vitals', async ({ organization, openApp }) => {
   await captureScreen(page, 'vitals-capture-saved');
   await enterReading(page, { type: 'bp', value: '152/94' });
   await captureScreen(page, 'vitals-capture-blood-pressure');
+  await enterReading(page, { type: 'temp', value: '95.04' });
+  await captureScreen(page, 'vitals-capture-rounded');
   await enterReading(page, { type: 'temp', value: '130.5' });
   await captureScreen(page, 'vitals-capture-out-of-range');
 });

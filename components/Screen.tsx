@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 
 import { createStylesHook } from '@/hooks/createStylesHook';
@@ -9,9 +9,11 @@ import { getColumnStyle, ScreenFrame, useBottomInset, type ScreenFrameProps } fr
 
 // Leaves room for a focused field's error text above the footer.
 const FOCUSED_FIELD_MARGIN = 48;
+// In a shorter window, at the default font size, header, footer and keyboard leave no room for a field.
+const MIN_STICKY_FOOTER_WINDOW_HEIGHT = 500;
 
 interface ScreenProps extends ScreenFrameProps {
-  /** The main action and its error. Stays above the keyboard and the home indicator. */
+  /** The main action and its error. Stays above the home indicator, and above the keyboard if there is room. */
   footer?: ReactNode;
   onRefresh?: () => Promise<unknown>;
 }
@@ -22,11 +24,13 @@ export function Screen({ header, children, isWide, footer, onRefresh }: ScreenPr
   const bottomInset = useBottomInset();
   const refreshControl = useRefreshControl(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
+  const { height, fontScale } = useWindowDimensions();
+  const isFooterSticky = Boolean(footer) && height / fontScale >= MIN_STICKY_FOOTER_WINDOW_HEIGHT;
 
   return (
     <ScreenFrame header={header} isWide={isWide}>
       <KeyboardAwareScrollView
-        bottomOffset={(footer ? footerHeight : 0) + FOCUSED_FIELD_MARGIN}
+        bottomOffset={(isFooterSticky ? footerHeight : 0) + FOCUSED_FIELD_MARGIN}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
         style={styles.scroller}
@@ -37,6 +41,7 @@ export function Screen({ header, children, isWide, footer, onRefresh }: ScreenPr
       </KeyboardAwareScrollView>
       {footer ? (
         <KeyboardStickyView
+          enabled={isFooterSticky}
           offset={{ opened: bottomInset }}
           style={[styles.footer, { paddingBottom: bottomInset }]}
         >

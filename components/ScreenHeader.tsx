@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { MAX_FIXED_FONT_SCALE } from '@/constants/typography';
 import { translate } from '@/lib/i18n';
 
 import { IconButton } from './IconButton';
@@ -31,10 +32,14 @@ export function ScreenHeader({ title, subtitle, trailing, hasBackButton = true, 
         />
       )}
       <View style={styles.text}>
-        <Text role="heading" variant="subheading">
+        <Text role="heading" variant="subheading" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
           {title}
         </Text>
-        {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+        {subtitle ? (
+          <Text variant="caption" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
+            {subtitle}
+          </Text>
+        ) : null}
       </View>
       {trailing}
     </Row>

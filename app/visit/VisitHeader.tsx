@@ -5,6 +5,7 @@ import { CodeStatusTag } from '@/components/PatientAlerts';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { SCREEN_GUTTER } from '@/constants/layout';
+import { MAX_FIXED_FONT_SCALE } from '@/constants/typography';
 import { useIsTablet } from '@/hooks/useIsTablet';
 import type { CallRequest } from '@/lib/api/types';
 import { formatUserName, joinDetails } from '@/lib/format/text';
@@ -21,12 +22,19 @@ export function VisitHeader({ callRequest }: { callRequest: CallRequest }) {
     <Row gap={12} style={styles.header}>
       <View style={styles.identity}>
         <Row isWrapping>
-          <Text role="heading" variant="heading" color="onCall" numberOfLines={2} style={styles.name}>
+          <Text
+            role="heading"
+            variant="heading"
+            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+            color="onCall"
+            numberOfLines={2}
+            style={styles.name}
+          >
             {patient ? formatFullName(patient) : facility.name}
           </Text>
           {patient && <CodeStatusTag patient={patient} isOnDarkBackground />}
         </Row>
-        <Text variant="caption" color="onCallSecondary">
+        <Text variant="caption" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE} color="onCallSecondary">
           {joinDetails(
             patient && formatBirthDate(patient),
             counterpart && translate('visit.with', { name: formatUserName(counterpart) }),
@@ -35,7 +43,13 @@ export function VisitHeader({ callRequest }: { callRequest: CallRequest }) {
         </Text>
       </View>
       {startedAt && !endedAt && (
-        <Text role="timer" variant="item" color="onCall" isTabular>
+        <Text
+          role="timer"
+          variant="item"
+          maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+          color="onCall"
+          isTabular
+        >
           <ElapsedTime since={startedAt} />
         </Text>
       )}

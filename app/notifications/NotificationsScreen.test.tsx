@@ -66,7 +66,7 @@ test('marks all notifications as read', async () => {
 
   await pressControl('Mark all read');
 
-  await waitFor(() => expect(screen.queryAllByRole('button', { name: /^Unread/ })).toHaveLength(0));
+  await waitFor(() => expect(screen.queryAllByRole('button', { name: /^Unread/ }).length).toBe(0));
 });
 
 test('shows a failure to mark notifications as read', async () => {

@@ -1,6 +1,6 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { useDispatch, useSelector, useStore } from 'react-redux';
-import { PERSIST, persistReducer, persistStore, REHYDRATE, type Persistor } from 'redux-persist';
+import { FLUSH, PERSIST, persistReducer, persistStore, REHYDRATE, type Persistor } from 'redux-persist';
 
 import { reportError } from '@/lib/reportError';
 import type { UserStorage } from '@/lib/storage/userStorage';
@@ -30,7 +30,7 @@ export async function openUserStore(storage: UserStorage) {
     reducer: persistReducer<RootState>(persistConfig, rootReducer),
     devTools: false,
     middleware: (getDefaultMiddleware) =>
-      getDefaultMiddleware({ serializableCheck: { ignoredActions: [PERSIST, REHYDRATE] } }),
+      getDefaultMiddleware({ serializableCheck: { ignoredActions: [FLUSH, PERSIST, REHYDRATE] } }),
   });
   const persistor = await new Promise<Persistor>((resolve) => {
     const startedPersistor = persistStore(store, null, () => resolve(startedPersistor));

@@ -20,15 +20,19 @@ export function createSocketAdapter({ config, logger }: BaseContext, onListening
   // The adapter never releases a LISTEN connection that it lost, which would use up the pool.
   pool.on('connect', (client) => {
     client.on('end', () => acquiredClients.has(client) && client.release(true));
-    // The adapter reports no reconnection. Its LISTEN is the only query of a client with this listener.
-    client.on('drain', () => client.listenerCount('notification') > 0 && onListening());
   });
 
+  // The adapter reports neither its start nor a reconnection, and either of its clients may connect first.
   const listening = new Promise<void>((resolve) => {
-    // The adapter stores its client, and so can release it, only after the LISTEN query has resolved.
-    pool.once('acquire', (client: pg.PoolClient) =>
-      client.once('drain', () => setImmediate(resolve)).once('end', resolve),
-    );
+    pool.on('connect', (client) => {
+      client.on('drain', () => {
+        // LISTEN is the only query of the client that receives notifications.
+        if (client.listenerCount('notification') === 0) return;
+        onListening();
+        // The adapter stores its client, and so can release it, only after the LISTEN query has resolved.
+        setImmediate(resolve);
+      });
+    });
   });
   const adapter = createAdapter(pool, {
     payloadThreshold: PAYLOAD_THRESHOLD,

@@ -189,10 +189,12 @@ create table patient_search_terms (
   org_id uuid not null,
   patient_id uuid not null,
   term text collate "C" not null,
+  -- A copy of the patient's, so that a search sorts its matches in the index and reads one page of patients.
+  sort_name text collate "C" not null,
   primary key (patient_id, term),
   foreign key (org_id, patient_id) references patients (org_id, id)
 );
-create index on patient_search_terms (org_id, term) include (patient_id);
+create index on patient_search_terms (org_id, term) include (sort_name, patient_id);
 call enable_tenant_isolation('patient_search_terms', 'select, insert, delete');
 
 -- Templates and encounters

@@ -1,5 +1,6 @@
 import type { OrganizationContext, RequestContext } from '../context';
 import { loadPage, type Page } from '../database/pagination';
+import { getAccessiblePatient } from '../patients/access';
 import type { AuditEvent, AuditQuery } from './schemas';
 
 const ENTITY_BY_ACTION = {
@@ -54,12 +55,15 @@ export async function insertAuditEvent(
     .execute();
 }
 
-export function listAuditEvents(context: RequestContext, query: AuditQuery): Promise<Page<AuditEvent>> {
+export async function listAuditEvents(context: RequestContext, query: AuditQuery): Promise<Page<AuditEvent>> {
   let events = context.db
     .selectFrom('auditEvents')
     .innerJoin('users', 'users.id', 'auditEvents.userId')
     .select(['auditEvents.id', 'auditEvents.orgId', 'userId', 'users.name as userName'])
     .select(['action', 'entity', 'entityId', 'patientId', 'at']);
-  if (query.patientId) events = events.where('patientId', '=', query.patientId);
+  if (query.patientId) {
+    const patient = await getAccessiblePatient(context, query.patientId);
+    events = events.where('patientId', '=', patient.id);
+  }
   return loadPage(events, { table: 'auditEvents', column: 'at', direction: 'desc' }, query);
 }

@@ -61,7 +61,6 @@ async function listActiveCalls(context: RequestContext, actor: CallActor, query:
 async function listCallHistory(context: RequestContext, actor: CallActor, query: CallRequestQuery) {
   let callIds = selectCallIds(context, query);
   if (query.patientId) {
-    await getAccessiblePatient(context, query.patientId);
     await insertAuditEvent(context, { action: 'call_request.list', entityId: query.patientId });
   } else {
     callIds = callIds.where(isInHistory(actor));
@@ -79,6 +78,7 @@ export async function listCallRequests(
   context: RequestContext,
   query: CallRequestQuery,
 ): Promise<Page<CallRequest>> {
+  if (query.patientId) await getAccessiblePatient(context, query.patientId);
   const actor = await loadCallActor(context);
   return query.view === 'active'
     ? listActiveCalls(context, actor, query)

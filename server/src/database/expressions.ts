@@ -23,5 +23,10 @@ export function buildJsonArray<Tables, Table extends keyof Tables, Schema extend
   query: SelectQueryBuilder<Tables, Table, NoInfer<z.output<Schema>>>,
   schema: Schema,
 ): RawBuilder<z.output<Schema>[]> {
-  return sql`(select coalesce(json_agg(${buildJsonObject('item', schema)}), '[]') from ${query} as item)`;
+  // PostgreSQL converts whole rows to JSON faster than it calls json_build_object for each.
+  const columns = Object.keys(schema.shape).map((key) => `${formatJsonValue('source', key)} as "${key}"`);
+  return sql`(
+    select coalesce(json_agg(item), '[]')
+    from (select ${sql.raw(columns.join(', '))} from ${query} as source) as item
+  )`;
 }

@@ -15,7 +15,10 @@ export interface Page<Item> {
 
 export type PageOrder = {
   [Table in keyof DB]: { table: Table; column: keyof DB[Table] & string; direction: 'asc' | 'desc' };
-}[keyof DB];
+}[keyof DB] & {
+  /** A joined relation that has copies of `column` and the ID, to sort by in place of the table's. */
+  alias?: string;
+};
 
 export function createCursorError(): ValidationError {
   return new ValidationError({ cursor: 'Must be the nextCursor of a page of this list' });
@@ -27,8 +30,8 @@ export async function loadPage<Schema, Table extends keyof Schema, Row extends {
   order: PageOrder,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Row>> {
-  const sortColumn = sql.ref(`${order.table}.${order.column}`);
-  const idColumn = sql.ref(`${order.table}.id`);
+  const sortColumn = sql.ref(`${order.alias ?? order.table}.${order.column}`);
+  const idColumn = sql.ref(`${order.alias ?? order.table}.id`);
   let pageQuery = query
     .orderBy(sortColumn, order.direction)
     .orderBy(idColumn, order.direction)
@@ -36,7 +39,7 @@ export async function loadPage<Schema, Table extends keyof Schema, Row extends {
 
   if (cursor !== undefined) {
     const operator = sql.raw(order.direction === 'asc' ? '>' : '<');
-    const cursorRow = sql`select ${sortColumn}, ${idColumn} from ${sql.table(order.table)} where id = ${cursor}`;
+    const cursorRow = sql`select ${sql.ref(order.column)}, id from ${sql.table(order.table)} where id = ${cursor}`;
     pageQuery = pageQuery.where(sql<SqlBool>`(${sortColumn}, ${idColumn}) ${operator} (${cursorRow})`);
   }
 

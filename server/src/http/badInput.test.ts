@@ -10,7 +10,7 @@ import { createVitalSchema } from '../vitals/schemas';
 const server = await startTestServer();
 afterAll(() => server.stop());
 
-const { caregiver, facility, patient } = await createOrganizationWithPatient(server);
+const { admin, caregiver, facility, patient } = await createOrganizationWithPatient(server);
 const MALFORMED_REQUEST = buildError(400, 'malformed_request');
 const UNSUPPORTED_MEDIA_TYPE = buildError(415, 'unsupported_media_type');
 
@@ -126,6 +126,19 @@ test.each([
     }),
     { seed: 1, numRuns: 300 },
   );
+});
+
+test.each(['/audit-events?', '/call-requests?view=active&'])(
+  '%spatientId= naming no patient is not found',
+  async (path) => {
+    expect(await admin.send('GET', `${path}patientId=${randomUUID()}`)).toMatchObject(NOT_FOUND);
+  },
+);
+
+test('a coverage check with an unknown member is refused', async () => {
+  const body = { memberIds: [randomUUID()] };
+
+  expect(await admin.send('POST', '/queues/coverage', body)).toMatchObject(buildFieldError('memberIds'));
 });
 
 test('a name that expands under Unicode normalization still fits the index', async () => {

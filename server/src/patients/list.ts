@@ -2,9 +2,10 @@ import { sql } from 'kysely';
 import type { RequestContext } from '../context';
 import { buildJsonObject } from '../database/expressions';
 import { loadPage, type Page } from '../database/pagination';
+import { getAccessibleFacility } from '../facilities/service';
 import { selectPatientSummaries } from './queries';
 import { alertReadingSchema, type PatientListItem, type PatientQuery } from './schemas';
-import { matchesSearch } from './searchTerms';
+import { selectSearchMatches } from './searchTerms';
 
 const ALERT_WINDOW_MS = 24 * 3_600_000;
 const RECENT_PATIENT_COUNT = 5;
@@ -14,11 +15,12 @@ const alertReadingJson = buildJsonObject('latest_readings', alertReadingSchema);
 
 function selectListItems(context: RequestContext) {
   const windowStart = new Date(context.clock.now().getTime() - ALERT_WINDOW_MS);
+  // The sub-select hides the time from the planner, which otherwise plans the statement anew on every call.
   const alertReading = sql<PatientListItem['alertReading']>`(
     select ${alertReadingJson}
     from (
       select distinct on (type) type, value, value2, flag, taken_at from vital_readings
-      where patient_id = patients.id and taken_at >= ${windowStart}
+      where patient_id = patients.id and taken_at >= (select ${windowStart}::timestamptz)
       order by type, taken_at desc, id desc
     ) as latest_readings
     where flag <> 'normal'
@@ -27,12 +29,25 @@ function selectListItems(context: RequestContext) {
   return selectPatientSummaries(context).select(alertReading.as('alertReading'));
 }
 
-export function listPatients(context: RequestContext, query: PatientQuery): Promise<Page<PatientListItem>> {
+export async function listPatients(
+  context: RequestContext,
+  query: PatientQuery,
+): Promise<Page<PatientListItem>> {
   let patients = selectListItems(context);
-  if (query.search) patients = patients.where(matchesSearch(query.search));
-  if (query.facilityId) patients = patients.where('facilityId', '=', query.facilityId);
+  if (query.facilityId) {
+    const facility = await getAccessibleFacility(context, query.facilityId);
+    patients = patients.where('facilityId', '=', facility.id);
+  }
   if (query.unit) patients = patients.where('unit', '=', query.unit);
-  return loadPage(patients, { table: 'patients', column: 'sortName', direction: 'asc' }, query);
+
+  const order = { table: 'patients', column: 'sortName', direction: 'asc' } as const;
+  if (!query.search?.trim()) return loadPage(patients, order, query);
+  const matches = patients.innerJoin(
+    selectSearchMatches(query.search).as('matches'),
+    'matches.id',
+    'patients.id',
+  );
+  return loadPage(matches, { ...order, alias: 'matches' }, query);
 }
 
 /** Derived from the audit trail, so opening a chart needs no second write. */

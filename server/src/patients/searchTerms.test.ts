@@ -68,6 +68,20 @@ test.each([
   expect(await searchGivenNames(search)).toEqual([]);
 });
 
+test('a patient with several matching terms is listed once', async () => {
+  expect(await searchGivenNames('de')).toEqual(['Carmen']);
+});
+
+test('the next page of a search continues in name order', async () => {
+  const path = '/patients?search=alvarez&limit=1';
+  const { nextCursor } = await caregiver.get<Page<PatientListItem>>(path);
+
+  expect(await caregiver.get(`${path}&cursor=${nextCursor}`)).toMatchObject({
+    items: [{ givenName: 'Rosa' }],
+    nextCursor: null,
+  });
+});
+
 test('a blank search lists everyone by family name, then given name, ignoring accents', async () => {
   expect(await searchGivenNames(' ')).toEqual([
     'Miguel',

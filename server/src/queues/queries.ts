@@ -9,6 +9,7 @@ import { selectQueueMembers } from '../routing/loadState';
 import { selectLicensedStates } from '../users/expressions';
 import { getCoverage, type CoveringQueue } from './coverage';
 import { isQueueOpen } from './hours';
+import { assertValidReferences } from './references';
 import type { CallQueue, CallQueueListItem, CoverageRequest, QueueCoverage, QueueQuery } from './schemas';
 
 type QueueRow = Omit<CallQueue, 'memberIds' | 'members' | 'isOpen'>;
@@ -107,12 +108,11 @@ export async function getDraftCoverage(
   context: RequestContext,
   draft: CoverageRequest,
 ): Promise<QueueCoverage> {
+  await assertValidReferences(context, draft.id, draft);
   const members = await context.db
     .selectFrom('users')
     .select(selectLicensedStates(context.clock).as('licensedStates'))
     .where('id', '=', sql<string>`any(${draft.memberIds})`)
-    .where('role', '=', 'clinician')
-    .where('active', '=', true)
     .execute();
   const getQueueCoverage = await loadCoverageFunction(context, [draft]);
   return getQueueCoverage({ hours: draft.hours, members }, draft.escalation);

@@ -4,40 +4,11 @@ import { insertAuditEvent } from '../audit/service';
 import type { RequestContext } from '../context';
 import { assertIsRetry, getRequestHash } from '../database/idempotency';
 import { assertRevision } from '../database/revision';
-import { NotFoundError, ValidationError, type FieldErrors } from '../errors';
-import { getStepQueueIds } from '../routing/callState';
+import { NotFoundError } from '../errors';
 import { lockRouting, routeCalls } from '../routing/service';
 import { getQueue } from './queries';
+import { assertValidReferences } from './references';
 import type { CallQueue, CreateQueueRequest, QueueSettings, UpdateQueueRequest } from './schemas';
-
-async function assertValidReferences({ db }: RequestContext, queueId: string, settings: QueueSettings) {
-  const clinicians = await db
-    .selectFrom('users')
-    .select('id')
-    .where('id', '=', sql<string>`any(${settings.memberIds})`)
-    .where('role', '=', 'clinician')
-    .where('active', '=', true)
-    .execute();
-  const targets = await db
-    .selectFrom('callQueues')
-    .select('id')
-    .where('id', '=', sql<string>`any(${getStepQueueIds(settings.escalation)})`)
-    .execute();
-
-  const fieldErrors: FieldErrors = {};
-  const invalidMemberId = settings.memberIds.find(
-    (memberId) => !clinicians.some(({ id }) => id === memberId),
-  );
-  if (invalidMemberId)
-    fieldErrors.memberIds = `id=${invalidMemberId} is not an active clinician of this organization`;
-  for (const [index, { toQueueId }] of settings.escalation.entries()) {
-    const path = `escalation.${index}.toQueueId`;
-    if (toQueueId === queueId) fieldErrors[path] = 'Must not be the queue itself';
-    else if (toQueueId && !targets.some(({ id }) => id === toQueueId))
-      fieldErrors[path] = 'Must be an existing queue';
-  }
-  if (Object.keys(fieldErrors).length > 0) throw new ValidationError(fieldErrors);
-}
 
 function getQueueColumns({ name, escalation, hours, fallbackPhone }: QueueSettings) {
   return {

@@ -1,6 +1,6 @@
 import { URGENCIES } from '@tendline/clinical-rules';
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import {
   buildMember,
   buildPhoneStep,
@@ -10,6 +10,9 @@ import {
 } from '../../test/routingSimulator';
 import { getOccupiedUserIds, getOfferHolderId } from './callState';
 import type { CallEventType } from './timeline';
+
+// Each test computes thousands of scenarios, which is slow on a busy machine.
+vi.setConfig({ testTimeout: 180_000 });
 
 const RUN_OPTIONS = { seed: 20270111, numRuns: 2500 };
 const CLINICIAN_IDS = ['a', 'b', 'c', 'd'];

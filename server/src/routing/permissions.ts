@@ -43,7 +43,7 @@ function isSiteCaregiver(call: CallDetails, actor: CallActor): boolean {
   return actor.role === 'caregiver' && actor.facilityIds.includes(call.facilityId);
 }
 
-/** A request belongs to the site, so that a colleague can take it over at a change of shift. */
+/** A request belongs to the site, so that a colleague can cancel, dial or acknowledge it after a shift. */
 function isOnRequestingSide(call: RoutedCall, actor: CallActor): boolean {
   if (actor.id === call.requesterId || actor.role === 'admin') return true;
   return call.direction === 'site_to_clinician' && isSiteCaregiver(call, actor);

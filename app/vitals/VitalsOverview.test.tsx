@@ -28,6 +28,22 @@ test('leads from an empty chart to taking vitals', async () => {
   expect(await screen.findByRole('button', { name: 'Save reading' })).toBeOnTheScreen();
 });
 
+test('does not refetch a trend while another screen covers it', async () => {
+  const { api } = await renderOverview([buildPastReading(1)]);
+  await screen.findByRole('img', { name: /^Oxygen saturation/ });
+  await pressControl('Take vitals');
+  await screen.findByRole('button', { name: 'Save reading' });
+  await waitFor(() => expect(api.getRequests('GET /vitals')).not.toEqual([]));
+  const requestCount = api.getRequests('GET /vitals').length;
+
+  await submitValue('Oxygen saturation', '96');
+  await screen.findByText('Saved 96 %');
+  await submitValue('Oxygen saturation', '97');
+  await screen.findByText('Saved 97 %');
+
+  expect(api.getRequests('GET /vitals')).toHaveLength(requestCount);
+});
+
 test('shows the latest reading with its age, in the user’s unit', async () => {
   await renderOverview([buildPastReading(3, FEVER)]);
 
@@ -99,20 +115,4 @@ test('offers the range that holds the last reading when the current one is empty
   await pressControl('Show 30 days');
 
   expect(screen.getByRole('img', { name: /last 30 days: 1 reading/ })).toBeOnTheScreen();
-});
-
-test('does not refetch a trend while another screen covers it', async () => {
-  const { api } = await renderOverview([buildPastReading(1)]);
-  await screen.findByRole('img', { name: /^Oxygen saturation/ });
-  await pressControl('Take vitals');
-  await screen.findByRole('button', { name: 'Save reading' });
-  await waitFor(() => expect(api.getRequests('GET /vitals')).not.toEqual([]));
-  const requestCount = api.getRequests('GET /vitals').length;
-
-  await submitValue('Oxygen saturation', '96');
-  await screen.findByText('Saved 96 %');
-  await submitValue('Oxygen saturation', '97');
-  await screen.findByText('Saved 97 %');
-
-  expect(api.getRequests('GET /vitals')).toHaveLength(requestCount);
 });

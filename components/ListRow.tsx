@@ -74,5 +74,5 @@ const useStyles = createStylesHook((colors) => ({
   selected: { backgroundColor: colors.selectedSurface },
   text: { flex: 1, gap: 1 },
   titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
-  title: { flexGrow: 1, flexShrink: 1 },
+  title: { flexGrow: 1, flexShrink: 1, maxWidth: '100%' },
 }));

@@ -32,7 +32,12 @@ export function ScreenHeader({ title, subtitle, trailing, hasBackButton = true, 
         />
       )}
       <View style={styles.text}>
-        <Text role="heading" variant="subheading" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
+        <Text
+          role="heading"
+          variant="subheading"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+        >
           {title}
         </Text>
         {subtitle ? (

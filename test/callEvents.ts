@@ -13,7 +13,7 @@ import { renderApp } from './renderApp';
 export async function renderIdleApp(options: Parameters<typeof renderApp>[0]) {
   const environment = await renderApp(options);
   await waitFor(() => expect(environment.api.getRequests('GET /call-requests')).not.toEqual([]));
-  await waitFor(() => expect(screen.queryAllByRole('progressbar')).toEqual([]));
+  await waitFor(() => expect(screen.queryAllByRole('progressbar').length).toBe(0));
   return environment;
 }
 

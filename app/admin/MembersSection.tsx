@@ -65,6 +65,7 @@ export function MembersSection({ savedMembers, onEdit }: MembersSectionProps) {
           />
         )}
       </ListCard>
+      {memberIds.size > 0 && <Text variant="caption">{translate('queues.members.reachabilityHint')}</Text>}
       {fieldState.error && (
         <Text role="alert" variant="caption" color="critical">
           {fieldState.error.message}

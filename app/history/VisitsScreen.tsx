@@ -41,13 +41,14 @@ function VisitRow({ callRequest }: { callRequest: CallRequest }) {
   const user = useCurrentUser();
   const { id, patient, facility, reason, createdAt, requester, acceptedByUser } = callRequest;
   const counterpart = requester.id === user.id ? acceptedByUser : requester;
+  const details = joinDetails(formatDateTime(createdAt), counterpart && formatUserName(counterpart));
   const { label, tone, icon } = describeCallStatus(callRequest);
   return (
     <ListRow
       leading={<IconTile icon={icon} tone={tone} />}
       title={patient ? formatListName(patient) : facility.name}
       titleTag={<Tag tone={tone} label={label} />}
-      subtitle={`${reason}\n${joinDetails(formatDateTime(createdAt), counterpart && formatUserName(counterpart))}`}
+      subtitle={reason ? `${reason}\n${details}` : details}
       trailing={false}
       onPress={() => navigation.navigate('CallStatus', { callRequestId: id })}
     />

@@ -93,7 +93,7 @@ describe('when permission is denied', () => {
     services.permissions.deniedNames.clear();
     await foregroundApp();
 
-    await waitFor(() => expect(screen.queryByText(DENIED_MESSAGE)).toBeNull());
+    await waitFor(() => expect(screen.queryByText(DENIED_MESSAGE)).not.toBeOnTheScreen());
   });
 
   test('withholds the token until it is granted', async () => {

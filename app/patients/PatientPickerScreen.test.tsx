@@ -26,7 +26,7 @@ test('lists the recent patients before all patients', async () => {
 
 test('replaces itself with the request for the patient that a search found', async () => {
   fireEvent.changeText(screen.getByLabelText('Search patients'), 'ben');
-  await waitFor(() => expect(screen.queryAllByRole('button', { name: /Alvarez/ })).toHaveLength(0));
+  await waitFor(() => expect(screen.queryAllByRole('button', { name: /Alvarez/ }).length).toBe(0));
 
   await pressControl(/Bennett/);
 

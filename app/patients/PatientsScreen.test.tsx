@@ -25,7 +25,7 @@ async function typeSearch(text: string) {
 }
 
 async function expectOnlyBennett() {
-  await waitFor(() => expect(screen.queryByRole('button', { name: /Alvarez/ })).toBeNull());
+  await waitFor(() => expect(screen.queryByRole('button', { name: /Alvarez/ })).not.toBeOnTheScreen());
   expect(await screen.findByRole('button', { name: /Bennett/ })).toBeOnTheScreen();
 }
 

@@ -1,6 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
-import { buildOrganization } from '@/test/builders';
+import { buildOrganization, buildUser } from '@/test/builders';
+import { buildCallRequest } from '@/test/callBuilders';
 import { pressControl, renderApp } from '@/test/renderApp';
 
 test('saves the unit preference', async () => {
@@ -49,4 +51,24 @@ test('shows the number to dial on a device without a telephone', async () => {
   await pressControl(/Call support/);
 
   expect(await screen.findByText(/Dial \(216\) 555-0100 from a phone/)).toBeOnTheScreen();
+});
+
+test('shows the address to write to on a device without a mail app', async () => {
+  jest.spyOn(Linking, 'openURL').mockRejectedValueOnce(new Error('No handler for mailto'));
+  await renderApp();
+  await pressControl('Settings', 'tab');
+
+  await pressControl(/Email support/);
+
+  expect(await screen.findByText(/Write to support@example.org from another/)).toBeOnTheScreen();
+});
+
+test('warns before signing out with an open request', async () => {
+  const user = buildUser();
+  await renderApp({ user, callRequests: [buildCallRequest({ requester: user })] });
+  await pressControl('Settings', 'tab');
+
+  await pressControl('Sign out');
+
+  expect(await screen.findByText(/Your request is still open/)).toBeOnTheScreen();
 });

@@ -5,23 +5,21 @@ import { useState } from 'react';
 import { ReadOnlyBanner } from '@/app/organization/ReadOnlyBanner';
 import { useIsReadOnly } from '@/app/organization/queries';
 import { Button } from '@/components/Button';
-import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { ErrorBanner } from '@/components/ErrorBanner';
 import { GroupLabel } from '@/components/GroupLabel';
 import { Screen } from '@/components/Screen';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { TabHeader } from '@/components/TabHeader';
 import { Text } from '@/components/Text';
-import { useSession } from '@/context/SessionContext';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { translate } from '@/lib/i18n';
 
 import { ProfileCard } from './ProfileCard';
 import { useUpdateUnitSystem } from './queries';
+import { SignOutDialog } from './SignOutDialog';
 import { SupportSection } from './SupportSection';
 
 export function SettingsScreen() {
-  const { signOut } = useSession();
   const { unitSystem } = useCurrentUser();
   const isReadOnly = useIsReadOnly();
   const updateUnitSystem = useUpdateUnitSystem();
@@ -50,16 +48,7 @@ export function SettingsScreen() {
       <Text variant="caption" isCentered>
         {translate('settings.version', { version: Constants.expoConfig?.version ?? '' })}
       </Text>
-      {isConfirmingSignOut && (
-        <ConfirmDialog
-          icon="log-out"
-          title={translate('settings.signOutTitle')}
-          message={translate('settings.signOutMessage')}
-          confirmLabel={translate('settings.signOut')}
-          onConfirm={signOut}
-          onCancel={() => setIsConfirmingSignOut(false)}
-        />
-      )}
+      {isConfirmingSignOut && <SignOutDialog onCancel={() => setIsConfirmingSignOut(false)} />}
     </Screen>
   );
 }

@@ -1,4 +1,8 @@
+import { useMutation } from '@tanstack/react-query';
+import * as Linking from 'expo-linking';
+
 import { useOrganization } from '@/app/organization/queries';
+import { Banner } from '@/components/Banner';
 import { DialFailureBanner } from '@/components/DialFailureBanner';
 import { GroupLabel } from '@/components/GroupLabel';
 import { IconTile } from '@/components/IconTile';
@@ -11,6 +15,7 @@ import { translate } from '@/lib/i18n';
 export function SupportSection() {
   const organization = useOrganization().data;
   const { dialNumber, failedNumber } = useDialer();
+  const composeEmail = useMutation({ mutationFn: (email: string) => Linking.openURL(`mailto:${email}`) });
   if (!organization) return null;
 
   const { phone, email } = organization.supportContact;
@@ -34,10 +39,14 @@ export function SupportSection() {
             leading={<IconTile icon="mail" />}
             title={translate('settings.emailSupport')}
             subtitle={email}
+            onPress={() => composeEmail.mutate(email)}
           />
         )}
       </ListCard>
       <DialFailureBanner phoneNumber={failedNumber} />
+      {composeEmail.isError && (
+        <Banner tone="warning" icon="mail" title={translate('settings.emailFailed', { email })} />
+      )}
     </>
   );
 }

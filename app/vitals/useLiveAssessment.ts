@@ -1,4 +1,5 @@
 import { assessVital, convertToMeasurement, type VitalAssessment } from '@tendline/clinical-rules';
+import { useEffect } from 'react';
 import { useDebounce } from 'use-debounce';
 
 import { useVitalThresholds } from '@/app/organization/queries';
@@ -10,7 +11,8 @@ const TYPING_PAUSE_MS = 1_500;
 export function useLiveAssessment({ entry, isProvisional }: DraftEvaluation): VitalAssessment | null {
   const thresholds = useVitalThresholds();
   const entryKey = JSON.stringify(entry);
-  const [pausedEntryKey] = useDebounce(entryKey, TYPING_PAUSE_MS);
+  const [pausedEntryKey, { cancel: cancelTimer }] = useDebounce(entryKey, TYPING_PAUSE_MS);
+  useEffect(() => cancelTimer, [cancelTimer]);
 
   if (!entry) return null;
   const assessment = assessVital(convertToMeasurement(entry), thresholds);

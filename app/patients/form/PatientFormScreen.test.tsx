@@ -139,7 +139,7 @@ describe('editing', () => {
 
     await typeText('Allergy 1', 'Latex');
 
-    await waitFor(() => expect(screen.queryByText(/Enter an allergy/)).toBeNull());
+    await waitFor(() => expect(screen.queryByText(/Enter an allergy/)).not.toBeOnTheScreen());
   });
 
   test('shows what the other user changed', async () => {

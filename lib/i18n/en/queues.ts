@@ -21,6 +21,7 @@ export const queues = {
     more: { one: '1 more member', other: '%{count} more members' },
     emptyTitle: 'No members yet',
     emptyMessage: 'Choose who this queue rings',
+    reachabilityHint: 'An available member is rung only while their app is open or can get notifications.',
     deactivated: 'Deactivated',
     licensedIn: 'Licensed in %{states}',
     noLicense: 'No current license',

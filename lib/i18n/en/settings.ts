@@ -9,5 +9,8 @@ export const settings = {
   signOut: 'Sign out',
   signOutTitle: 'Sign out of Tendline?',
   signOutMessage: 'This device will stop ringing for your calls.',
+  openRequestWarning:
+    'Your request is still open, and only you can join its visit. Wait for it or cancel it, or ask a colleague to send a new one.',
+  emailFailed: 'This device has no mail app. Write to %{email} from another.',
   version: 'Tendline %{version}',
 };

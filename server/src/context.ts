@@ -1,5 +1,5 @@
 import type { VitalThresholds } from '@tendline/clinical-rules';
-import type { Kysely, Transaction } from 'kysely';
+import type { Expression, Kysely, Transaction } from 'kysely';
 import type { Logger } from 'pino';
 import type { LoginLimiter } from './auth/loginLimiter';
 import type { Clock } from './clock';
@@ -48,4 +48,10 @@ export interface RequestContext extends OrganizationContext {
   user: SessionUser;
   session: { id: string; expiresAt: string };
   organization: { status: OrganizationStatus; vitalThresholds: VitalThresholds };
+}
+
+/** What building a user's query takes: a RequestContext, or the parameters of a precompiled query. */
+export interface QueryContext {
+  db: Kysely<DB>;
+  user: { role: UserRole; id: string | Expression<string>; facilityIds: string[] | Expression<string[]> };
 }

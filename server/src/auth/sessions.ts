@@ -2,6 +2,7 @@ import { createHash, randomBytes } from 'node:crypto';
 import { DEFAULT_VITAL_THRESHOLDS } from '@tendline/clinical-rules';
 import { sql } from 'kysely';
 import type { OrganizationContext, RequestContext, ServerContext, TransactionContext } from '../context';
+import { precompileQuery, type GetParameter } from '../database/precompiledQuery';
 import { restrictToOrganization, runUnrestrictedTransaction } from '../database/transaction';
 import { UnauthorizedError } from '../errors';
 import { userFacilityIds } from '../users/expressions';
@@ -40,13 +41,13 @@ export async function deleteSession(context: RequestContext): Promise<void> {
 
 // One statement finds the session and restricts the transaction. Nothing is cached, so a sign-out,
 // deactivation, role change or suspension applies to the next request.
-async function authenticate(context: TransactionContext, token: string): Promise<RequestContext> {
-  const row = await context.db
+const loadSessions = precompileQuery((db, getParameter: GetParameter<{ tokenHash: Buffer; now: string }>) =>
+  db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .innerJoin('organizations', 'organizations.id', 'sessions.orgId')
-    .where('sessions.tokenHash', '=', hashToken(token))
-    .where('sessions.expiresAt', '>', context.clock.now().toISOString())
+    .where('sessions.tokenHash', '=', getParameter('tokenHash'))
+    .where('sessions.expiresAt', '>', getParameter('now'))
     .where('users.active', '=', true)
     .select([
       'sessions.id as sessionId',
@@ -60,8 +61,12 @@ async function authenticate(context: TransactionContext, token: string): Promise
       'organizations.status',
       'organizations.vitalThresholds',
       restrictToOrganization(sql.ref<string>('sessions.orgId')).as('restriction'),
-    ])
-    .executeTakeFirst();
+    ]),
+);
+
+async function authenticate(context: TransactionContext, token: string): Promise<RequestContext> {
+  const now = context.clock.now().toISOString();
+  const [row] = await loadSessions(context.db, { tokenHash: hashToken(token), now });
   if (!row) throw new UnauthorizedError('unauthenticated', 'The bearer token is missing, revoked or expired');
 
   const { name, credential, role, facilityIds } = row;

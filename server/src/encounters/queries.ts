@@ -1,5 +1,5 @@
 import { sql, type SqlBool } from 'kysely';
-import type { RequestContext } from '../context';
+import type { QueryContext, RequestContext } from '../context';
 import { NotFoundError } from '../errors';
 import { isPatientAccessible } from '../patients/access';
 import { patientSummaryJson } from '../patients/queries';
@@ -7,7 +7,7 @@ import { selectVitalReadings } from '../vitals/queries';
 import type { Encounter } from './schemas';
 
 /** A draft is private to its author, unless it documents a call. */
-export function selectVisibleEncounters(context: RequestContext) {
+export function selectVisibleEncounters(context: QueryContext) {
   return context.db
     .selectFrom('encounters')
     .innerJoin('patients', 'patients.id', 'encounters.patientId')
@@ -18,7 +18,7 @@ export function selectVisibleEncounters(context: RequestContext) {
     );
 }
 
-export function selectEncounterSummaries(context: RequestContext) {
+export function selectEncounterSummaries(context: QueryContext) {
   return selectVisibleEncounters(context)
     .select(['encounters.id', 'patientId', 'encounters.status', 'callRequestId', 'createdBy', 'createdAt'])
     .select(['signedBy', 'signedByName', 'signedAt', 'assessment', 'formTemplates.name as templateName'])

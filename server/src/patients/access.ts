@@ -1,5 +1,5 @@
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
-import type { RequestContext } from '../context';
+import type { QueryContext, RequestContext } from '../context';
 import { NotFoundError } from '../errors';
 
 export interface PatientReference {
@@ -8,7 +8,7 @@ export interface PatientReference {
 }
 
 /** The condition under which the user may see the enclosing query's `patients` row. */
-export function isPatientAccessible({ user }: RequestContext): RawBuilder<SqlBool> {
+export function isPatientAccessible({ user }: QueryContext): RawBuilder<SqlBool> {
   const isInOwnFacility = sql<SqlBool>`patients.facility_id = any(${user.facilityIds})`;
   switch (user.role) {
     case 'admin':

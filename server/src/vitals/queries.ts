@@ -1,9 +1,9 @@
 import { VITAL_TYPES } from '@tendline/clinical-rules';
-import { sql, type SqlBool } from 'kysely';
-import type { OrganizationContext } from '../context';
+import { sql, type Expression, type SqlBool } from 'kysely';
+import type { OrganizationContext, QueryContext } from '../context';
 import type { VitalReading } from './schemas';
 
-export function selectVitalReadings({ db }: OrganizationContext) {
+export function selectVitalReadings({ db }: Pick<QueryContext, 'db'>) {
   return db
     .selectFrom('vitalReadings')
     .select(['id', 'patientId', 'encounterId', 'type', 'value', 'value2', 'unit', 'enteredValue'])
@@ -12,7 +12,10 @@ export function selectVitalReadings({ db }: OrganizationContext) {
 }
 
 /** Each patient's newest reading of each type, however old. The caller checks patient access. */
-export function selectLatestVitals(context: OrganizationContext, patientIds: string[]) {
+export function selectLatestVitals(
+  context: Pick<QueryContext, 'db'>,
+  patientIds: string[] | Expression<string[]>,
+) {
   // One index lookup per patient and type, so the cost does not grow with the patient's history. The sub-selects
   // hide the arrays' lengths from the planner, which otherwise plans the statement anew on every call.
   const isLatest = sql<SqlBool>`id = any(array(

@@ -23,12 +23,23 @@ export type StackRoutes = {
   CallFacility: { facilityId?: string; patientId?: string; reason?: string };
   CallStatus: { callRequestId: string };
   VisitRoom: { callRequestId: string };
+  /** Picks a form, or a draft to resume. */
   NewEncounter: { patientId: string };
+  /** The server need not know `encounterId` yet. */
+  EncounterForm: { encounterId: string; patientId: string; templateId: string };
   Encounter: { encounterId: string };
+  AmendEncounter: { encounterId: string };
+  EncounterHistory: { encounterId: string };
   Notifications: undefined;
   QueueList: undefined;
   /** Without `queueId`, adds a queue. */
   QueueEditor: { queueId?: string };
+  TemplateList: undefined;
+  /** With neither ID, starts an empty form. */
+  TemplateEditor: { templateId?: string; duplicateOfId?: string };
+  Sync: undefined;
+  LockSettings: undefined;
+  PinSetup: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

@@ -3,6 +3,8 @@ const somethingWentWrong = 'Something went wrong on our side. Try again.';
 /** One message for each API error code. `getErrorMessage` does not compile while a code is missing. */
 export const errors = {
   network_error: 'Tendline cannot be reached. Check the Wi-Fi and try again.',
+  storage_error:
+    'This was not saved, because the device’s storage is full or failing. Free some space and try again.',
   internal_error: somethingWentWrong,
   malformed_request: somethingWentWrong,
   unsupported_media_type: somethingWentWrong,
@@ -20,6 +22,11 @@ export const errors = {
   mrn_taken: 'Another patient at this facility has this record number.',
   encounter_signed: 'This note has already been signed.',
   encounter_submitted: 'This note has already been submitted.',
+  encounter_superseded: 'This note has been amended since you opened it.',
+  template_immutable: 'This version has been published, so it can no longer change.',
+  template_draft_exists: 'This form already has a draft. Open it from the list of forms.',
+  template_name_taken: 'Another published form has this name.',
+  template_is_default: 'Calls are documented with this form, so it cannot be retired.',
   not_licensed: 'You have no current license in this facility’s state.',
   already_in_call: 'You are already in a call. End it first.',
   offer_expired: 'This call has already moved on.',

@@ -2,40 +2,8 @@ import type { OrganizationContext, RequestContext } from '../context';
 import { loadPage, type Page } from '../database/pagination';
 import { precompileQuery, type GetParameter } from '../database/precompiledQuery';
 import { getAccessiblePatient } from '../patients/access';
+import { ENTITY_BY_ACTION, type AuditAction } from './actions';
 import type { AuditEvent, AuditQuery } from './schemas';
-
-const ENTITY_BY_ACTION = {
-  'user.login': 'user',
-  'user.logout': 'user',
-  'chart.view': 'patient',
-  'patient.view': 'patient',
-  'patient.create': 'patient',
-  'patient.update': 'patient',
-  'vital.list': 'patient',
-  'vital.create': 'vital_reading',
-  'encounter.list': 'patient',
-  'encounter.view': 'encounter',
-  'encounter.create': 'encounter',
-  'encounter.update': 'encounter',
-  'encounter.submit': 'encounter',
-  'encounter.sign': 'encounter',
-  'user.set_availability': 'user',
-  'queue.create': 'call_queue',
-  'queue.update': 'call_queue',
-  'call_request.list': 'patient',
-  'call_request.view': 'call_request',
-  'call_request.create': 'call_request',
-  'call_request.accept': 'call_request',
-  'call_request.decline': 'call_request',
-  'call_request.cancel': 'call_request',
-  'call_request.join': 'call_request',
-  'call_request.end': 'call_request',
-  'call_request.acknowledge': 'call_request',
-  'call_request.dial': 'call_request',
-  'call_request.report_phone_outcome': 'call_request',
-} as const;
-
-export type AuditAction = keyof typeof ENTITY_BY_ACTION;
 
 type AuditRow = {
   userId: string;

@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Updateable } from 'kysely';
-import { insertAuditEvent, type AuditAction } from '../audit/service';
+import type { AuditAction } from '../audit/actions';
+import { insertAuditEvent } from '../audit/service';
 import type { RequestContext } from '../context';
 import { assertRevision } from '../database/revision';
 import type { Encounters } from '../database/types.generated';

@@ -1,13 +1,6 @@
-// Dates are YYYY-MM-DD strings, which sort chronologically and have no time zone.
-const DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
-const EARLIEST_BIRTH_DATE = '1900-01-01';
+import { isCalendarDate } from './calendarDate';
 
-function isCalendarDate(date: string): boolean {
-  if (!DATE_PATTERN.test(date)) return false;
-  const parsedDate = new Date(`${date}T00:00:00Z`);
-  // Date may roll February 30 over to March instead of rejecting it.
-  return !Number.isNaN(parsedDate.getTime()) && parsedDate.toISOString().startsWith(date);
-}
+const EARLIEST_BIRTH_DATE = '1900-01-01';
 
 /** Returns whether `birthDate` is a calendar date from 1900-01-01 to `today`, inclusive. */
 export function isValidBirthDate(birthDate: string, today: string): boolean {

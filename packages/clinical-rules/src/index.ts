@@ -2,6 +2,11 @@ export { assessVital, getFlagSeverity, getVitalFlag, type VitalAssessment } from
 export * from './birthDate';
 export { parseDecimal } from './decimal';
 export * from './entryLimits';
+export * from './forms/answerProblems';
+export { isAnswered, isVitalAnswer } from './forms/answerValues';
+export * from './forms/branching';
+export * from './forms/formTypes';
+export * from './forms/templateProblems';
 export * from './inputRules';
 export * from './thresholdBands';
 export * from './thresholds';

@@ -26,6 +26,13 @@ export const INPUT_LIMITS = {
   escalationStepCount: 10,
   minEscalationSec: 10,
   maxEscalationSec: 3600,
+  templateFieldCount: 300,
+  templateSectionCount: 50,
+  fieldOptionCount: 50,
+  fieldLabelLength: 200,
+  fieldOptionLength: 100,
+  fieldUnitLength: 20,
+  helpTextLength: 500,
   pageSize: 200,
   maxOxygenFlowLpm: 80,
 } as const;

@@ -10,6 +10,13 @@ import type { SecureStorage } from '@/services/secureStorage';
 
 import { FakeCallTransport } from './fakeCallTransport';
 import { FakeDateTimePicker } from './FakeDateTimePicker';
+import {
+  FakeBiometrics,
+  FakeConnectivity,
+  FakeFiles,
+  FakeFileSharing,
+  FakeScreenProtection,
+} from './fakeDeviceServices';
 
 const KEY_BYTE_COUNT = 32;
 const IV_BYTE_COUNT = 12;
@@ -137,13 +144,18 @@ class FakeSecureStorage implements SecureStorage {
 export function createFakeServices(apiUrl: string) {
   return {
     apiUrl,
+    biometrics: new FakeBiometrics(),
     callTransport: new FakeCallTransport(),
+    connectivity: new FakeConnectivity(),
     cryptography: nodeCryptography,
     DateTimePicker: FakeDateTimePicker,
     dialer: new FakeDialer(),
+    files: new FakeFiles(),
+    fileSharing: new FakeFileSharing(),
     permissions: new FakePermissions(),
     pushNotifications: new FakePushNotifications(),
     ringer: new FakeRinger(),
+    screenProtection: new FakeScreenProtection(),
     secureStorage: new FakeSecureStorage(),
   } satisfies Services;
 }

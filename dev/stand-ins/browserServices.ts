@@ -3,15 +3,19 @@ import { Asset } from 'expo-asset';
 import ringtone from '@/assets/sounds/ringtone.wav';
 import { reportError } from '@/lib/reportError';
 import type { Services } from '@/services';
+import type { Biometrics } from '@/services/biometrics';
 import type { Dialer } from '@/services/dialer';
+import { createNativeConnectivity } from '@/services/native/connectivity';
 import { nativeCryptography } from '@/services/native/cryptography';
 import type { Permissions } from '@/services/permissions';
 import type { PushNotifications } from '@/services/pushNotifications';
 import type { Ringer } from '@/services/ringer';
+import type { ScreenProtection } from '@/services/screenProtection';
 import type { SecureStorage } from '@/services/secureStorage';
 
 import { browserCallTransport } from './browserCallTransport';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { browserFileSharing, createBrowserFiles } from './browserFiles';
 
 const STORAGE_KEY_PREFIX = 'keychain.';
 
@@ -27,6 +31,21 @@ const dialer: Dialer = {
     document.documentElement.dataset.dialedNumber = phoneNumber;
     console.info(`A phone would now dial ${phoneNumber}`);
   },
+};
+
+/** Absent, unless localStorage has `biometricType` set to `face` or `fingerprint`. The prompt is a confirm dialog. */
+const biometrics: Biometrics = {
+  async getBiometricType() {
+    const biometricType = localStorage.getItem('biometricType');
+    return biometricType === 'face' || biometricType === 'fingerprint' ? biometricType : null;
+  },
+  authenticate: async (promptMessage) => confirm(promptMessage),
+};
+
+/** A browser cannot block screenshots. */
+const screenProtection: ScreenProtection = {
+  startProtection: () => () => undefined,
+  allowVideo: () => () => undefined,
 };
 
 const permissions: Permissions = {
@@ -66,14 +85,19 @@ function createRinger(): Ringer {
 export function createBrowserServices(apiUrl: string): Services {
   return {
     apiUrl,
+    biometrics,
     callTransport: browserCallTransport,
-    // expo-crypto runs on WebCrypto in a browser.
+    // NetInfo and expo-crypto have browser implementations of their own.
+    connectivity: createNativeConnectivity(apiUrl),
     cryptography: nativeCryptography,
     DateTimePicker: BrowserDateTimePicker,
     dialer,
+    files: createBrowserFiles(),
+    fileSharing: browserFileSharing,
     permissions,
     pushNotifications,
     ringer: createRinger(),
+    screenProtection,
     secureStorage,
   };
 }

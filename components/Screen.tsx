@@ -1,6 +1,10 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 
 import { createStylesHook } from '@/hooks/createStylesHook';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
@@ -16,10 +20,11 @@ interface ScreenProps extends ScreenFrameProps {
   /** The main action and its error. Stays above the home indicator, and above the keyboard if there is room. */
   footer?: ReactNode;
   onRefresh?: () => Promise<unknown>;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
 }
 
 /** A scrolling screen with a fixed header and footer. */
-export function Screen({ header, children, isWide, footer, onRefresh }: ScreenProps) {
+export function Screen({ header, children, isWide, footer, onRefresh, scrollRef }: ScreenProps) {
   const styles = useStyles();
   const bottomInset = useBottomInset();
   const refreshControl = useRefreshControl(onRefresh);
@@ -30,6 +35,7 @@ export function Screen({ header, children, isWide, footer, onRefresh }: ScreenPr
   return (
     <ScreenFrame header={header} isWide={isWide}>
       <KeyboardAwareScrollView
+        ref={scrollRef}
         bottomOffset={(isFooterSticky ? footerHeight : 0) + FOCUSED_FIELD_MARGIN}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}

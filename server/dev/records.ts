@@ -4,7 +4,7 @@ import { hashPassword } from '../src/auth/passwords';
 import type { OrganizationContext, ServerContext } from '../src/context';
 import { runInOrganization } from '../src/database/transaction';
 import type { Facilities, Organizations, UserRole, Users } from '../src/database/types.generated';
-import { insertGeneralVisitTemplate } from '../src/templates/generalVisitTemplate';
+import { insertStarterTemplates } from '../src/templates/starter/insertStarterTemplates';
 
 /** The password of every generated user. The demo's fixed logins are in the root's dev/accounts.json. */
 export const GENERATED_USER_PASSWORD = 'generated-user-password';
@@ -31,7 +31,7 @@ export interface UserRecord {
   name: string;
 }
 
-/** Creates an organization with its template, then runs `populate` in that organization's transaction. */
+/** Creates an organization with its templates, then runs `populate` in that organization's transaction. */
 export async function insertOrganization<Result>(
   server: ServerContext,
   fields: OrganizationFields,
@@ -48,7 +48,7 @@ export async function insertOrganization<Result>(
     .returning('id')
     .executeTakeFirstOrThrow();
   return runInOrganization(server, id, async (context) => {
-    await insertGeneralVisitTemplate(context);
+    await insertStarterTemplates(context);
     return populate(context);
   });
 }

@@ -1,4 +1,4 @@
-import type { VitalThresholds } from '@tendline/clinical-rules';
+import type { Answers, FormField, FormSection, VitalThresholds } from '@tendline/clinical-rules';
 import type { ColumnType } from 'kysely';
 import type { QueueHours } from '../queues/hours';
 import type { EscalationStep } from '../routing/callState';
@@ -19,11 +19,9 @@ export type RepresentativeColumn = OptionalJsonColumn<{
   relationship: string;
   phone: string;
 } | null>;
-export type AnswersColumn = OptionalJsonColumn<Record<string, string>>;
-export type TemplateSectionsColumn = JsonColumn<{ key: string; title: string }[]>;
-export type TemplateFieldsColumn = JsonColumn<
-  { key: string; sectionKey: string; label: string; type: 'text'; required: boolean }[]
->;
+export type AnswersColumn = OptionalJsonColumn<Answers>;
+export type TemplateSectionsColumn = JsonColumn<FormSection[]>;
+export type TemplateFieldsColumn = JsonColumn<FormField[]>;
 export type EscalationColumn = OptionalJsonColumn<EscalationStep[]>;
 export type QueueHoursColumn = OptionalJsonColumn<QueueHours | null>;
 export type SkipReasonColumn = SkipReason | null;

@@ -1,7 +1,15 @@
 import { ALL_ROLES, defineRoute } from '../http/route';
 import { createPageSchema, idParamsSchema, pageQuerySchema } from '../http/schemas';
-import { formTemplateSchema } from './schemas';
-import { getTemplate, listPublishedTemplates } from './service';
+import { createDraft, deleteDraft, updateDraft } from './drafts';
+import { publishTemplate, retireTemplate } from './publishing';
+import {
+  createTemplateSchema,
+  formTemplateSchema,
+  publishTemplateSchema,
+  templateFamilySchema,
+  updateTemplateSchema,
+} from './schemas';
+import { getVisibleTemplate, listPublishedTemplates, listTemplateFamilies } from './service';
 
 export const templateRoutes = [
   defineRoute({
@@ -15,6 +23,27 @@ export const templateRoutes = [
     handler: (context, { query }) => listPublishedTemplates(context, query),
   }),
   defineRoute({
+    operationId: 'listTemplateFamilies',
+    summary: 'List every form by name, with its draft and its published version',
+    method: 'get',
+    path: '/template-families',
+    roles: ['admin'],
+    query: pageQuerySchema,
+    response: createPageSchema(templateFamilySchema),
+    handler: (context, { query }) => listTemplateFamilies(context, query),
+  }),
+  defineRoute({
+    operationId: 'createTemplate',
+    summary: 'Create the draft of a new form, or of the next version of a form',
+    method: 'post',
+    path: '/templates',
+    roles: ['admin'],
+    body: createTemplateSchema,
+    status: 201,
+    response: formTemplateSchema,
+    handler: (context, { body }) => createDraft(context, body),
+  }),
+  defineRoute({
     operationId: 'getTemplate',
     summary: 'Get one version of a form template',
     method: 'get',
@@ -22,6 +51,47 @@ export const templateRoutes = [
     roles: ALL_ROLES,
     params: idParamsSchema,
     response: formTemplateSchema,
-    handler: (context, { params }) => getTemplate(context, params.id),
+    handler: (context, { params }) => getVisibleTemplate(context, params.id),
+  }),
+  defineRoute({
+    operationId: 'updateTemplate',
+    summary: 'Replace the content of a draft, which may still have problems',
+    method: 'put',
+    path: '/templates/{id}',
+    roles: ['admin'],
+    params: idParamsSchema,
+    body: updateTemplateSchema,
+    response: formTemplateSchema,
+    handler: (context, { params, body }) => updateDraft(context, params.id, body),
+  }),
+  defineRoute({
+    operationId: 'deleteTemplate',
+    summary: 'Delete a draft',
+    method: 'delete',
+    path: '/templates/{id}',
+    roles: ['admin'],
+    params: idParamsSchema,
+    handler: (context, { params }) => deleteDraft(context, params.id),
+  }),
+  defineRoute({
+    operationId: 'publishTemplate',
+    summary: 'Check and publish a draft, which retires the previous version',
+    method: 'post',
+    path: '/templates/{id}/publish',
+    roles: ['admin'],
+    params: idParamsSchema,
+    body: publishTemplateSchema,
+    response: formTemplateSchema,
+    handler: (context, { params, body }) => publishTemplate(context, params.id, body.revision),
+  }),
+  defineRoute({
+    operationId: 'retireTemplate',
+    summary: 'Stop offering a published form for new encounters',
+    method: 'post',
+    path: '/templates/{id}/retire',
+    roles: ['admin'],
+    params: idParamsSchema,
+    response: formTemplateSchema,
+    handler: (context, { params }) => retireTemplate(context, params.id),
   }),
 ];

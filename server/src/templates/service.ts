@@ -1,28 +1,44 @@
-import type { OrganizationContext } from '../context';
+import { sql } from 'kysely';
+import type { OrganizationContext, RequestContext } from '../context';
 import { loadPage, type Page, type PageQuery } from '../database/pagination';
 import { NotFoundError } from '../errors';
-import { GENERAL_VISIT_TEMPLATE_NAME } from './generalVisitTemplate';
-import type { FormTemplate } from './schemas';
+import type { FormTemplate, TemplateFamily } from './schemas';
+
+const VERSION_COLUMNS = ['id', 'name', 'description', 'version', 'status', 'revision', 'updatedAt'] as const;
 
 function selectTemplates({ db }: OrganizationContext) {
-  return db.selectFrom('formTemplates').select(['id', 'name', 'version', 'status', 'sections', 'fields']);
+  return db
+    .selectFrom('formTemplates')
+    .select([...VERSION_COLUMNS, 'familyId', 'isDefault', 'sections', 'fields']);
 }
 
+/** Returns any version, a draft too. */
 export function getTemplate(context: OrganizationContext, templateId: string): Promise<FormTemplate> {
   return selectTemplates(context)
     .where('id', '=', templateId)
     .executeTakeFirstOrThrow(() => new NotFoundError('template', templateId));
 }
 
-/** Returns the template for a new encounter: the general visit, unless `templateId` names another. */
+/** Only admins see drafts. */
+export async function getVisibleTemplate(context: RequestContext, templateId: string): Promise<FormTemplate> {
+  const template = await getTemplate(context, templateId);
+  if (template.status === 'draft' && context.user.role !== 'admin') {
+    throw new NotFoundError('template', templateId);
+  }
+  return template;
+}
+
+/**
+ * Returns the template for a new encounter: the default form, unless `templateId` names a version. That
+ * version may have been retired since, because a note that was begun offline keeps its version.
+ */
 export function getPublishedTemplate(
   context: OrganizationContext,
   templateId?: string,
 ): Promise<FormTemplate> {
-  const templates = selectTemplates(context).where('status', '=', 'published');
   const matches = templateId
-    ? templates.where('id', '=', templateId)
-    : templates.where('name', '=', GENERAL_VISIT_TEMPLATE_NAME).orderBy('version', 'desc');
+    ? selectTemplates(context).where('id', '=', templateId).where('status', '<>', 'draft')
+    : selectTemplates(context).where('isDefault', '=', true).where('status', '=', 'published');
   return matches.executeTakeFirstOrThrow(
     () => new NotFoundError('published template', templateId ?? 'default'),
   );
@@ -34,4 +50,39 @@ export function listPublishedTemplates(
 ): Promise<Page<FormTemplate>> {
   const templates = selectTemplates(context).where('status', '=', 'published');
   return loadPage(templates, { table: 'formTemplates', column: 'name', direction: 'asc' }, query);
+}
+
+export async function listTemplateFamilies(
+  { db }: OrganizationContext,
+  query: PageQuery,
+): Promise<Page<TemplateFamily>> {
+  const summaries = db
+    .selectFrom('formTemplates')
+    .select([...VERSION_COLUMNS, 'familyId', sql<number>`jsonb_array_length(fields)`.as('fieldCount')]);
+  const latestVersions = summaries.select('isDefault').where(
+    'version',
+    '=',
+    sql<number>`(
+      select max(version) from form_templates as sibling where sibling.family_id = form_templates.family_id
+    )`,
+  );
+  const page = await loadPage(
+    latestVersions,
+    { table: 'formTemplates', column: 'name', direction: 'asc' },
+    query,
+  );
+  const publishedVersions = await summaries.where('status', '=', 'published').execute();
+  const publishedByFamilyId = new Map(
+    publishedVersions.map(({ familyId, ...summary }) => [familyId, summary]),
+  );
+
+  const items = page.items.map(({ familyId, isDefault, ...latest }) => ({
+    id: familyId,
+    name: latest.name,
+    isDefault,
+    draft: latest.status === 'draft' ? latest : null,
+    published: publishedByFamilyId.get(familyId) ?? null,
+    latest,
+  }));
+  return { ...page, items };
 }

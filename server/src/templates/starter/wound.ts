@@ -1,0 +1,136 @@
+import {
+  buildVitalField,
+  buildYesRule,
+  NOTIFIED_FIELD,
+  OTHER_DETAILS_FIELD,
+  PAIN_SCORE_FIELD,
+  type StarterForm,
+} from './starterForm';
+
+export const wound: StarterForm = {
+  name: 'Wound',
+  description: 'A new wound or skin injury, or a change in a known one. Use one note for each wound.',
+  sections: [
+    {
+      key: 'history',
+      title: 'The wound',
+      fields: [
+        {
+          key: 'site',
+          label: 'Where is it?',
+          helpText: 'Include the side, such as left heel.',
+          type: 'text',
+          required: true,
+        },
+        {
+          key: 'woundType',
+          label: 'Kind of wound',
+          type: 'choice',
+          required: true,
+          options: [
+            'Pressure injury',
+            'Skin tear',
+            'Surgical',
+            'Leg or foot ulcer',
+            'Moisture damage',
+            'Cut or burn',
+            'Not sure',
+          ],
+        },
+        {
+          key: 'pressureStage',
+          label: 'Stage',
+          helpText: 'Leave this empty if staging is outside your role.',
+          type: 'choice',
+          options: ['Stage 1', 'Stage 2', 'Stage 3', 'Stage 4', 'Unstageable', 'Deep tissue'],
+          showIf: { fieldKey: 'woundType', op: 'eq', value: 'Pressure injury' },
+        },
+        { key: 'isNew', label: 'Is it new?', type: 'yesno', required: true },
+        {
+          key: 'progress',
+          label: 'Since the last check it looks',
+          type: 'choice',
+          required: true,
+          options: ['Better', 'The same', 'Worse', 'Not sure'],
+          showIf: { fieldKey: 'isNew', op: 'eq', value: false },
+        },
+        { key: 'firstSeenOn', label: 'First noticed', type: 'date' },
+      ],
+    },
+    {
+      key: 'appearance',
+      title: 'Size and appearance',
+      fields: [
+        { key: 'lengthCm', label: 'Length, head to toe', type: 'number', min: 0, max: 100, unit: 'cm' },
+        { key: 'widthCm', label: 'Width', type: 'number', min: 0, max: 100, unit: 'cm' },
+        { key: 'depthCm', label: 'Depth', type: 'number', min: 0, max: 30, unit: 'cm' },
+        {
+          key: 'hasUndermining',
+          label: 'Any tunneling or undermining?',
+          type: 'yesno',
+          showIf: { fieldKey: 'depthCm', op: 'gt', value: 0 },
+        },
+        {
+          key: 'woundBed',
+          label: 'Wound bed',
+          type: 'multi',
+          options: [
+            'Skin unbroken',
+            'Pink or red',
+            'Yellow slough',
+            'Black or brown',
+            'Bone or tendon visible',
+          ],
+        },
+        {
+          key: 'drainageAmount',
+          label: 'Drainage',
+          type: 'choice',
+          required: true,
+          options: ['None', 'Light', 'Moderate', 'Heavy'],
+        },
+        {
+          key: 'drainageKind',
+          label: 'What does the drainage look like?',
+          type: 'choice',
+          options: ['Clear', 'Pink', 'Bloody', 'Cloudy or pus'],
+          showIf: { fieldKey: 'drainageAmount', op: 'neq', value: 'None' },
+        },
+      ],
+    },
+    {
+      key: 'infection',
+      title: 'Infection and pain',
+      fields: [
+        {
+          key: 'hasInfectionSigns',
+          label: 'Any sign of infection?',
+          helpText: 'Spreading redness or darkening, warmth, swelling, odor, more pain or chills.',
+          type: 'yesno',
+          required: true,
+        },
+        {
+          key: 'infectionSigns',
+          label: 'Which signs?',
+          type: 'multi',
+          required: true,
+          options: ['Spreading redness or darkening', 'Warmth', 'Swelling', 'Odor', 'More pain', 'Chills'],
+          showIf: buildYesRule('hasInfectionSigns'),
+        },
+        { ...buildVitalField('temp'), showIf: buildYesRule('hasInfectionSigns') },
+        { ...buildVitalField('hr'), showIf: buildYesRule('hasInfectionSigns') },
+        { ...buildVitalField('bp'), showIf: buildYesRule('hasInfectionSigns') },
+        PAIN_SCORE_FIELD,
+      ],
+    },
+    {
+      key: 'response',
+      title: 'Care given',
+      fields: [
+        { key: 'treatment', label: 'Cleaning and dressing used', type: 'text', isMultiline: true },
+        NOTIFIED_FIELD,
+        OTHER_DETAILS_FIELD,
+      ],
+    },
+  ],
+};

@@ -19,6 +19,7 @@ export function buildOrganization(overrides: Partial<Organization> = {}): Organi
     ssoProviderId: null,
     supportContact: { phone: '+12165550100', email: 'support@example.org' },
     vitalThresholds: DEFAULT_VITAL_THRESHOLDS,
+    idleLockMinutes: 5,
     ...overrides,
   };
 }

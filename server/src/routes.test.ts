@@ -24,10 +24,11 @@ const excludedCalls = operations.flatMap((operation) =>
   })),
 );
 
-test('only the health check and the login are public', () => {
+test('only the health check and the password checks are public', () => {
   expect(operations.filter(({ roles }) => !roles).map(({ operationId }) => operationId)).toEqual([
     'getHealth',
     'logIn',
+    'verifyPassword',
   ]);
 });
 

@@ -1,6 +1,6 @@
 import { ALL_ROLES, definePublicRoute, defineRoute } from '../http/route';
 import { loginRequestSchema, loginResponseSchema } from './schemas';
-import { logIn, logOut } from './service';
+import { logIn, logOut, verifyCredentials } from './service';
 
 export const authRoutes = [
   definePublicRoute({
@@ -11,6 +11,14 @@ export const authRoutes = [
     body: loginRequestSchema,
     response: loginResponseSchema,
     handler: (server, { body, ipAddress }) => logIn(server, body, ipAddress),
+  }),
+  definePublicRoute({
+    operationId: 'verifyPassword',
+    summary: 'Check an email and password without starting a session',
+    method: 'post',
+    path: '/auth/verify-password',
+    body: loginRequestSchema,
+    handler: (server, { body, ipAddress }) => verifyCredentials(server, body, ipAddress),
   }),
   defineRoute({
     operationId: 'logOut',

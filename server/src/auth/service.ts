@@ -7,11 +7,11 @@ import { verifyPassword } from './passwords';
 import type { LoginRequest, LoginResponse } from './schemas';
 import { createSession, deleteSession } from './sessions';
 
-export async function logIn(
+async function authenticateAccount(
   server: ServerContext,
   { email, password }: LoginRequest,
   ipAddress: string,
-): Promise<LoginResponse> {
+) {
   await server.loginLimiter.consumeAttempt(email, ipAddress);
 
   const account = await server.systemDb
@@ -26,11 +26,32 @@ export async function logIn(
   }
 
   await server.loginLimiter.resetAttempts(email, ipAddress);
+  return { id: account.id, orgId: account.orgId };
+}
+
+export async function logIn(
+  server: ServerContext,
+  credentials: LoginRequest,
+  ipAddress: string,
+): Promise<LoginResponse> {
+  const account = await authenticateAccount(server, credentials, ipAddress);
   return runInOrganization(server, account.orgId, async (context) => {
     const user = await getUser(context, account.id);
     await insertAuditEvent({ ...context, user }, { action: 'user.login', entityId: user.id });
     return { token: await createSession(context, user.id), user };
   });
+}
+
+/** Unlocks a device that already has a session. It shares the login's attempt limits. */
+export async function verifyCredentials(
+  server: ServerContext,
+  credentials: LoginRequest,
+  ipAddress: string,
+): Promise<void> {
+  const account = await authenticateAccount(server, credentials, ipAddress);
+  await runInOrganization(server, account.orgId, (context) =>
+    insertAuditEvent({ ...context, user: account }, { action: 'user.verify_password', entityId: account.id }),
+  );
 }
 
 export async function logOut(context: RequestContext): Promise<void> {

@@ -1,6 +1,6 @@
 import { ALL_ROLES, defineRoute } from '../http/route';
-import { organizationSchema } from './schemas';
-import { getOrganization } from './service';
+import { organizationSchema, updateOrganizationSchema } from './schemas';
+import { getOrganization, updateOrganization } from './service';
 
 export const organizationRoutes = [
   defineRoute({
@@ -11,5 +11,15 @@ export const organizationRoutes = [
     roles: ALL_ROLES,
     response: organizationSchema,
     handler: getOrganization,
+  }),
+  defineRoute({
+    operationId: 'updateOrganization',
+    summary: "Change the organization's settings",
+    method: 'patch',
+    path: '/organization',
+    roles: ['admin'],
+    body: updateOrganizationSchema,
+    response: organizationSchema,
+    handler: (context, { body }) => updateOrganization(context, body),
   }),
 ];

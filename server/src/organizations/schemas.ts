@@ -23,6 +23,8 @@ const vitalThresholdsSchema = z
   })
   .meta({ id: 'VitalThresholds' });
 
+const idleLockMinutesSchema = z.int().min(1).max(60);
+
 export const organizationSchema = z
   .object({
     id: idSchema,
@@ -34,7 +36,13 @@ export const organizationSchema = z
     ssoProviderId: z.string().nullable(),
     supportContact: z.object({ phone: z.string().nullable(), email: z.string().nullable() }),
     vitalThresholds: vitalThresholdsSchema,
+    idleLockMinutes: idleLockMinutesSchema,
   })
   .meta({ id: 'Organization' });
 
+export const updateOrganizationSchema = z
+  .object({ idleLockMinutes: idleLockMinutesSchema })
+  .meta({ id: 'UpdateOrganizationRequest' });
+
 export type Organization = z.infer<typeof organizationSchema>;
+export type UpdateOrganizationRequest = z.infer<typeof updateOrganizationSchema>;

@@ -30,6 +30,55 @@ test('an organization without thresholds of its own reports the defaults', async
   });
 });
 
+describe('the idle lock time', () => {
+  test('is five minutes by default', async () => {
+    const { caregiver } = await createTestOrganization(server);
+
+    expect(await caregiver.get('/organization')).toMatchObject({ idleLockMinutes: 5 });
+  });
+
+  test("reaches the organization's users once an admin changes it", async () => {
+    const { admin, caregiver } = await createTestOrganization(server);
+
+    await admin.send('PATCH', '/organization', { idleLockMinutes: 10 });
+
+    expect(await caregiver.get('/organization')).toMatchObject({ idleLockMinutes: 10 });
+  });
+
+  test('stays as it was in another organization', async () => {
+    const { admin } = await createTestOrganization(server);
+    const otherOrganization = await createTestOrganization(server);
+
+    await admin.send('PATCH', '/organization', { idleLockMinutes: 10 });
+
+    expect(await otherOrganization.admin.get('/organization')).toMatchObject({ idleLockMinutes: 5 });
+  });
+
+  test('is audited when it changes', async () => {
+    const { admin, orgId } = await createTestOrganization(server);
+
+    await admin.send('PATCH', '/organization', { idleLockMinutes: 10 });
+
+    expect(await admin.get('/audit-events')).toMatchObject({
+      items: expect.arrayContaining([
+        expect.objectContaining({ action: 'organization.update', userId: admin.id, entityId: orgId }),
+      ]),
+    });
+  });
+
+  test.each([
+    [0, 400],
+    [1, 200],
+    [60, 200],
+    [61, 400],
+    [2.5, 400],
+  ])('of %d minutes is answered with %i', async (idleLockMinutes, status) => {
+    const { admin } = await createTestOrganization(server);
+
+    expect(await admin.send('PATCH', '/organization', { idleLockMinutes })).toMatchObject({ status });
+  });
+});
+
 describe('a suspended organization', () => {
   test('reports its status', async () => {
     const { caregiver } = await createSuspendedOrganization();

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { ALL_ROLES, defineRoute } from '../http/route';
 import { PUSH_PLATFORMS } from './provider';
-import { savePushToken } from './tokens';
+import { removeSessionPushToken, savePushToken } from './tokens';
 
 const pushTokenSchema = z
   .object({
@@ -24,5 +24,14 @@ export const pushRoutes = [
     allowWhenSuspended: true,
     body: pushTokenSchema,
     handler: (context, { body }) => savePushToken(context, body),
+  }),
+  defineRoute({
+    operationId: 'removePushToken',
+    summary: "Stop this session's push notifications",
+    method: 'delete',
+    path: '/push-token',
+    roles: ALL_ROLES,
+    allowWhenSuspended: true,
+    handler: removeSessionPushToken,
   }),
 ];

@@ -25,6 +25,11 @@ export async function savePushToken(context: RequestContext, device: Device): Pr
   await routeCalls(context, { type: 'reevaluate' });
 }
 
+/** For a session that stays signed in, to upload, while another user has the device. */
+export async function removeSessionPushToken(context: RequestContext): Promise<void> {
+  await context.db.deleteFrom('pushTokens').where('sessionId', '=', context.session.id).execute();
+}
+
 export function loadDevices(server: ServerContext, orgId: string, userIds: string[]) {
   return runInOrganization(server, orgId, ({ db, clock }) =>
     db

@@ -26,7 +26,15 @@ export type StackRoutes = {
   /** Picks a form, or a draft to resume. */
   NewEncounter: { patientId: string };
   /** The server need not know `encounterId` yet. */
-  EncounterForm: { encounterId: string; patientId: string; templateId: string };
+  EncounterForm: {
+    encounterId: string;
+    patientId: string;
+    templateId: string;
+    /** Opens at this section. */
+    sectionKey?: string;
+    /** Shows the errors of the answers at once. */
+    shouldValidate?: boolean;
+  };
   Encounter: { encounterId: string };
   AmendEncounter: { encounterId: string };
   EncounterHistory: { encounterId: string };

@@ -15,6 +15,8 @@ export const ERROR_CODES = [
   'encounter_signed',
   'encounter_submitted',
   'encounter_superseded',
+  'encounter_not_signed',
+  'encounter_documents_call',
   'template_immutable',
   'template_draft_exists',
   'template_name_taken',

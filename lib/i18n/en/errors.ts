@@ -23,6 +23,8 @@ export const errors = {
   encounter_signed: 'This note has already been signed.',
   encounter_submitted: 'This note has already been submitted.',
   encounter_superseded: 'This note has been amended since you opened it.',
+  encounter_not_signed: 'This note has not been signed yet.',
+  encounter_documents_call: 'This note belongs to a call now, so it cannot be discarded.',
   template_immutable: 'This version has been published, so it can no longer change.',
   template_draft_exists: 'This form already has a draft. Open it from the list of forms.',
   template_name_taken: 'Another published form has this name.',

@@ -1,6 +1,7 @@
 export const ENTITY_BY_ACTION = {
   'user.login': 'user',
   'user.logout': 'user',
+  'user.verify_password': 'user',
   'organization.update': 'organization',
   'chart.view': 'patient',
   'chart.download': 'patient',

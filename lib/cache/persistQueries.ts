@@ -1,0 +1,34 @@
+import type { Query, QueryClient } from '@tanstack/react-query';
+
+import { hasErrorCode } from '@/lib/api/ApiError';
+
+import { isPersistedKey } from './cachePolicy';
+import type { UserCache } from './userCache';
+
+/**
+ * Writes each result of a persisted query to `cache`, and gives a query without data its stored result while the
+ * request is under way. The stored result keeps its own time, and a fetch never resolves to it.
+ * A query with `gcTime: 0` is not kept in memory, so it is not kept on disk either.
+ */
+export function persistQueries(queryClient: QueryClient, cache: UserCache): void {
+  queryClient.getQueryCache().subscribe((event) => {
+    const query = event.query as Query;
+    const { queryKey, state } = query;
+    if (event.type !== 'updated' || !isPersistedKey(queryKey) || query.options.gcTime === 0) return;
+
+    if (event.action.type === 'fetch' && state.data === undefined) void restoreQuery(query, cache);
+    if (event.action.type === 'success') {
+      void cache.writeEntry(queryKey, state.data, { updatedAt: state.dataUpdatedAt, usedAt: Date.now() });
+    }
+    if (event.action.type === 'error' && hasErrorCode(state.error, 'not_found')) {
+      void cache.removeEntries(queryKey);
+    }
+  });
+}
+
+async function restoreQuery(query: Query, cache: UserCache): Promise<void> {
+  const cached = await cache.readEntry(query.queryKey);
+  const { data, error } = query.state;
+  if (!cached || data !== undefined || hasErrorCode(error, 'not_found')) return;
+  query.setState({ data: cached.data, dataUpdatedAt: cached.updatedAt, status: error ? 'error' : 'success' });
+}

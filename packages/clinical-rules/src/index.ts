@@ -19,3 +19,5 @@ export {
   roundVitalValue,
 } from './units';
 export * from './vitalTypes';
+export * from './chartDownload';
+export * from './patientSearch';

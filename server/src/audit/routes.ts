@@ -1,6 +1,7 @@
-import { defineRoute } from '../http/route';
+import { ALL_ROLES, defineRoute } from '../http/route';
 import { createPageSchema } from '../http/schemas';
-import { auditEventSchema, auditQuerySchema } from './schemas';
+import { recordCachedView } from './cachedViews';
+import { auditEventSchema, auditQuerySchema, createAuditEventSchema } from './schemas';
 import { listAuditEvents } from './service';
 
 export const auditRoutes = [
@@ -13,5 +14,15 @@ export const auditRoutes = [
     query: auditQuerySchema,
     response: createPageSchema(auditEventSchema),
     handler: (context, { query }) => listAuditEvents(context, query),
+  }),
+  defineRoute({
+    operationId: 'createAuditEvent',
+    summary: 'Report a chart or a note that the device showed from its cache',
+    method: 'post',
+    path: '/audit-events',
+    roles: ALL_ROLES,
+    allowWhenSuspended: true,
+    body: createAuditEventSchema,
+    handler: (context, { body }) => recordCachedView(context, body),
   }),
 ];

@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { idSchema, pageQuerySchema, timestampSchema } from '../http/schemas';
+import {
+  idSchema,
+  inputTimestampSchema,
+  pageQuerySchema,
+  sentAtSchema,
+  timestampSchema,
+} from '../http/schemas';
 
 export const auditEventSchema = z
   .object({
@@ -12,10 +18,22 @@ export const auditEventSchema = z
     entityId: idSchema,
     patientId: idSchema.nullable(),
     at: timestampSchema,
+    reportedAt: timestampSchema.nullable().describe('When a device reported a view from its cache'),
   })
   .meta({ id: 'AuditEvent' });
+
+export const createAuditEventSchema = z
+  .object({
+    id: idSchema,
+    action: z.enum(['chart.view', 'encounter.view']),
+    entityId: idSchema.describe('The patient of a chart, or the encounter'),
+    at: inputTimestampSchema,
+    sentAt: sentAtSchema,
+  })
+  .meta({ id: 'CreateAuditEventRequest' });
 
 export const auditQuerySchema = pageQuerySchema.extend({ patientId: idSchema.optional() });
 
 export type AuditEvent = z.infer<typeof auditEventSchema>;
+export type CreateAuditEventRequest = z.infer<typeof createAuditEventSchema>;
 export type AuditQuery = z.infer<typeof auditQuerySchema>;

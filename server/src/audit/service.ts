@@ -46,7 +46,7 @@ export async function listAuditEvents(context: RequestContext, query: AuditQuery
     .selectFrom('auditEvents')
     .innerJoin('users', 'users.id', 'auditEvents.userId')
     .select(['auditEvents.id', 'auditEvents.orgId', 'userId', 'users.name as userName'])
-    .select(['action', 'entity', 'entityId', 'patientId', 'at']);
+    .select(['action', 'entity', 'entityId', 'patientId', 'at', 'reportedAt']);
   if (query.patientId) {
     const patient = await getAccessiblePatient(context, query.patientId);
     events = events.where('patientId', '=', patient.id);

@@ -1,6 +1,7 @@
 import { ALL_ROLES, defineRoute } from '../http/route';
 import { idParamsSchema } from '../http/schemas';
-import { chartSchema } from './schemas';
+import { downloadCharts } from './download';
+import { chartDownloadRequestSchema, chartDownloadSchema, chartSchema } from './schemas';
 import { getChart } from './service';
 
 export const chartRoutes = [
@@ -13,5 +14,16 @@ export const chartRoutes = [
     params: idParamsSchema,
     response: chartSchema,
     handler: (context, { params }) => getChart(context, params.id),
+  }),
+  defineRoute({
+    operationId: 'downloadCharts',
+    summary: "Download the charts that differ from a device's offline copies",
+    method: 'post',
+    path: '/chart-downloads',
+    roles: ALL_ROLES,
+    allowWhenSuspended: true,
+    body: chartDownloadRequestSchema,
+    response: chartDownloadSchema,
+    handler: (context, { body }) => downloadCharts(context, body),
   }),
 ];

@@ -1,5 +1,7 @@
+import { CHART_DOWNLOAD_BATCH_SIZE } from '@tendline/clinical-rules';
 import { z } from 'zod';
 import { encounterSummarySchema } from '../encounters/schemas';
+import { idSchema } from '../http/schemas';
 import { patientSchema } from '../patients/schemas';
 import { vitalReadingSchema } from '../vitals/schemas';
 
@@ -12,4 +14,25 @@ export const chartSchema = z
   })
   .meta({ id: 'Chart' });
 
+const versionSchema = z.string().max(64).describe("A hash of the chart's content");
+
+export const chartDownloadRequestSchema = z
+  .object({
+    charts: z
+      .array(z.object({ patientId: idSchema, version: versionSchema.optional() }))
+      .max(CHART_DOWNLOAD_BATCH_SIZE)
+      .describe('Each with the version that the device has, if any'),
+  })
+  .meta({ id: 'ChartDownloadRequest' });
+
+export const chartDownloadSchema = z
+  .object({
+    changed: z.array(z.object({ chart: chartSchema, version: versionSchema })),
+    unchangedPatientIds: z.array(idSchema),
+    unavailablePatientIds: z.array(idSchema).describe("Unknown, or outside the user's scope"),
+  })
+  .meta({ id: 'ChartDownload' });
+
 export type Chart = z.infer<typeof chartSchema>;
+export type ChartDownloadRequest = z.infer<typeof chartDownloadRequestSchema>;
+export type ChartDownload = z.infer<typeof chartDownloadSchema>;

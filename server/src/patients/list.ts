@@ -50,6 +50,15 @@ export async function listPatients(
   return loadPage(matches, { ...order, alias: 'matches' }, query);
 }
 
+/** A hash of the facility's whole list, so that a device downloads it again only when it has changed. */
+export async function getPatientListVersion(context: RequestContext, facilityId: string) {
+  const facility = await getAccessibleFacility(context, facilityId);
+  return context.db
+    .selectFrom(selectListItems(context).where('facilityId', '=', facility.id).as('item'))
+    .select(sql<string>`md5(coalesce(string_agg(item::text, '' order by item.id), ''))`.as('version'))
+    .executeTakeFirstOrThrow();
+}
+
 /** Derived from the audit trail, so opening a chart needs no second write. */
 export async function listRecentPatients(context: RequestContext): Promise<Page<PatientListItem>> {
   const openedPatients = sql<{ patientId: string; openedAt: string }>`(

@@ -1,9 +1,8 @@
-import { isValidBirthDate, type AllergyStatus } from '@tendline/clinical-rules';
+import { getSortName, isValidBirthDate, type AllergyStatus } from '@tendline/clinical-rules';
 import type { RequestContext } from '../context';
 import { ValidationError } from '../errors';
 import { getUtcDate } from '../clock';
 import type { PatientFields } from './schemas';
-import { getSortName } from './searchTerms';
 
 // An empty list never means "no known allergies": that takes an explicit answer.
 function getAllergyStatus({ allergies = [], allergyStatus }: PatientFields): AllergyStatus {

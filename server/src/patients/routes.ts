@@ -1,9 +1,10 @@
 import { ALL_ROLES, defineRoute } from '../http/route';
 import { createPageSchema, idParamsSchema } from '../http/schemas';
-import { listPatients, listRecentPatients } from './list';
+import { getPatientListVersion, listPatients, listRecentPatients } from './list';
 import {
   createPatientSchema,
   patientListItemSchema,
+  patientListVersionSchema,
   patientQuerySchema,
   patientSchema,
   updatePatientSchema,
@@ -20,6 +21,16 @@ export const patientRoutes = [
     query: patientQuerySchema,
     response: createPageSchema(patientListItemSchema),
     handler: (context, { query }) => listPatients(context, query),
+  }),
+  defineRoute({
+    operationId: 'getPatientListVersion',
+    summary: "Get a hash that changes whenever the facility's patient list does",
+    method: 'get',
+    path: '/facilities/{id}/patient-list-version',
+    roles: ALL_ROLES,
+    params: idParamsSchema,
+    response: patientListVersionSchema,
+    handler: (context, { params }) => getPatientListVersion(context, params.id),
   }),
   // Must precede /patients/{id}, which would match it.
   defineRoute({

@@ -118,6 +118,8 @@ export const patientQuerySchema = pageQuerySchema.extend({
   unit: z.string().max(INPUT_LIMITS.nameLength).optional(),
 });
 
+export const patientListVersionSchema = z.object({ version: z.string() });
+
 export type Patient = z.infer<typeof patientSchema>;
 export type PatientSummary = z.infer<typeof patientSummarySchema>;
 export type PatientListItem = z.infer<typeof patientListItemSchema>;

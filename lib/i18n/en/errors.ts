@@ -5,6 +5,7 @@ export const errors = {
   network_error: 'Tendline cannot be reached. Check the Wi-Fi and try again.',
   storage_error:
     'This was not saved, because the device’s storage is full or failing. Free some space and try again.',
+  newer_format: 'Your saved work is from a newer version of Tendline. Update the app to sign in.',
   internal_error: somethingWentWrong,
   malformed_request: somethingWentWrong,
   unsupported_media_type: somethingWentWrong,

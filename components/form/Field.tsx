@@ -3,6 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { translate } from '@/lib/i18n';
 
+import { Row } from '../Row';
 import { Text } from '../Text';
 
 export interface FieldProps {
@@ -11,6 +12,8 @@ export interface FieldProps {
   hint?: string;
   /** Shown in place of `hint`. */
   error?: string;
+  /** A text button at the end of the label's line. */
+  action?: ReactNode;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -20,15 +23,19 @@ export function Field({
   isOptional,
   hint,
   error,
+  action,
   style,
   children,
 }: FieldProps & { children: ReactNode }) {
   return (
     <View style={[styles.field, style]}>
-      <Text variant="label">
-        {label}
-        {isOptional && <Text variant="caption"> {translate('common.optional')}</Text>}
-      </Text>
+      <Row>
+        <Text variant="label" style={styles.label}>
+          {label}
+          {isOptional && <Text variant="caption"> {translate('common.optional')}</Text>}
+        </Text>
+        {action ? <View style={styles.action}>{action}</View> : null}
+      </Row>
       {children}
       {error ? (
         <Text role="alert" aria-live="polite" variant="caption" color="critical">
@@ -42,4 +49,7 @@ export function Field({
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
+  label: { flexGrow: 1, flexShrink: 1 },
+  // The touch area overlaps the gaps, so that the input does not move when the action appears.
+  action: { marginVertical: -12 },
 });

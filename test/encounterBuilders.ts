@@ -4,16 +4,22 @@ import type { Encounter, FormTemplate, PatientSummary } from '@/lib/api/types';
 
 const TEMPLATE_ID = randomUUID();
 
-export function buildTemplate(): FormTemplate {
+export function buildTemplate(overrides: Partial<FormTemplate> = {}): FormTemplate {
   return {
     id: TEMPLATE_ID,
+    familyId: overrides.id ?? TEMPLATE_ID,
     name: 'General visit',
+    description: null,
+    isDefault: overrides.id === undefined,
+    revision: 1,
+    updatedAt: new Date().toISOString(),
     version: 1,
     status: 'published',
     sections: [{ key: 'bedside', title: 'At the bedside' }],
     fields: [
       { key: 'concern', sectionKey: 'bedside', label: 'What has changed?', type: 'text', required: false },
     ],
+    ...overrides,
   };
 }
 
@@ -33,10 +39,20 @@ export function buildEncounter(patient: PatientSummary, overrides: Partial<Encou
     assessment: null,
     plan: null,
     revision: 1,
+    lastEditId: null,
+    version: 1,
+    previousVersionId: null,
+    nextVersionId: null,
+    amendmentReason: null,
     vitals: [],
+    worstFlag: null,
     createdBy: randomUUID(),
     createdByName: 'Dana Ruiz',
     createdAt: new Date().toISOString(),
+    updatedAt: new Date().toISOString(),
+    submittedAt: null,
+    submittedByName: null,
+    reviewerName: null,
     signedBy: null,
     signedByName: null,
     signedAt: null,

@@ -30,9 +30,10 @@ function loadRows(context: RequestContext, actor: CallActor, callIds: string[]) 
         where patients.id = call_requests.patient_id and ${isPatientAccessible(context)}
       )`.as('patient'),
       needsReason(actor).as('needsReason'),
-      sql<string | null>`(select id from encounters where call_request_id = call_requests.id)`.as(
-        'encounterId',
-      ),
+      sql<string | null>`(
+        select id from encounters where call_request_id = call_requests.id
+        order by created_at desc, version desc limit 1
+      )`.as('encounterId'),
       sql<QueueNames | null>`(
         select json_object_agg(id, name) from call_queues
         where id in (current_queue_id, (route -> 'steps' -> (route ->> 'level')::int ->> 'toQueueId')::uuid)

@@ -9,7 +9,9 @@ type TableWithRequestHash = {
 
 /** Identifies a create request. It is stored with the row, which may be edited before a retry arrives. */
 export function getRequestHash(context: RequestContext, body: object): Buffer {
-  return createHash('sha256').update(context.user.id).update(JSON.stringify(body)).digest();
+  // sentAt differs between the attempts of one request.
+  const content = JSON.stringify({ ...body, sentAt: undefined });
+  return createHash('sha256').update(context.user.id).update(content).digest();
 }
 
 /** Call this after an insert with `on conflict do nothing` returned no row. */

@@ -1,11 +1,11 @@
-import { sql } from 'kysely';
+import { randomUUID } from 'node:crypto';
+import { sql, type SqlBool } from 'kysely';
 import { insertAuditEvent } from '../audit/service';
 import type { OrganizationContext } from '../context';
 import type { PatientReference } from '../patients/access';
 import { emitPatientChanged } from '../patients/events';
 import { getPublishedTemplate } from '../templates/service';
-
-const READING_LOOKBACK_MS = 3_600_000;
+import { LOOKBACK_MS } from './openEncounter';
 
 export interface AcceptedCall {
   callRequestId: string;
@@ -13,6 +13,10 @@ export interface AcceptedCall {
   requesterId: string;
   clinicianId: string;
   requestedAtMs: number;
+}
+
+function getLookbackStart({ requestedAtMs }: AcceptedCall): string {
+  return new Date(requestedAtMs - LOOKBACK_MS).toISOString();
 }
 
 /**
@@ -28,20 +32,39 @@ function lockPatient({ db }: OrganizationContext, patientId: string): Promise<Pa
     .executeTakeFirstOrThrow();
 }
 
-// The call still has an encounter if an earlier clinician accepted, signed it and never joined.
-function findEncounterToAttach({ db }: OrganizationContext, call: AcceptedCall) {
-  return db
+async function hasSignedEncounter({ db }: OrganizationContext, call: AcceptedCall): Promise<boolean> {
+  const encounter = await db
     .selectFrom('encounters')
-    .select(['id', 'signedAt', 'createdBy', 'clinicianId'])
-    .where('patientId', '=', call.patientId)
-    .where((where) =>
-      where.or([
-        where('callRequestId', '=', call.callRequestId),
-        where.and({ callRequestId: null, status: 'draft', createdBy: call.requesterId }),
-      ]),
+    .select('id')
+    .where('callRequestId', '=', call.callRequestId)
+    .where('signedAt', 'is not', null)
+    .executeTakeFirst();
+  return encounter !== undefined;
+}
+
+/** The call's own unsigned encounter, else the requester's latest draft or recent submission. */
+async function findEncounterToAttach(context: OrganizationContext, call: AcceptedCall) {
+  // After an earlier clinician signed and never joined, the requester's other notes are about something else.
+  if (await hasSignedEncounter(context, call)) return undefined;
+
+  const { callRequestId, patientId, requesterId } = call;
+  return context.db
+    .selectFrom('encounters')
+    .select(['id', 'createdBy', 'clinicianId'])
+    .where('patientId', '=', patientId)
+    .where('signedAt', 'is', null)
+    .where('discardedAt', 'is', null)
+    .where(
+      sql<SqlBool>`(
+        call_request_id = ${callRequestId}
+        or call_request_id is null and (
+          status = 'draft' and created_by = ${requesterId}
+          or submitted_by = ${requesterId} and submitted_at >= ${getLookbackStart(call)}
+        )
+      )`,
     )
     .orderBy(sql`call_request_id is null`)
-    .orderBy('createdAt', 'desc')
+    .orderBy('updatedAt', 'desc')
     .limit(1)
     .forNoKeyUpdate()
     .executeTakeFirst();
@@ -50,18 +73,21 @@ function findEncounterToAttach({ db }: OrganizationContext, call: AcceptedCall) 
 async function insertCallEncounter(context: OrganizationContext, call: AcceptedCall): Promise<string> {
   const { callRequestId, patientId, clinicianId } = call;
   const template = await getPublishedTemplate(context);
-  const { id } = await context.db
+  const id = randomUUID();
+  await context.db
     .insertInto('encounters')
     .values({
+      id,
+      firstVersionId: id,
       callRequestId,
       patientId,
       clinicianId,
       templateId: template.id,
       createdBy: clinicianId,
       createdAt: context.clock.now(),
+      updatedAt: context.clock.now(),
     })
-    .returning('id')
-    .executeTakeFirstOrThrow();
+    .execute();
   return id;
 }
 
@@ -71,17 +97,16 @@ async function attachRecentReadings(context: OrganizationContext, call: Accepted
     .set({ encounterId })
     .where('patientId', '=', call.patientId)
     .where('encounterId', 'is', null)
-    .where('takenAt', '>=', new Date(call.requestedAtMs - READING_LOOKBACK_MS).toISOString())
+    .where('takenAt', '>=', getLookbackStart(call))
     .where('takenAt', '<=', context.clock.now().toISOString())
     .execute();
 }
 
-/** Gives the call's clinician the requester's draft, or a new one, with the readings that led to the call. */
+/** Gives the call's clinician the requester's note, or a new one, with the readings that led to the call. */
 export async function attachEncounterToCall(context: OrganizationContext, call: AcceptedCall): Promise<void> {
   const { callRequestId, patientId, clinicianId } = call;
   const patient = await lockPatient(context, patientId);
   const encounter = await findEncounterToAttach(context, call);
-  if (encounter?.signedAt) return;
 
   if (encounter) {
     const createdBy = encounter.createdBy === encounter.clinicianId ? clinicianId : encounter.createdBy;
@@ -110,7 +135,13 @@ export async function detachEncounterFromCall(
   const patient = await lockPatient(context, patientId);
   const encounter = await context.db
     .updateTable('encounters')
-    .set({ callRequestId: null, clinicianId: null, createdBy: requesterId })
+    .set({
+      callRequestId: null,
+      clinicianId: null,
+      createdBy: requesterId,
+      reviewerId: null,
+      status: sql`case status when 'in_review' then 'submitted' else status end`,
+    })
     .where('callRequestId', '=', callRequestId)
     .where('signedAt', 'is', null)
     .returning('id')

@@ -1,14 +1,15 @@
-import { isDeepStrictEqual } from 'node:util';
 import type { Updateable } from 'kysely';
 import type { AuditAction } from '../audit/actions';
-import { insertAuditEvent } from '../audit/service';
 import type { RequestContext } from '../context';
-import { assertRevision } from '../database/revision';
+import { getRequestHash } from '../database/idempotency';
 import type { Encounters } from '../database/types.generated';
-import { ConflictError, ForbiddenError, NotFoundError } from '../errors';
-import { emitPatientChanged } from '../patients/events';
-import { assertKnownAnswers, assertRequiredAnswers } from './answers';
-import { loadEncounter, selectVisibleEncounters } from './queries';
+import { resolveDeviceTime } from '../deviceTime';
+import { ConflictError, ForbiddenError } from '../errors';
+import { announceSignature } from '../notifications/signatures';
+import { assertDraftAnswers, finalizeAnswers } from './answers';
+import { recordEncounterChange } from './changes';
+import { assertNoInterveningChange, buildChangeColumns, isDuplicateChange, type Change } from './editTokens';
+import { loadEncounter, lockEncounter, type LockedEncounter } from './queries';
 import type {
   Encounter,
   SignEncounterRequest,
@@ -16,19 +17,9 @@ import type {
   UpdateEncounterRequest,
 } from './schemas';
 import { getEncounter } from './service';
+import { buildSignatureColumns, hasSameContent } from './signature';
 
-function lockEncounter(context: RequestContext, encounterId: string) {
-  return selectVisibleEncounters(context)
-    .select(['encounters.id', 'encounters.status', 'encounters.revision', 'patientId', 'facilityId'])
-    .select(['clinicianId', 'signedBy', 'answers', 'assessment', 'plan', 'fields'])
-    .where('encounters.id', '=', encounterId)
-    .forNoKeyUpdate('encounters')
-    .executeTakeFirstOrThrow(() => new NotFoundError('encounter', encounterId));
-}
-
-type LockedEncounter = Awaited<ReturnType<typeof lockEncounter>>;
-
-function assertEditable({ user }: RequestContext, encounter: LockedEncounter, revision: number): void {
+function assertEditable({ user }: RequestContext, encounter: LockedEncounter, change: Change): void {
   const { id, status, signedBy, clinicianId } = encounter;
   if (signedBy) throw new ConflictError('encounter_signed', `encounter id=${id} is signed and immutable`);
   if (user.role !== 'clinician' && status !== 'draft') {
@@ -40,79 +31,103 @@ function assertEditable({ user }: RequestContext, encounter: LockedEncounter, re
   if (user.role === 'clinician' && status === 'draft' && clinicianId !== user.id) {
     throw new ForbiddenError('forbidden', `encounter id=${id} is another clinician's draft`);
   }
-  assertRevision(encounter, revision);
+  assertNoInterveningChange(encounter, change);
 }
 
-async function saveChanges(
+async function saveColumns(
   context: RequestContext,
   encounter: LockedEncounter,
   action: AuditAction,
-  {
-    answers = encounter.answers,
-    ...columns
-  }: Omit<Updateable<Encounters>, 'answers'> & Pick<SubmitEncounterRequest, 'answers'>,
+  columns: Updateable<Encounters>,
 ): Promise<Encounter> {
-  const { id, patientId, facilityId, fields } = encounter;
-  assertKnownAnswers(fields, answers);
-  if (action !== 'encounter.update') assertRequiredAnswers(fields, answers);
-
-  const clinicianId = encounter.clinicianId ?? (context.user.role === 'clinician' ? context.user.id : null);
-  await context.db
+  const { db, user, clock } = context;
+  const clinicianId = encounter.clinicianId ?? (user.role === 'clinician' ? user.id : null);
+  await db
     .updateTable('encounters')
-    .set({ ...columns, answers: JSON.stringify(answers), clinicianId, revision: encounter.revision + 1 })
-    .where('id', '=', id)
+    .set({ clinicianId, updatedAt: clock.now(), ...columns })
+    .where('id', '=', encounter.id)
     .execute();
-  await insertAuditEvent(context, { action, entityId: id, patientId });
-  emitPatientChanged(context, { id: patientId, facilityId });
-  return loadEncounter(context, id);
+  await recordEncounterChange(context, encounter, action);
+  return loadEncounter(context, encounter.id);
 }
 
-/** Whether a later revision already holds `content`, as it does when only the response was lost. */
-function isRetry(encounter: LockedEncounter, revision: number, content: Partial<LockedEncounter>): boolean {
-  return revision < encounter.revision && isDeepStrictEqual(encounter, { ...encounter, ...content });
+function buildReviewColumns({ user }: RequestContext) {
+  return { status: 'in_review', reviewerId: user.id } as const;
 }
 
 export async function updateEncounter(
   context: RequestContext,
   encounterId: string,
-  { revision, ...content }: UpdateEncounterRequest,
+  { revision, edit, answers, ...texts }: UpdateEncounterRequest,
 ): Promise<Encounter> {
+  const change = { userId: context.user.id, revision, edit };
   const encounter = await lockEncounter(context, encounterId);
-  if (context.user.role !== 'clinician' && ('assessment' in content || 'plan' in content)) {
+  if (context.user.role !== 'clinician' && ('assessment' in texts || 'plan' in texts)) {
     throw new ForbiddenError('forbidden', `role=${context.user.role} may not write assessment or plan`);
   }
-  assertEditable(context, encounter, revision);
-  const status = encounter.status === 'submitted' ? 'in_review' : encounter.status;
-  return saveChanges(context, encounter, 'encounter.update', { ...content, status });
+  if (isDuplicateChange(encounter, change)) return getEncounter(context, encounterId);
+  assertEditable(context, encounter, change);
+  if (answers) assertDraftAnswers(encounter.fields, answers);
+
+  return saveColumns(context, encounter, 'encounter.update', {
+    ...buildChangeColumns(encounter, change),
+    ...(encounter.status === 'submitted' && buildReviewColumns(context)),
+    ...texts,
+    answers: JSON.stringify(answers ?? encounter.answers),
+  });
 }
 
 export async function submitEncounter(
   context: RequestContext,
   encounterId: string,
-  { revision, ...content }: SubmitEncounterRequest,
+  request: SubmitEncounterRequest,
 ): Promise<Encounter> {
+  const change = { userId: context.user.id, revision: request.revision, edit: request.edit };
+  const submitRequestHash = getRequestHash(context, request);
   const encounter = await lockEncounter(context, encounterId);
-  if (encounter.status !== 'draft' && isRetry(encounter, revision, content)) {
-    return getEncounter(context, encounterId);
-  }
-  assertEditable(context, encounter, revision);
-  return saveChanges(context, encounter, 'encounter.submit', { ...content, status: 'submitted' });
+  const isRetry =
+    encounter.submitRequestHash?.equals(submitRequestHash) || isDuplicateChange(encounter, change);
+  if (isRetry && encounter.status !== 'draft') return getEncounter(context, encounterId);
+  assertEditable(context, encounter, change);
+  const answers = await finalizeAnswers(context, encounter, request.answers ?? encounter.answers);
+
+  const submittedAt = resolveDeviceTime(context.clock, request.submittedAt, request.sentAt);
+  return saveColumns(context, encounter, 'encounter.submit', {
+    ...buildChangeColumns(encounter, change),
+    status: 'submitted',
+    answers: JSON.stringify(answers),
+    submittedBy: context.user.id,
+    submittedAt: submittedAt < new Date(encounter.createdAt) ? encounter.createdAt : submittedAt,
+    submitRequestHash,
+  });
+}
+
+/** The first reviewer stays, so that a second clinician sees who has the encounter. */
+export async function reviewEncounter(context: RequestContext, encounterId: string): Promise<Encounter> {
+  const encounter = await lockEncounter(context, encounterId);
+  if (encounter.status !== 'submitted') return getEncounter(context, encounterId);
+  return saveColumns(context, encounter, 'encounter.review', buildReviewColumns(context));
 }
 
 export async function signEncounter(
   context: RequestContext,
   encounterId: string,
-  { revision, ...content }: SignEncounterRequest,
+  { revision, edit, ...content }: SignEncounterRequest,
 ): Promise<Encounter> {
-  const { id: signedBy, name, credential } = context.user;
+  const change = { userId: context.user.id, revision, edit };
   const encounter = await lockEncounter(context, encounterId);
-  if (isRetry(encounter, revision, { ...content, signedBy })) return getEncounter(context, encounterId);
-  assertEditable(context, encounter, revision);
-  return saveChanges(context, encounter, 'encounter.sign', {
+  const isRetry = encounter.signedBy === context.user.id && hasSameContent(encounter, content);
+  if (isRetry) return getEncounter(context, encounterId);
+  assertEditable(context, encounter, change);
+  const answers = await finalizeAnswers(context, encounter, content.answers ?? encounter.answers);
+
+  await announceSignature(context, encounter, 'encounter_signed');
+  return saveColumns(context, encounter, 'encounter.sign', {
+    ...buildChangeColumns(encounter, change),
+    ...buildSignatureColumns(context),
     ...content,
     status: 'signed',
-    signedBy,
-    signedByName: credential ? `${name}, ${credential}` : name,
-    signedAt: context.clock.now(),
+    answers: JSON.stringify(answers),
+    reviewerId: null,
   });
 }

@@ -1,13 +1,32 @@
+import { removeHiddenAnswers, type VitalFlag } from '@tendline/clinical-rules';
 import { sql, type SqlBool } from 'kysely';
 import type { QueryContext, RequestContext } from '../context';
 import { NotFoundError } from '../errors';
 import { isPatientAccessible } from '../patients/access';
 import { patientSummaryJson } from '../patients/queries';
 import { selectVitalReadings } from '../vitals/queries';
+import { getReadingIds } from './answers';
 import type { Encounter } from './schemas';
 
-/** A draft is private to its author, unless it documents a call. */
-export function selectVisibleEncounters(context: QueryContext) {
+const nextVersionId = sql<
+  string | null
+>`(select id from encounters as next_version where next_version.previous_version_id = encounters.id)`;
+
+// Only unsigned encounters are triaged by it, so a chart's history costs no lookups. vital_flag is ordered by severity.
+const worstFlag = sql<VitalFlag | null>`case when encounters.signed_at is null then greatest(
+  (select max(flag) from vital_readings where encounter_id = encounters.id),
+  (
+    select max((select flag from vital_readings where id = (reading_id #>> '{}')::uuid and patient_id = encounters.patient_id))
+    from jsonb_array_elements(jsonb_path_query_array(encounters.answers, '$.*.readingId')) as reading_id
+  )
+) end`;
+
+function selectUserName<Name extends string | null>(idColumn: string) {
+  return sql<Name>`(select name from users where id = ${sql.ref(idColumn)})`;
+}
+
+/** A draft is private to its author, unless it documents a call. Includes discarded and superseded rows. */
+function selectAccessibleEncounters(context: QueryContext) {
   return context.db
     .selectFrom('encounters')
     .innerJoin('patients', 'patients.id', 'encounters.patientId')
@@ -18,34 +37,92 @@ export function selectVisibleEncounters(context: QueryContext) {
     );
 }
 
-export function selectEncounterSummaries(context: QueryContext) {
-  return selectVisibleEncounters(context)
-    .select(['encounters.id', 'patientId', 'encounters.status', 'callRequestId', 'createdBy', 'createdAt'])
-    .select(['signedBy', 'signedByName', 'signedAt', 'assessment', 'formTemplates.name as templateName'])
+function selectSummaryColumns(context: QueryContext) {
+  return selectAccessibleEncounters(context)
+    .where('discardedAt', 'is', null)
+    .select(['encounters.id', 'patientId', 'encounters.status', 'encounters.version', 'callRequestId'])
+    .select(['templateId', 'formTemplates.name as templateName', 'assessment'])
+    .select(['createdBy', 'encounters.createdAt', 'encounters.updatedAt', 'submittedAt'])
+    .select(['signedBy', 'signedByName', 'signedAt'])
     .select([
       patientSummaryJson.as('patient'),
       sql<string | null>`(select reason from call_requests where id = encounters.call_request_id)`.as(
         'reason',
       ),
-      sql<string>`(select name from users where id = encounters.created_by)`.as('createdByName'),
+      selectUserName<string>('encounters.createdBy').as('createdByName'),
+      selectUserName('encounters.submittedBy').as('submittedByName'),
+      selectUserName('encounters.reviewerId').as('reviewerName'),
+      worstFlag.as('worstFlag'),
     ]);
+}
+
+/** The newest version of each encounter that the user may see. */
+export function selectEncounterSummaries(context: QueryContext) {
+  return selectSummaryColumns(context).where(nextVersionId, 'is', null);
+}
+
+function selectEncounterRows(context: RequestContext) {
+  return selectSummaryColumns(context)
+    .select(['formTemplates.version as templateVersion', 'fields', 'answers', 'plan', 'encounters.revision'])
+    .select(['firstVersionId', 'previousVersionId', 'amendmentReason', 'editId as lastEditId'])
+    .select(nextVersionId.as('nextVersionId'));
+}
+
+type EncounterRow = Awaited<ReturnType<ReturnType<typeof selectEncounterRows>['executeTakeFirstOrThrow']>>;
+
+async function loadWithReadings(context: RequestContext, row: EncounterRow): Promise<Encounter> {
+  const { firstVersionId, fields, ...encounter } = row;
+  const readingIds = getReadingIds(removeHiddenAnswers(fields, encounter.answers));
+  const readings = await selectVitalReadings(context)
+    .where(sql<SqlBool>`(encounter_id = ${firstVersionId} or id = any(${readingIds}))`)
+    .orderBy('takenAt', 'desc')
+    .orderBy('id', 'desc')
+    .execute();
+  // A draft's answers are unchecked, and may name another patient's reading.
+  return { ...encounter, vitals: readings.filter(({ patientId }) => patientId === encounter.patientId) };
 }
 
 /** Checks access but writes no audit event. */
 export async function loadEncounter(context: RequestContext, encounterId: string): Promise<Encounter> {
-  const encounter = await selectEncounterSummaries(context)
-    .select([
-      'templateId',
-      'formTemplates.version as templateVersion',
-      'answers',
-      'plan',
-      'encounters.revision',
-    ])
+  const row = await selectEncounterRows(context)
     .where('encounters.id', '=', encounterId)
     .executeTakeFirstOrThrow(() => new NotFoundError('encounter', encounterId));
-  const vitals = await selectVitalReadings(context)
-    .where('encounterId', '=', encounterId)
-    .orderBy('takenAt', 'desc')
-    .execute();
-  return { ...encounter, vitals };
+  return loadWithReadings(context, row);
 }
+
+/** Returns every version of the encounter, oldest first. Checks access but writes no audit event. */
+export async function loadEncounterVersions(
+  context: RequestContext,
+  encounterId: string,
+): Promise<[Encounter, ...Encounter[]]> {
+  const [firstRow, ...laterRows] = await selectEncounterRows(context)
+    .where(
+      'firstVersionId',
+      '=',
+      sql<string>`(select first_version_id from encounters where id = ${encounterId})`,
+    )
+    .orderBy('encounters.version')
+    .execute();
+  if (!firstRow) throw new NotFoundError('encounter', encounterId);
+
+  const versions: [Encounter, ...Encounter[]] = [await loadWithReadings(context, firstRow)];
+  for (const row of laterRows) versions.push(await loadWithReadings(context, row));
+  return versions;
+}
+
+/** Checks access, and holds back other writers until the transaction ends. */
+export function lockEncounter(
+  context: RequestContext,
+  encounterId: string,
+  { includeDiscarded = false } = {},
+) {
+  return selectAccessibleEncounters(context)
+    .selectAll('encounters')
+    .select(['facilityId', 'fields'])
+    .where('encounters.id', '=', encounterId)
+    .$if(!includeDiscarded, (query) => query.where('discardedAt', 'is', null))
+    .forNoKeyUpdate('encounters')
+    .executeTakeFirstOrThrow(() => new NotFoundError('encounter', encounterId));
+}
+
+export type LockedEncounter = Awaited<ReturnType<typeof lockEncounter>>;

@@ -1,11 +1,16 @@
-import { ALL_ROLES, defineRoute } from '../http/route';
+import { ALL_ROLES, defineFileRoute, defineRoute } from '../http/route';
 import { createPageSchema, idParamsSchema } from '../http/schemas';
-import { signEncounter, submitEncounter, updateEncounter } from './editing';
+import { amendEncounter, listEncounterVersions } from './amendment';
+import { discardEncounter } from './discard';
+import { reviewEncounter, signEncounter, submitEncounter, updateEncounter } from './editing';
+import { exportEncounter } from './export';
 import {
+  amendEncounterSchema,
   createEncounterSchema,
   encounterQuerySchema,
   encounterSchema,
   encounterSummarySchema,
+  encounterVersionsSchema,
   signEncounterSchema,
   submitEncounterSchema,
   updateEncounterSchema,
@@ -15,7 +20,7 @@ import { createEncounter, getEncounter, listEncounters } from './service';
 export const encounterRoutes = [
   defineRoute({
     operationId: 'listEncounters',
-    summary: "List a patient's encounters, or those that await the clinician's signature, newest first",
+    summary: "List a patient's encounters, the user's drafts, or those that await a signature, newest first",
     method: 'get',
     path: '/encounters',
     roles: ALL_ROLES,
@@ -76,5 +81,57 @@ export const encounterRoutes = [
     body: signEncounterSchema,
     response: encounterSchema,
     handler: (context, { params, body }) => signEncounter(context, params.id, body),
+  }),
+  defineRoute({
+    operationId: 'reviewEncounter',
+    summary: 'Start the review of a submitted encounter',
+    method: 'post',
+    path: '/encounters/{id}/review',
+    roles: ['clinician'],
+    params: idParamsSchema,
+    response: encounterSchema,
+    handler: (context, { params }) => reviewEncounter(context, params.id),
+  }),
+  defineRoute({
+    operationId: 'discardEncounter',
+    summary: "Discard the user's own draft, and release its readings",
+    method: 'post',
+    path: '/encounters/{id}/discard',
+    roles: ALL_ROLES,
+    params: idParamsSchema,
+    handler: (context, { params }) => discardEncounter(context, params.id),
+  }),
+  defineRoute({
+    operationId: 'amendEncounter',
+    summary: 'Sign a new version of a signed encounter',
+    method: 'post',
+    path: '/encounters/{id}/amend',
+    roles: ['clinician'],
+    params: idParamsSchema,
+    body: amendEncounterSchema,
+    status: 201,
+    response: encounterSchema,
+    handler: (context, { params, body }) => amendEncounter(context, params.id, body),
+  }),
+  defineRoute({
+    operationId: 'listEncounterVersions',
+    summary: 'List every version of an encounter, oldest first',
+    method: 'get',
+    path: '/encounters/{id}/versions',
+    roles: ALL_ROLES,
+    params: idParamsSchema,
+    response: encounterVersionsSchema,
+    handler: async (context, { params }) => ({ items: await listEncounterVersions(context, params.id) }),
+  }),
+  defineFileRoute({
+    operationId: 'getEncounterPdf',
+    summary: 'Get a signed encounter as a PDF',
+    method: 'get',
+    path: '/encounters/{id}/pdf',
+    roles: ALL_ROLES,
+    params: idParamsSchema,
+    mediaType: 'application/pdf',
+    fileName: 'encounter.pdf',
+    handler: (context, { params }) => exportEncounter(context, params.id),
   }),
 ];

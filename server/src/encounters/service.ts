@@ -4,11 +4,12 @@ import { insertAuditEvent } from '../audit/service';
 import type { RequestContext } from '../context';
 import { assertIsRetry, getRequestHash } from '../database/idempotency';
 import { loadPage, type Page } from '../database/pagination';
+import { resolveDeviceTime } from '../deviceTime';
 import { ValidationError } from '../errors';
 import { getAccessiblePatient } from '../patients/access';
 import { emitPatientChanged } from '../patients/events';
 import { getPublishedTemplate } from '../templates/service';
-import { assertKnownAnswers } from './answers';
+import { assertDraftAnswers } from './answers';
 import { loadEncounter, selectEncounterSummaries } from './queries';
 import type { CreateEncounterRequest, Encounter, EncounterQuery, EncounterSummary } from './schemas';
 
@@ -20,18 +21,20 @@ export async function createEncounter(
   const { id = randomUUID(), answers = {} } = request;
   const patient = await getAccessiblePatient(context, request.patientId);
   const template = await getPublishedTemplate(context, request.templateId);
-  assertKnownAnswers(template.fields, answers);
+  assertDraftAnswers(template.fields, answers);
   const requestHash = getRequestHash(context, request);
 
   const insertedRow = await context.db
     .insertInto('encounters')
     .values({
       id,
+      firstVersionId: id,
       patientId: patient.id,
       templateId: template.id,
       answers: JSON.stringify(answers),
       createdBy: user.id,
-      createdAt: context.clock.now(),
+      createdAt: resolveDeviceTime(context.clock, request.createdAt, request.sentAt),
+      updatedAt: context.clock.now(),
       clinicianId: user.role === 'clinician' ? user.id : null,
       requestHash,
     })
@@ -65,16 +68,20 @@ function isAwaitingSignature({ user }: RequestContext) {
   )`;
 }
 
+function isOwnDraft({ user }: RequestContext) {
+  return sql<SqlBool>`encounters.status = 'draft' and ${user.id} in (created_by, updated_by)`;
+}
+
 export async function listEncounters(
   context: RequestContext,
   query: EncounterQuery,
 ): Promise<Page<EncounterSummary>> {
-  let encounters = selectEncounterSummaries(context);
-  if (query.awaitingSignature === 'true') {
-    encounters = encounters.where(isAwaitingSignature(context));
-  } else if (!query.patientId) {
-    throw new ValidationError({ patientId: 'Required unless awaitingSignature=true' });
+  if (!query.patientId && query.awaitingSignature !== 'true' && query.ownDrafts !== 'true') {
+    throw new ValidationError({ patientId: 'Required unless awaitingSignature=true or ownDrafts=true' });
   }
+  let encounters = selectEncounterSummaries(context);
+  if (query.awaitingSignature === 'true') encounters = encounters.where(isAwaitingSignature(context));
+  if (query.ownDrafts === 'true') encounters = encounters.where(isOwnDraft(context));
   if (query.patientId) {
     const patient = await getAccessiblePatient(context, query.patientId);
     await insertAuditEvent(context, { action: 'encounter.list', entityId: patient.id });

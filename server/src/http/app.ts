@@ -51,6 +51,7 @@ function createRouteHandler(server: ServerContext, route: Route): RequestHandler
     const result = await route.execute(server, request);
     response.set('Cache-Control', 'no-store');
     if (route.response) response.status(route.status ?? 200).json(result);
+    else if (route.mediaType) response.attachment(route.fileName).type(route.mediaType).send(result);
     else response.status(204).end();
   };
 }

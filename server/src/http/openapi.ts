@@ -7,11 +7,15 @@ function describeJson(description: string, schema: z.ZodType) {
   return { description, content: { 'application/json': { schema } } };
 }
 
+function describeSuccess({ response, mediaType, status }: Route): RouteConfig['responses'] {
+  if (response) return { [status ?? 200]: describeJson('Success', response) };
+  if (!mediaType) return { 204: { description: 'Success' } };
+  const schema = { type: 'string', format: 'binary' } as const;
+  return { 200: { description: 'Success', content: { [mediaType]: { schema } } } };
+}
+
 function describeRoute(route: Route): RouteConfig {
-  const { operationId, summary, method, path, params, query, body, response, roles } = route;
-  const successResponses: RouteConfig['responses'] = response
-    ? { [route.status ?? 200]: describeJson('Success', response) }
-    : { 204: { description: 'Success' } };
+  const { operationId, summary, method, path, params, query, body, roles } = route;
   return {
     operationId,
     summary,
@@ -20,7 +24,7 @@ function describeRoute(route: Route): RouteConfig {
     description: roles && `Roles: ${roles.join(', ')}.`,
     security: roles ? [{ bearerToken: [] }] : [],
     request: { params, query, body: body && { ...describeJson('Request', body), required: true } },
-    responses: { ...successResponses, default: describeJson('Error', errorSchema) },
+    responses: { ...describeSuccess(route), default: describeJson('Error', errorSchema) },
   };
 }
 

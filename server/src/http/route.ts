@@ -20,8 +20,10 @@ interface RouteContract<Params = z.ZodObject, Query = z.ZodObject, Body = z.ZodT
   params?: Params;
   query?: Query;
   body?: Body;
-  /** Without a schema the route answers 204. */
+  /** Without a schema or a media type the route answers 204. */
   response?: Response;
+  /** Of a response that is a file. */
+  mediaType?: string;
   status?: 201;
 }
 
@@ -41,6 +43,17 @@ interface RouteDefinition<Context, Params, Query, Body, Response> extends RouteC
   handler: (context: Context, input: RouteInput<Params, Query, Body>) => Promise<z.output<NoInfer<Response>>>;
 }
 
+interface FileRouteDefinition<Params> extends Omit<
+  RouteContract<Params>,
+  'query' | 'body' | 'response' | 'status'
+> {
+  mediaType: string;
+  /** Sent in a header, so it is the same for every record. */
+  fileName: string;
+  /** Returns the function that creates the file. That runs after the commit, and holds no database connection. */
+  handler: (context: RequestContext, input: { params: z.output<Params> }) => Promise<() => Promise<Buffer>>;
+}
+
 interface AccessRules {
   roles: readonly UserRole[];
   /** A suspended organization is refused every method but GET, unless this is set. */
@@ -48,6 +61,7 @@ interface AccessRules {
 }
 
 export interface Route extends RouteContract, Partial<AccessRules> {
+  fileName?: string;
   execute(server: ServerContext, request: Request): Promise<unknown>;
 }
 
@@ -92,6 +106,22 @@ export function defineRoute<
         assertAccess(context, definition);
         return definition.handler(context, parseRequest(definition, request));
       }),
+  };
+}
+
+/** Declares a route that answers a signed-in user with a file. */
+export function defineFileRoute<Params extends z.ZodObject>(
+  definition: FileRouteDefinition<Params> & AccessRules,
+): Route {
+  return {
+    ...definition,
+    async execute(server, request) {
+      const createFile = await runInSession(server, getBearerToken(request), (context) => {
+        assertAccess(context, definition);
+        return definition.handler(context, parseRequest(definition, request));
+      });
+      return createFile();
+    },
   };
 }
 

@@ -16,6 +16,12 @@ export const inputTimestampSchema = z.iso
   .transform((text) => new Date(text))
   .refine((date) => date.getTime() >= 0 && date.getUTCFullYear() <= 9999, 'Must be from 1970 to 9999');
 
+export const sentAtSchema = inputTimestampSchema
+  .optional()
+  .describe(
+    "The device's clock when it sent this attempt. Corrects the request's other times if that is wrong",
+  );
+
 /** Trimmed text that must not be empty. */
 export function createTextSchema(maxLength: number) {
   return z.string().trim().min(1).max(maxLength);

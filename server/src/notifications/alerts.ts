@@ -13,9 +13,12 @@ export interface CallAudience {
   ringableCaregiverIds: string[];
 }
 
+export type EncounterNotificationType = Extract<NotificationType, `encounter_${string}`>;
+type CallNotificationType = Exclude<NotificationType, EncounterNotificationType>;
+
 export interface NewNotification {
   userId: string;
-  type: NotificationType;
+  type: CallNotificationType;
   callRequestId: string;
 }
 
@@ -37,7 +40,7 @@ function getRingingIds(call: RoutedCall | null, audience: CallAudience): string[
 
 export function getNotifications(change: CallChange, audience: CallAudience): NewNotification[] {
   const { after: call, events } = change;
-  const typesByUserId = new Map<string, NotificationType>();
+  const typesByUserId = new Map<string, CallNotificationType>();
 
   for (const { type, userId } of events) {
     const wasUnanswered =

@@ -1,18 +1,26 @@
 import { INPUT_LIMITS } from '@tendline/clinical-rules';
 import { z } from 'zod';
 import { urgencySchema } from '../calls/schemas';
-import { createPageSchema, idSchema, timestampSchema } from '../http/schemas';
+import { createNullableSchema, createPageSchema, idSchema, timestampSchema } from '../http/schemas';
 
 const notificationSchema = z
   .object({
     id: idSchema,
     type: z
-      .enum(['request_missed', 'request_escalated', 'offer_missed', 'site_call_missed'])
+      .enum([
+        'request_missed',
+        'request_escalated',
+        'offer_missed',
+        'site_call_missed',
+        'encounter_signed',
+        'encounter_amended',
+      ])
       .meta({ id: 'NotificationType' }),
-    callRequestId: idSchema,
+    callRequestId: idSchema.nullable().describe('Null when the notification is about an encounter'),
+    encounterId: idSchema.nullable().describe('Null when the notification is about a call'),
     facilityName: z.string(),
     patientName: z.string().nullable().describe("Null when there is none, or outside the viewer's scope"),
-    urgency: urgencySchema,
+    urgency: createNullableSchema(urgencySchema),
     createdAt: timestampSchema,
     readAt: timestampSchema.nullable(),
   })

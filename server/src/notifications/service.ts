@@ -12,14 +12,21 @@ export async function listNotifications(
     .selectFrom('notifications')
     .where('notifications.userId', '=', context.user.id);
   const items = ownNotifications
-    .innerJoin('callRequests', 'callRequests.id', 'notifications.callRequestId')
-    .innerJoin('facilities', 'facilities.id', 'callRequests.facilityId')
+    .leftJoin('callRequests', 'callRequests.id', 'notifications.callRequestId')
+    .leftJoin('encounters', 'encounters.id', 'notifications.encounterId')
     .leftJoin('patients', (join) =>
-      join.onRef('patients.id', '=', 'callRequests.patientId').on(isPatientAccessible(context)),
+      join.on('patients.id', '=', sql<string>`coalesce(call_requests.patient_id, encounters.patient_id)`),
     )
-    .select(['notifications.id', 'notifications.type', 'notifications.createdAt', 'readAt', 'callRequestId'])
-    .select(['urgency', 'facilities.name as facilityName'])
-    .select(sql<string | null>`patients.given_name || ' ' || patients.family_name`.as('patientName'));
+    .innerJoin('facilities', (join) =>
+      join.on('facilities.id', '=', sql<string>`coalesce(call_requests.facility_id, patients.facility_id)`),
+    )
+    .select(['notifications.id', 'notifications.type', 'notifications.createdAt', 'readAt'])
+    .select(['notifications.callRequestId', 'encounterId', 'urgency', 'facilities.name as facilityName'])
+    .select(
+      sql<string | null>`
+        case when ${isPatientAccessible(context)} then patients.given_name || ' ' || patients.family_name end
+      `.as('patientName'),
+    );
 
   const page = await loadPage(
     items,

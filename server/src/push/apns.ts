@@ -10,7 +10,7 @@ import { text } from 'node:stream/consumers';
 import { SignJWT } from 'jose';
 import { z } from 'zod';
 import type { BaseContext } from '../context';
-import { RINGTONE_FILE_NAME, type PushMessage } from './messages';
+import { getCollapseId, RINGTONE_FILE_NAME, type PushMessage } from './messages';
 import { PUSH_TIMEOUT_MS, type PushProvider, type PushResult } from './provider';
 import { createTokenCache } from './providerToken';
 
@@ -100,7 +100,7 @@ export function createApnsProvider(
         'apns-push-type': 'alert',
         'apns-priority': '10',
         'apns-expiration': String(Math.ceil(message.expiresAtMs / 1000)),
-        'apns-collapse-id': message.data.callRequestId,
+        'apns-collapse-id': getCollapseId(message),
       };
       const { status, body } = await post(headers, buildPayload(message));
       if (status === 200) return { status: 'sent' };

@@ -1,7 +1,7 @@
 import type { BackgroundTasks } from '../backgroundTasks';
 import type { ServerContext } from '../context';
 import type { PushDelivery } from '../notifications/alerts';
-import type { PushMessage } from './messages';
+import { getCollapseId, type PushMessage } from './messages';
 import type { PushProvider, PushResult } from './provider';
 import { deletePushToken, loadDevices, type Device } from './tokens';
 
@@ -32,7 +32,7 @@ export async function sendWithRetries(
 }
 
 /**
- * Sends the pushes that routing requests. It runs after the commit, and routing never waits for it.
+ * Sends the requested pushes. It runs after the commit, and no request waits for it.
  * Returns the function that closes the providers' connections.
  */
 export function startPushDispatcher(server: ServerContext, tasks: BackgroundTasks): () => void {
@@ -43,7 +43,7 @@ export function startPushDispatcher(server: ServerContext, tasks: BackgroundTask
   async function deliver(orgId: string, { platform, token }: Device, message: PushMessage): Promise<void> {
     const provider = pushProviders[platform];
     if (!provider) return;
-    const key = `${message.data.callRequestId}:${token}`;
+    const key = `${getCollapseId(message)}:${token}`;
     const isLatest = () => latestMessages.get(key) === message;
     const waitForRetry = async (delayMs: number) =>
       clock.now().getTime() + delayMs < message.expiresAtMs &&

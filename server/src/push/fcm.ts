@@ -2,7 +2,7 @@ import type { KeyObject } from 'node:crypto';
 import { SignJWT } from 'jose';
 import { z } from 'zod';
 import type { Clock } from '../clock';
-import { RINGTONE_FILE_NAME, type PushMessage } from './messages';
+import { getCollapseId, RINGTONE_FILE_NAME, type PushMessage } from './messages';
 import { PUSH_TIMEOUT_MS, type PushProvider, type PushResult } from './provider';
 import { createTokenCache } from './providerToken';
 
@@ -62,7 +62,7 @@ function buildMessage(deviceToken: string, message: PushMessage, now: Date) {
       title: message.title,
       message: message.body,
       body: JSON.stringify(message.data),
-      tag: message.data.callRequestId,
+      tag: getCollapseId(message),
       channelId: message.isCall ? 'calls' : 'updates',
       sound: message.isCall ? RINGTONE_FILE_NAME : undefined,
       categoryId: message.category,

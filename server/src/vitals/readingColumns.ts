@@ -8,6 +8,7 @@ import {
   type VitalEntryError,
 } from '@tendline/clinical-rules';
 import type { RequestContext } from '../context';
+import { resolveDeviceTime } from '../deviceTime';
 import { ValidationError, type FieldErrors } from '../errors';
 import type { CreateVitalRequest } from './schemas';
 
@@ -41,9 +42,7 @@ export function buildReadingColumns(context: RequestContext, request: CreateVita
   assertValidEntry(entry, oxygenFlowLpm);
   const measurement = convertToMeasurement(entry);
 
-  // A device's clock may run ahead. A future time would outrank newer readings as the latest one.
-  const now = context.clock.now();
-  const takenAt = request.takenAt && request.takenAt < now ? request.takenAt : now;
+  const takenAt = resolveDeviceTime(context.clock, request.takenAt, request.sentAt);
   return {
     id: request.id ?? randomUUID(),
     patientId: request.patientId,

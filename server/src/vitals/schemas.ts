@@ -1,9 +1,16 @@
 import { INPUT_LIMITS, VITAL_FLAGS, VITAL_TYPES, VITAL_UNITS } from '@tendline/clinical-rules';
 import { z } from 'zod';
-import { idSchema, inputTimestampSchema, pageQuerySchema, timestampSchema } from '../http/schemas';
+import {
+  idSchema,
+  inputTimestampSchema,
+  pageQuerySchema,
+  sentAtSchema,
+  timestampSchema,
+} from '../http/schemas';
 
 const vitalTypeSchema = z.enum(VITAL_TYPES).meta({ id: 'VitalType' });
 const vitalUnitSchema = z.enum(VITAL_UNITS).meta({ id: 'VitalUnit' });
+export const vitalFlagSchema = z.enum(VITAL_FLAGS).meta({ id: 'VitalFlag' });
 const vitalMethodSchema = z.enum(['device', 'manual']);
 
 export const vitalReadingSchema = z
@@ -22,7 +29,7 @@ export const vitalReadingSchema = z
     takenBy: idSchema,
     takenByName: z.string(),
     takenAt: timestampSchema,
-    flag: z.enum(VITAL_FLAGS).meta({ id: 'VitalFlag' }),
+    flag: vitalFlagSchema,
   })
   .meta({ id: 'VitalReading' });
 
@@ -37,6 +44,7 @@ export const createVitalSchema = z
     oxygenFlowLpm: z.number().min(0).max(INPUT_LIMITS.maxOxygenFlowLpm).nullish(),
     method: vitalMethodSchema.optional(),
     takenAt: inputTimestampSchema.optional(),
+    sentAt: sentAtSchema,
   })
   .meta({ id: 'CreateVitalRequest' });
 

@@ -19,7 +19,7 @@ export async function createVital(
 
   const insertedRow = await context.db
     .insertInto('vitalReadings')
-    .values({ ...reading, encounterId: selectOpenEncounterId(context, patient.id), requestHash })
+    .values({ ...reading, encounterId: selectOpenEncounterId(context, reading), requestHash })
     .onConflict((conflict) => conflict.doNothing())
     .returning('encounterId')
     .executeTakeFirst();

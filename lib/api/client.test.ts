@@ -53,3 +53,30 @@ test("does not take a Wi-Fi sign-in page's 200 for success", async () => {
 
   await expect(api.post('/auth/logout')).rejects.toMatchObject({ code: 'network_error' });
 });
+
+describe('getPdf', () => {
+  const request = { path: { id: 'encounter-1' } };
+
+  test('returns the bytes unchanged', async () => {
+    const bytes = [0x25, 0x50, 0x44, 0x46, 0xff, 0x00, 0x80];
+    const api = await createClientFor((_request, response) => response.type('pdf').send(Buffer.from(bytes)));
+
+    expect([...(await api.getPdf('/encounters/{id}/pdf', request))]).toEqual(bytes);
+  });
+
+  test("rejects with the server's code", async () => {
+    const api = await createClientFor((_request, response) =>
+      response.status(404).json({ code: 'not_found' }),
+    );
+
+    await expect(api.getPdf('/encounters/{id}/pdf', request)).rejects.toMatchObject({ code: 'not_found' });
+  });
+
+  test('does not take a Wi-Fi sign-in page for a PDF', async () => {
+    const api = await createClientFor((_request, response) => response.send('<html>Guest Wi-Fi</html>'));
+
+    await expect(api.getPdf('/encounters/{id}/pdf', request)).rejects.toMatchObject({
+      code: 'network_error',
+    });
+  });
+});

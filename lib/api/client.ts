@@ -1,7 +1,7 @@
-import axios from 'axios';
+import axios, { type AxiosRequestConfig, type AxiosResponseHeaders } from 'axios';
 
 import { ApiError, convertToApiError } from './ApiError';
-import type { ApiPath, ApiRequest, ApiResponse, HttpMethod } from './operations';
+import type { ApiPath, ApiRequest, ApiResponse, HttpMethod, PdfPath } from './operations';
 
 const REQUEST_TIMEOUT_MS = 12_000;
 
@@ -19,12 +19,25 @@ type ApiMethod<Method extends HttpMethod> = <Path extends ApiPath<Method>>(
 ) => Promise<ApiResponse<Method, Path>>;
 
 /** Typed by the server's OpenAPI file: `api.get('/patients/{id}', { path: { id } })`. Rejects with `ApiError`. */
-export type ApiClient = { [Method in HttpMethod]: ApiMethod<Method> };
+export type ApiClient = { [Method in HttpMethod]: ApiMethod<Method> } & {
+  getPdf: <Path extends PdfPath>(
+    path: Path,
+    request: ApiRequest<'get', Path> & RequestParts,
+  ) => Promise<Uint8Array>;
+};
 
 interface ApiClientOptions {
   baseUrl: string;
   token?: string;
   onError?: (error: ApiError) => void;
+}
+
+/** A PDF becomes bytes and the API's JSON error an object. Any other body did not come from the API. */
+function parsePdfResponse(body: ArrayBuffer, headers: AxiosResponseHeaders): unknown {
+  const contentType = String(headers.get('content-type'));
+  if (contentType.startsWith('application/pdf')) return new Uint8Array(body);
+  if (contentType.startsWith('application/json')) return JSON.parse(new TextDecoder().decode(body));
+  throw new ApiError('network_error', null);
 }
 
 export function createApiClient({ baseUrl, token, onError }: ApiClientOptions): ApiClient {
@@ -37,13 +50,13 @@ export function createApiClient({ baseUrl, token, onError }: ApiClientOptions): 
     transitional: { silentJSONParsing: false },
   });
 
-  function createMethod(method: HttpMethod) {
+  function createMethod(method: HttpMethod, config?: AxiosRequestConfig) {
     return async <Response>(pathTemplate: string, { path = {}, query, body }: RequestParts = {}) => {
       const url = pathTemplate.replace(/\{(\w+)\}/g, (_, name: string) =>
         encodeURIComponent(path[name] ?? ''),
       );
       try {
-        const response = await http.request<Response>({ method, url, params: query, data: body });
+        const response = await http.request<Response>({ ...config, method, url, params: query, data: body });
         return response.data;
       } catch (cause) {
         const error = convertToApiError(cause);
@@ -59,5 +72,6 @@ export function createApiClient({ baseUrl, token, onError }: ApiClientOptions): 
     put: createMethod('put'),
     patch: createMethod('patch'),
     delete: createMethod('delete'),
+    getPdf: createMethod('get', { responseType: 'arraybuffer', transformResponse: parsePdfResponse }),
   };
 }

@@ -27,3 +27,12 @@ export type ApiResponse<Method extends HttpMethod, Path extends keyof paths> =
 
 export type ApiRequest<Method extends HttpMethod, Path extends keyof paths> = ApiParameters<Method, Path> &
   (undefined extends ApiBody<Method, Path> ? { body?: never } : { body: ApiBody<Method, Path> });
+
+/** The paths whose GET operation answers with a PDF. */
+export type PdfPath = {
+  [Path in ApiPath<'get'>]: Operation<'get', Path> extends {
+    responses: { 200: { content: { 'application/pdf': unknown } } };
+  }
+    ? Path
+    : never;
+}[ApiPath<'get'>];

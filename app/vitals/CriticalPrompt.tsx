@@ -5,38 +5,46 @@ import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { PatientAlerts } from '@/components/PatientAlerts';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
-import type { Patient } from '@/lib/api/types';
+import type { PatientSummary } from '@/lib/api/types';
 import { formatTime } from '@/lib/format/time';
 import { playHaptic } from '@/lib/haptics';
 import { translate } from '@/lib/i18n';
 import { formatFullName } from '@/lib/patients/formatPatient';
 import { formatLabelledVital } from '@/lib/vitals/formatVital';
+import { isOnDeviceOnly } from '@/lib/vitals/localReadings';
 
 import type { Escalation } from './useEscalation';
 import type { PromptedReading } from './useVitalsCapture';
 
 interface CriticalPromptProps {
-  patient: Patient;
+  patient: PatientSummary;
   reading: PromptedReading;
   escalation: Escalation;
   onClose: () => void;
 }
 
+function getSaveState({ reading: { uploadStatus }, isSaved }: PromptedReading) {
+  if (!isSaved) return 'notSaved';
+  if (!uploadStatus) return 'saved';
+  return uploadStatus === 'uploading' ? 'uploading' : 'savedOnDevice';
+}
+
 export function CriticalPrompt({
   patient,
-  reading: { measurement, savedAt },
+  reading: promptedReading,
   escalation,
   onClose,
 }: CriticalPromptProps) {
   const { unitSystem } = useCurrentUser();
-  const name = formatFullName(patient);
+  const { reading, isSaved } = promptedReading;
   const title = translate('vitals.prompt.title', {
-    reading: formatLabelledVital(measurement, unitSystem),
-    severity: translate(`vitals.prompt.severities.${measurement.flag}`),
+    reading: formatLabelledVital(reading, unitSystem),
+    severity: translate(`vitals.prompt.severities.${reading.flag}`),
   });
-  const detail = savedAt
-    ? translate('vitals.prompt.saved', { name, time: formatTime(savedAt) })
-    : translate('vitals.prompt.notSaved', { name });
+  const detail = translate(`vitals.prompt.${getSaveState(promptedReading)}`, {
+    name: formatFullName(patient),
+    time: formatTime(reading.takenAt),
+  });
   useEffect(() => playHaptic('warning'), []);
 
   // The sheet is drawn above every screen, so it closes before the next one opens.
@@ -47,7 +55,10 @@ export function CriticalPrompt({
 
   return (
     <NoticeSheet icon="alert-triangle" tone="critical" title={title} detail={detail} onClose={onClose}>
-      {!savedAt && (
+      {isOnDeviceOnly(reading) && (
+        <Banner tone="warning" icon="cloud-off" title={translate('vitals.prompt.notOnChart')} />
+      )}
+      {!isSaved && (
         <Banner tone="critical" icon="alert-circle" title={translate('vitals.prompt.saveAgain')} />
       )}
       <PatientAlerts patient={patient} />
@@ -56,7 +67,7 @@ export function CriticalPrompt({
           variant="critical"
           icon="video"
           label={translate('vitals.requestClinician')}
-          onPress={closeBefore(() => escalation.requestClinician(measurement, true))}
+          onPress={closeBefore(() => escalation.requestClinician(reading, true))}
         />
       )}
       {escalation.status === 'requested' && (

@@ -8,22 +8,23 @@ import { ListCard } from '@/components/ListCard';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
-import type { VitalReading } from '@/lib/api/types';
 import { joinDetails } from '@/lib/format/text';
 import { formatTime } from '@/lib/format/time';
 import { translate } from '@/lib/i18n';
 import { describeOxygen } from '@/lib/vitals/describeReading';
 import { formatLabelledVital } from '@/lib/vitals/formatVital';
+import type { DisplayedReading } from '@/lib/vitals/localReadings';
 
 import { FLAG_TEXT_COLORS } from './flagColors';
 import { FlagLabel } from './FlagLabel';
+import { UploadLabel } from './UploadLabel';
 import type { Escalation } from './useEscalation';
 
 export function SavedReadings({
   readings,
   escalation,
 }: {
-  readings: VitalReading[];
+  readings: DisplayedReading[];
   escalation: Escalation;
 }) {
   if (readings.length === 0) return null;
@@ -39,7 +40,12 @@ export function SavedReadings({
   );
 }
 
-function SavedReadingRow({ reading, escalation }: { reading: VitalReading; escalation: Escalation }) {
+function describeLocation({ uploadStatus }: DisplayedReading): string | null {
+  if (uploadStatus === 'uploading') return null;
+  return translate(uploadStatus ? 'vitals.capture.locations.device' : 'vitals.capture.locations.chart');
+}
+
+function SavedReadingRow({ reading, escalation }: { reading: DisplayedReading; escalation: Escalation }) {
   const thresholds = useVitalThresholds();
   const title = formatLabelledVital(reading, useCurrentUser().unitSystem);
   const isUrgent = reading.flag === 'critical' || assessVital(reading, thresholds).requiresPrompt;
@@ -50,9 +56,16 @@ function SavedReadingRow({ reading, escalation }: { reading: VitalReading; escal
         <Text variant="item" color={FLAG_TEXT_COLORS[reading.flag]}>
           {title}
         </Text>
-        <FlagLabel reading={reading} />
+        <Row isWrapping style={styles.labels}>
+          <FlagLabel reading={reading} />
+          <UploadLabel reading={reading} />
+        </Row>
         <Text variant="caption">
-          {joinDetails(formatTime(reading.takenAt), describeOxygen(reading.oxygenFlowLpm))}
+          {joinDetails(
+            formatTime(reading.takenAt),
+            describeOxygen(reading.oxygenFlowLpm),
+            describeLocation(reading),
+          )}
         </Text>
       </View>
       {reading.flag !== 'normal' && escalation.status === 'available' && (
@@ -71,4 +84,5 @@ function SavedReadingRow({ reading, escalation }: { reading: VitalReading; escal
 const styles = StyleSheet.create({
   row: { minHeight: 64, paddingHorizontal: 14, paddingVertical: 12 },
   text: { flexGrow: 1, flexBasis: 140, gap: 1 },
+  labels: { rowGap: 0 },
 });

@@ -13,7 +13,7 @@ import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useNow } from '@/hooks/useNow';
 import type { VitalReading } from '@/lib/api/types';
 import { translate } from '@/lib/i18n';
-import { mergeReadings } from '@/lib/vitals/readingLists';
+import { coversRange, mergeReadings } from '@/lib/vitals/readingLists';
 import { getRangeStartMs, TREND_RANGES, type TrendRange } from '@/lib/vitals/trendRange';
 
 import { EmptyTrend } from './EmptyTrend';
@@ -26,7 +26,7 @@ const AXIS_REFRESH_INTERVAL_MS = 5 * 60_000;
 interface TrendCardProps {
   /** The latest reading of the type to draw. */
   latest: VitalReading;
-  /** The chart's readings of every type, which are drawn while the whole range loads. */
+  /** The chart's readings of every type, newest first. They are drawn while the whole range loads, and offline. */
   recentReadings: VitalReading[];
 }
 
@@ -41,7 +41,7 @@ export function TrendCard({ latest, recentReadings }: TrendCardProps) {
   const allReadings = useMemo(
     () =>
       mergeReadings(
-        [latest, ...recentReadings, ...(historyQuery.data ?? [])].filter((other) => other.type === type),
+        [...(historyQuery.data ?? []), latest, ...recentReadings].filter((other) => other.type === type),
       ),
     [latest, recentReadings, historyQuery.data, type],
   );
@@ -77,7 +77,7 @@ export function TrendCard({ latest, recentReadings }: TrendCardProps) {
           />
         </View>
       </Row>
-      {historyQuery.isError && (
+      {historyQuery.isError && !coversRange(recentReadings, getRangeStartMs(range, endMs)) && (
         <Banner
           tone="warning"
           icon="alert-circle"

@@ -7,14 +7,14 @@ import Svg, { Circle, G, Line } from 'react-native-svg';
 import { useVitalThresholds } from '@/app/organization/queries';
 import { useColors } from '@/hooks/useColors';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
-import type { VitalReading } from '@/lib/api/types';
 import { translate } from '@/lib/i18n';
+import { isOnDeviceOnly, type DisplayedReading } from '@/lib/vitals/localReadings';
 import { findNearestPoint, layOutTrend, type TrendLayout } from '@/lib/vitals/trendLayout';
 import type { TrendRange } from '@/lib/vitals/trendRange';
 import { buildTrendSeries, findExtremes } from '@/lib/vitals/trendSeries';
 
 import { FLAG_MARKER_COLORS } from './flagColors';
-import { TrendPlot } from './TrendPlot';
+import { Marker, TrendPlot } from './TrendPlot';
 
 const INITIAL_WIDTH = 315;
 const DRAG_ACTIVATION_DISTANCE = 10;
@@ -22,7 +22,7 @@ const DRAG_ACTIVATION_DISTANCE = 10;
 interface TrendChartProps {
   type: VitalType;
   /** At least one reading, newest first. */
-  readings: VitalReading[];
+  readings: DisplayedReading[];
   range: TrendRange;
   endMs: number;
   selectedId: string;
@@ -42,7 +42,7 @@ export function TrendChart({ type, readings, range, endMs, selectedId, onSelect 
   const layout = useMemo(() => layOutTrend(series, range, endMs, width), [series, range, endMs, width]);
   const summary = useMemo(() => {
     const { lowest, highest } = findExtremes(series.flatMap(({ samples }) => samples));
-    return translate('vitals.trend.summary', {
+    const text = translate('vitals.trend.summary', {
       name: translate(`clinical.vitalNames.${type}`),
       period: translate(`vitals.trend.periods.${range}`),
       count: readings.length,
@@ -50,6 +50,8 @@ export function TrendChart({ type, readings, range, endMs, selectedId, onSelect 
       max: `${highest.value} ${unit}`,
       flaggedCount: readings.filter(({ flag }) => flag !== 'normal').length,
     });
+    const count = readings.filter(isOnDeviceOnly).length;
+    return count > 0 ? translate('vitals.trend.pendingSummary', { summary: text, count }) : text;
   }, [type, readings, series, range, unit]);
 
   const selectNearest = (touch: { x: number; y: number }) =>
@@ -87,17 +89,17 @@ function Selection({ layout: { plot, panels }, readingId }: { layout: TrendLayou
   return (
     <G>
       <Line x1={x} x2={x} y1={plot.top} y2={plot.bottom} stroke={colors.placeholder} strokeDasharray="2 4" />
-      {points.map(({ y, flag }) => (
-        <G key={y}>
+      {points.map((point) => (
+        <G key={point.y}>
           <Circle
             cx={x}
-            cy={y}
+            cy={point.y}
             r={8}
             fill={colors.surface}
-            stroke={colors[FLAG_MARKER_COLORS[flag]]}
+            stroke={colors[FLAG_MARKER_COLORS[point.flag]]}
             strokeWidth={2}
           />
-          <Circle cx={x} cy={y} r={4.5} fill={colors[FLAG_MARKER_COLORS[flag]]} />
+          <Marker point={point} radius={4.5} />
         </G>
       ))}
     </G>

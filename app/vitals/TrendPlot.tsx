@@ -38,12 +38,12 @@ export const TrendPlot = memo(function TrendPlot({
   );
 });
 
-/** Flagged points always have a marker, the worst on top. The others have one unless they would hide the line. */
+/** Flagged and unsent points always have a marker, the worst on top. The others have one unless they would hide the line. */
 function getMarkedPoints(points: TrendPoint[]): TrendPoint[] {
   const lineWidth = (points[0]?.x ?? 0) - (points.at(-1)?.x ?? 0);
   const isSparse = lineWidth >= (points.length - 1) * MIN_MARKER_SPACING;
   return points
-    .filter(({ flag }) => isSparse || flag !== 'normal')
+    .filter(({ flag, isOnDeviceOnly }) => isSparse || isOnDeviceOnly || flag !== 'normal')
     .sort((a, b) => getFlagSeverity(a.flag) - getFlagSeverity(b.flag));
 }
 
@@ -83,18 +83,28 @@ function Panel({ panel, left, right }: { panel: TrendPanel; left: number; right:
         strokeWidth={2}
         strokeLinejoin="round"
       />
-      {getMarkedPoints(points).map(({ readingId, x, y, flag }) => (
-        <Circle
-          key={readingId}
-          cx={x}
-          cy={y}
-          r={flag === 'normal' ? 3.2 : 5}
-          fill={colors[FLAG_MARKER_COLORS[flag]]}
-          stroke={colors.surface}
-          strokeWidth={1.2}
-        />
+      {getMarkedPoints(points).map((point) => (
+        <Marker key={point.readingId} point={point} />
       ))}
     </G>
+  );
+}
+
+/** Hollow for a reading that is only on this device. */
+export function Marker({
+  point: { x, y, flag, isOnDeviceOnly },
+  radius,
+}: {
+  point: TrendPoint;
+  radius?: number;
+}) {
+  const colors = useColors();
+  const color = colors[FLAG_MARKER_COLORS[flag]];
+  const r = radius ?? (flag === 'normal' ? 3.2 : 5);
+  return isOnDeviceOnly ? (
+    <Circle cx={x} cy={y} r={r - 0.5} fill={colors.surface} stroke={color} strokeWidth={1.6} />
+  ) : (
+    <Circle cx={x} cy={y} r={r} fill={color} stroke={colors.surface} strokeWidth={1.2} />
   );
 }
 

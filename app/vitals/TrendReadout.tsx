@@ -6,18 +6,19 @@ import { Text } from '@/components/Text';
 import { radii } from '@/constants/layout';
 import { createStylesHook } from '@/hooks/createStylesHook';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
-import type { VitalReading } from '@/lib/api/types';
 import { translate } from '@/lib/i18n';
 import { describeReading, describeReadingContext } from '@/lib/vitals/describeReading';
 import { formatVitalWithUnit } from '@/lib/vitals/formatVital';
+import type { DisplayedReading } from '@/lib/vitals/localReadings';
 
 import { FLAG_TEXT_COLORS } from './flagColors';
 import { FlagLabel } from './FlagLabel';
+import { UploadLabel } from './UploadLabel';
 
 interface TrendReadoutProps {
   /** Newest first. */
-  readings: VitalReading[];
-  selected: VitalReading;
+  readings: DisplayedReading[];
+  selected: DisplayedReading;
   onSelect: (readingId: string) => void;
 }
 
@@ -29,7 +30,7 @@ export function TrendReadout({ readings, selected, onSelect }: TrendReadoutProps
   const earlier = readings[selectedIndex + 1];
   const later = readings[selectedIndex - 1];
 
-  function selectReading(reading: VitalReading | undefined) {
+  function selectReading(reading: DisplayedReading | undefined) {
     if (!reading) return;
     onSelect(reading.id);
     AccessibilityInfo.announceForAccessibility(describeReading(reading, unitSystem));
@@ -50,6 +51,7 @@ export function TrendReadout({ readings, selected, onSelect }: TrendReadoutProps
             {formatVitalWithUnit(selected, unitSystem)}
           </Text>
           <FlagLabel reading={selected} />
+          <UploadLabel reading={selected} />
         </Row>
         <Text variant="caption" isCentered>
           {describeReadingContext(selected)}

@@ -6,13 +6,13 @@ import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
 import { radii } from '@/constants/layout';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
-import type { VitalReading } from '@/lib/api/types';
 import { joinDetails } from '@/lib/format/text';
 import { formatDateTime } from '@/lib/format/time';
 import { translate } from '@/lib/i18n';
 import { getMeasures } from '@/lib/vitals/bands';
-import { describeOxygen } from '@/lib/vitals/describeReading';
+import { describeOxygen, describeUploadStatus } from '@/lib/vitals/describeReading';
 import { formatVitalWithUnit } from '@/lib/vitals/formatVital';
+import type { DisplayedReading } from '@/lib/vitals/localReadings';
 import { getFieldName } from '@/lib/vitals/vitalDraft';
 
 import { FLAG_TEXT_COLORS } from './flagColors';
@@ -24,7 +24,7 @@ import { ValueStatus } from './ValueStatus';
 
 interface ValueCardProps {
   capture: VitalsCapture;
-  previousReading: VitalReading | undefined;
+  previousReading: DisplayedReading | undefined;
 }
 
 export function ValueCard({ capture, previousReading }: ValueCardProps) {
@@ -63,6 +63,7 @@ export function ValueCard({ capture, previousReading }: ValueCardProps) {
               }),
               formatDateTime(previousReading.takenAt),
               describeOxygen(previousReading.oxygenFlowLpm),
+              describeUploadStatus(previousReading),
             )
           : translate('vitals.capture.noPrevious')}
       </Text>

@@ -6,6 +6,7 @@ import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import type { ColorName } from '@/constants/colors';
 import { fontFamilies } from '@/constants/typography';
+import { useRecordActivity } from '@/context/LockContext';
 import { createStylesHook } from '@/hooks/createStylesHook';
 import { useColors } from '@/hooks/useColors';
 import { translate } from '@/lib/i18n';
@@ -32,6 +33,7 @@ export function ValueInputs({ capture, color }: { capture: VitalsCapture; color:
   const colors = useColors();
   const styles = useStyles();
   const isReadOnly = useIsReadOnly();
+  const recordActivity = useRecordActivity();
   const valueRef = useRef<TextInput>(null);
   const diastolicRef = useRef<TextInput>(null);
   const [focusedField, setFocusedField] = useState<ValueField | null>(null);
@@ -69,6 +71,7 @@ export function ValueInputs({ capture, color }: { capture: VitalsCapture; color:
           allowFontScaling={false}
           placeholderTextColor={colors.tones.neutral.border}
           cursorColor={colors.primary}
+          onChange={recordActivity}
           onChangeText={(text) => handleChangeText(field, text)}
           onFocus={() => setFocusedField(field)}
           onBlur={() => {

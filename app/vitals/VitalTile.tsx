@@ -13,12 +13,14 @@ import { formatElapsedTime } from '@/lib/format/time';
 import { translate } from '@/lib/i18n';
 import { describeReading, describeWeightChange } from '@/lib/vitals/describeReading';
 import { formatVitalValue } from '@/lib/vitals/formatVital';
+import type { DisplayedReading } from '@/lib/vitals/localReadings';
 
 import { FLAG_TEXT_COLORS } from './flagColors';
 import { FlagLabel } from './FlagLabel';
+import { UploadLabel } from './UploadLabel';
 
 interface VitalTileProps {
-  reading: VitalReading;
+  reading: DisplayedReading;
   history: VitalReading[];
   nowMs: number;
   isCompact: boolean;
@@ -69,6 +71,7 @@ export function VitalTile({ reading, history, nowMs, isCompact, isSelected, onPr
         )}
       </Row>
       {weightChange ? <Text variant="tag">{weightChange}</Text> : <FlagLabel reading={reading} />}
+      <UploadLabel reading={reading} />
     </>
   );
 

@@ -1,112 +1,118 @@
-import {
-  assessVital,
-  convertToMeasurement,
-  getDisplayUnit,
-  VITAL_TYPES,
-  type VitalType,
-} from '@tendline/clinical-rules';
+import { assessVital, getDisplayUnit, VITAL_TYPES, type VitalType } from '@tendline/clinical-rules';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { useVitalThresholds } from '@/app/organization/queries';
 import { useServices } from '@/context/ServicesContext';
+import { useSession } from '@/context/SessionContext';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
-import type { VitalReading } from '@/lib/api/types';
+import type { PatientSummary, VitalReading } from '@/lib/api/types';
 import { playHaptic } from '@/lib/haptics';
-import type { FlaggedMeasurement } from '@/lib/vitals/describeReading';
-import { mergeReadings } from '@/lib/vitals/readingLists';
+import { formatFullName } from '@/lib/patients/formatPatient';
+import { buildLocalReading, type DisplayedReading } from '@/lib/vitals/localReadings';
 import { EMPTY_DRAFT, evaluateDraft, hasTypedValue, type VitalDraft } from '@/lib/vitals/vitalDraft';
 
-import { useCreateReading } from './queries';
+import { useLocalReadings, useReadingContext } from './useLocalReadings';
 
-/** The last try to save a type. It is kept until it succeeds, so that a retry cannot store a duplicate. */
-interface SaveAttempt {
-  id: string;
+interface FailedSave {
+  /** Kept, so that saving the same values again records when they were measured. */
   takenAt: string;
-  /** The serialized values. Different values are a different reading, with its own ID. */
+  /** The serialized values. */
   contentKey: string;
-  error: Error | null;
+  error: Error;
 }
 
 export interface PromptedReading {
-  measurement: FlaggedMeasurement;
-  /** Null when the save failed. */
-  savedAt: string | null;
+  reading: DisplayedReading;
+  isSaved: boolean;
+}
+
+interface CaptureOptions {
+  /** Runs before the reading enters the outbox, for a write that must precede it. A rejection fails the save. */
+  onBeforeSave?: () => Promise<void>;
+  /** Runs once the reading is stored on the device. */
+  onSaved?: (reading: VitalReading) => void;
 }
 
 export type VitalsCapture = ReturnType<typeof useVitalsCapture>;
 
 /** The state of one set of vitals: a draft for each type, the readings saved so far and the prompt. */
 export function useVitalsCapture(
-  patientId: string,
+  patient: PatientSummary,
   initialType: VitalType,
-  chartReadings: VitalReading[] = [],
+  { onBeforeSave, onSaved }: CaptureOptions = {},
 ) {
   const { cryptography } = useServices();
+  const { outbox } = useSession();
   const { unitSystem } = useCurrentUser();
-  const thresholds = useVitalThresholds();
-  const createReading = useCreateReading();
+  const context = useReadingContext();
+  const localReadings = useLocalReadings(patient.id);
   const [type, selectType] = useState(initialType);
   const [drafts, setDrafts] = useState<Partial<Record<VitalType, VitalDraft>>>({});
-  const [attempts, setAttempts] = useState<Partial<Record<VitalType, SaveAttempt>>>({});
-  const [savedReadings, setSavedReadings] = useState<VitalReading[]>([]);
-  // Failed attempts that a corrected value replaced. The server has one whose response was lost.
-  const [replacedIds, setReplacedIds] = useState<string[]>([]);
-  const [promptedReading, setPromptedReading] = useState<PromptedReading | null>(null);
+  const [failedSaves, setFailedSaves] = useState<Partial<Record<VitalType, FailedSave>>>({});
+  const [savingType, setSavingType] = useState<VitalType | null>(null);
+  const [savedIds, setSavedIds] = useState<string[]>([]);
+  const [dismissedIds, setDismissedIds] = useState<string[]>([]);
+  const [unsavedAlert, setUnsavedAlert] = useState<VitalReading | null>(null);
 
   const unit = getDisplayUnit(type, unitSystem);
   const draft = drafts[type] ?? EMPTY_DRAFT;
   const evaluation = evaluateDraft(type, draft, unit);
   const contentKey = JSON.stringify(evaluation.content);
-  const previousAttempt = attempts[type]?.contentKey === contentKey ? attempts[type] : undefined;
+  const failedSave = failedSaves[type]?.contentKey === contentKey ? failedSaves[type] : undefined;
+  const savedReadings = localReadings.filter(({ id }) => savedIds.includes(id));
 
   const hasUnsavedValue = (otherType: VitalType) => hasTypedValue(drafts[otherType] ?? EMPTY_DRAFT);
+  // An uploaded reading has the server's flag, whose thresholds can be newer than the cached ones.
+  const requiresPrompt = (reading: VitalReading) =>
+    reading.flag === 'critical' || assessVital(reading, context.thresholds).requiresPrompt;
+  const savedAlert = savedReadings.find(
+    (reading) => requiresPrompt(reading) && !dismissedIds.includes(reading.id),
+  );
 
   function updateDraft(update: (current: VitalDraft) => VitalDraft) {
     setDrafts((current) => ({ ...current, [type]: update(current[type] ?? EMPTY_DRAFT) }));
   }
 
-  function setAttempt(attempt: SaveAttempt | undefined) {
-    setAttempts((current) => ({ ...current, [type]: attempt }));
-  }
-
-  function saveReading() {
+  async function saveReading() {
     updateDraft((current) => ({ ...current, finishedFields: ['value', 'value2', 'oxygenFlow'] }));
     const { content } = evaluation;
     if (!content) return playHaptic('error');
 
-    const { id, takenAt } = previousAttempt ?? {
-      id: cryptography.createUuid(),
-      takenAt: new Date().toISOString(),
-    };
-    const measurement = convertToMeasurement(content);
-    const { flag, requiresPrompt } = assessVital(measurement, thresholds);
-    const lastAttempt = attempts[type];
-    if (lastAttempt && lastAttempt.id !== id) setReplacedIds([...replacedIds, lastAttempt.id]);
-    setAttempt({ id, takenAt, contentKey, error: null });
+    const takenAt = failedSave?.takenAt ?? new Date().toISOString();
+    const id = cryptography.createUuid();
+    const body = { ...content, id, takenAt, patientId: patient.id, method: 'manual' as const };
+    const reading = buildLocalReading(body, context);
     Keyboard.dismiss();
+    setSavingType(type);
+    setFailedSaves((current) => ({ ...current, [type]: undefined }));
+    try {
+      await onBeforeSave?.();
+      await outbox.addEntry({
+        patient: { id: patient.id, displayName: formatFullName(patient) },
+        write: { type: 'reading', body },
+      });
+    } catch (cause) {
+      const error = cause instanceof Error ? cause : new Error(String(cause));
+      setFailedSaves((current) => ({ ...current, [type]: { takenAt, contentKey, error } }));
+      return requiresPrompt(reading) ? setUnsavedAlert(reading) : playHaptic('error');
+    } finally {
+      setSavingType(null);
+    }
 
-    createReading.mutate(
-      { ...content, id, takenAt, patientId, method: 'manual' },
-      {
-        onSuccess: (reading) => {
-          setAttempt(undefined);
-          updateDraft(() => EMPTY_DRAFT);
-          setSavedReadings((current) => [reading, ...current]);
-          // The server's thresholds can be newer than the cached ones.
-          if (requiresPrompt || reading.flag === 'critical') {
-            setPromptedReading({ measurement: reading, savedAt: reading.takenAt });
-          } else playHaptic('success');
-        },
-        onError: (error) => {
-          setAttempt({ id, takenAt, contentKey, error });
-          if (requiresPrompt) {
-            const { oxygenFlowLpm } = content;
-            setPromptedReading({ measurement: { ...measurement, flag, oxygenFlowLpm }, savedAt: null });
-          } else playHaptic('error');
-        },
-      },
-    );
+    updateDraft(() => EMPTY_DRAFT);
+    setSavedIds((current) => [...current, id]);
+    if (!requiresPrompt(reading)) playHaptic('success');
+    onSaved?.(reading);
+  }
+
+  function getPromptedReading(): PromptedReading | null {
+    if (unsavedAlert) return { reading: unsavedAlert, isSaved: false };
+    return savedAlert ? { reading: savedAlert, isSaved: true } : null;
+  }
+
+  function closePrompt() {
+    if (unsavedAlert) setUnsavedAlert(null);
+    else if (savedAlert) setDismissedIds((current) => [...current, savedAlert.id]);
   }
 
   return {
@@ -118,18 +124,16 @@ export function useVitalsCapture(
     evaluation,
     hasUnsavedValue,
     saveReading,
-    savingType: createReading.isPending ? createReading.variables.type : null,
+    savingType,
     /** Why the values on screen were not saved. */
-    saveError: previousAttempt?.error ?? null,
-    /** A save can fail after the user has moved on to another type. */
+    saveError: failedSave?.error ?? null,
+    /** The user can move on to another type after a failed save. */
     otherFailedType: VITAL_TYPES.find(
-      (other) => other !== type && attempts[other]?.error && hasUnsavedValue(other),
+      (other) => other !== type && failedSaves[other] && hasUnsavedValue(other),
     ),
-    savedReadings: mergeReadings([
-      ...savedReadings,
-      ...chartReadings.filter(({ id }) => replacedIds.includes(id)),
-    ]),
-    promptedReading,
-    closePrompt: () => setPromptedReading(null),
+    /** Newest first. */
+    savedReadings,
+    promptedReading: getPromptedReading(),
+    closePrompt,
   };
 }

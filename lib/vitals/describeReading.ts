@@ -7,6 +7,7 @@ import { formatDateTime, formatElapsedTime } from '@/lib/format/time';
 import { translate } from '@/lib/i18n';
 
 import { formatLabelledVital, formatVitalWithUnit } from './formatVital';
+import type { DisplayedReading } from './localReadings';
 
 /** The part of a reading that is known before the server has stored it. */
 export type FlaggedMeasurement = Pick<VitalReading, 'type' | 'value' | 'oxygenFlowLpm' | 'flag'> & {
@@ -29,10 +30,24 @@ export function describeReadingContext({ takenAt, takenByName, oxygenFlowLpm }: 
   return joinDetails(formatDateTime(takenAt), takenByName, describeOxygen(oxygenFlowLpm));
 }
 
+/** "Pending" or "Not uploaded", or null for a reading that needs no mark. */
+export function describeUploadStatus({
+  uploadStatus,
+}: Pick<DisplayedReading, 'uploadStatus'>): string | null {
+  return uploadStatus === 'pending' || uploadStatus === 'rejected'
+    ? translate(`vitals.uploadStatuses.${uploadStatus}`)
+    : null;
+}
+
 /** "82 % · Critical · 2:06 AM · Dana Ruiz · room air" */
-export function describeReading(reading: VitalReading, unitSystem: UnitSystem): string {
+export function describeReading(reading: DisplayedReading, unitSystem: UnitSystem): string {
   const flag = translate(`clinical.flags.${reading.flag}`);
-  return joinDetails(formatVitalWithUnit(reading, unitSystem), flag, describeReadingContext(reading));
+  return joinDetails(
+    formatVitalWithUnit(reading, unitSystem),
+    flag,
+    describeUploadStatus(reading),
+    describeReadingContext(reading),
+  );
 }
 
 /** "SpO₂ 82 % (critical), room air" */

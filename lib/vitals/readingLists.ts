@@ -3,9 +3,12 @@ import maxBy from 'lodash/maxBy';
 import orderBy from 'lodash/orderBy';
 import uniqBy from 'lodash/uniqBy';
 
-import type { Chart, VitalReading } from '@/lib/api/types';
+import type { VitalReading } from '@/lib/api/types';
 
 import { getRangeStartMs } from './trendRange';
+
+// The server's limit on a chart's `vitals`.
+const CHART_READING_COUNT = 50;
 
 export function sortByType(readings: VitalReading[]): VitalReading[] {
   return orderBy(readings, ({ type }) => VITAL_TYPES.indexOf(type));
@@ -18,16 +21,13 @@ export function findMostSevere(readings: VitalReading[]): VitalReading | undefin
   return maxBy(sortByType(currentReadings), ({ flag }) => getFlagSeverity(flag));
 }
 
-/** Each reading of `readings` once, newest first. */
-export function mergeReadings(readings: VitalReading[]): VitalReading[] {
+/** The first copy of each reading, newest first. */
+export function mergeReadings<Reading extends VitalReading>(readings: Reading[]): Reading[] {
   return orderBy(uniqBy(readings, 'id'), ({ takenAt }) => Date.parse(takenAt), 'desc');
 }
 
-/** A retried reading can be older than the chart's latest of its type, and then does not replace it. */
-export function addReadingToChart(chart: Chart, reading: VitalReading): Chart {
-  return {
-    ...chart,
-    vitals: mergeReadings([reading, ...chart.vitals]),
-    latestVitals: uniqBy(mergeReadings([reading, ...chart.latestVitals]), 'type'),
-  };
+/** Whether a chart's `vitals` hold every reading since `startMs`. */
+export function coversRange(chartReadings: VitalReading[], startMs: number): boolean {
+  const oldestReading = chartReadings[CHART_READING_COUNT - 1];
+  return !oldestReading || Date.parse(oldestReading.takenAt) < startMs;
 }

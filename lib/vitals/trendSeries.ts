@@ -10,9 +10,8 @@ import {
 } from '@tendline/clinical-rules';
 import groupBy from 'lodash/groupBy';
 
-import type { VitalReading } from '@/lib/api/types';
-
 import { findBand, getMeasures } from './bands';
+import { isOnDeviceOnly, type DisplayedReading } from './localReadings';
 
 export interface TrendSample {
   readingId: string;
@@ -20,6 +19,7 @@ export interface TrendSample {
   /** In the user's unit. */
   value: number;
   flag: VitalFlag;
+  isOnDeviceOnly: boolean;
 }
 
 export interface TrendSeries {
@@ -32,7 +32,7 @@ export interface TrendSeries {
 /** One series for each measure of `type`. `readings` are of that type, newest first. */
 export function buildTrendSeries(
   type: VitalType,
-  readings: VitalReading[],
+  readings: DisplayedReading[],
   unit: VitalUnit,
   thresholds: VitalThresholds,
 ): TrendSeries[] {
@@ -44,7 +44,13 @@ export function buildTrendSeries(
       const value = convertToUnit(type, storedValue, unit);
       // A blood pressure's stored flag does not say which of its two lines is out of range.
       const flag = type === 'bp' ? (findBand(bands, value)?.flag ?? reading.flag) : reading.flag;
-      return { readingId: reading.id, timeMs: Date.parse(reading.takenAt), value, flag };
+      return {
+        readingId: reading.id,
+        timeMs: Date.parse(reading.takenAt),
+        value,
+        flag,
+        isOnDeviceOnly: isOnDeviceOnly(reading),
+      };
     });
     return { measure, bands, samples };
   });

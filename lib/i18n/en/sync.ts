@@ -1,1 +1,55 @@
-export const sync = {};
+export const sync = {
+  title: 'Sync',
+  uploadNow: 'Upload now',
+  readingCount: { one: '1 reading', other: '%{count} readings' },
+  noteCount: { one: '1 note', other: '%{count} notes' },
+  readingsAndNotes: '%{readings} and %{notes}',
+  willUpload: '%{items} will upload when you reconnect',
+  waitingCount: '%{count} waiting to upload',
+  rejectedCount: { one: '1 item was not uploaded', other: '%{count} items were not uploaded' },
+  rejectedDetail: 'Not on the chart until you act',
+  review: 'Review',
+  upToDate: 'Everything is uploaded',
+  sections: { rejected: 'Needs attention · %{count}', pending: 'Waiting to upload · %{count}' },
+  status: {
+    uploading: 'Uploading %{items}',
+    offline: 'No connection',
+    unavailable: 'Tendline is not answering',
+    retrying: 'Your work is safe on this device. Tendline keeps trying.',
+    suspended: 'Your work is kept on this device, and uploads once the subscription is active.',
+  },
+  empty: {
+    message: 'Readings and notes that you save without a connection wait here until it returns.',
+    offlineTitle: 'Nothing is waiting to upload',
+    backgroundMessage: 'Your drafts and the record of charts that you opened will follow by themselves.',
+  },
+  items: {
+    encounter_submit: '%{templateName} note',
+    encounter_draft: '%{templateName} draft',
+    encounter_discard: 'Discarded %{templateName} draft',
+    audit_event: 'Record that you opened the chart',
+  },
+  reasons: {
+    not_found: 'You no longer have access to this patient. Ask your administrator, then retry.',
+    invalidReading: 'The value was not accepted. Take the reading again.',
+    invalidNote: 'Some answers were not accepted. Open the note to correct them.',
+    revision_conflict: 'Someone else changed this note. Open it to compare the two versions.',
+  },
+  actionLabel: '%{action}: %{item}, %{patient}',
+  open: 'Open note',
+  remove: 'Remove',
+  removal: {
+    title: 'Remove for good?',
+    message:
+      '%{item} for %{patient}, saved %{time}, will be deleted from this device. It will never reach the chart.',
+    noteMessage: '%{item} for %{patient}, saved %{time}, will not be uploaded. Nobody else will see it.',
+    unreadableMessage: 'Whatever was saved will be deleted from this device. It will never reach a chart.',
+    keep: 'Keep it',
+  },
+  unreadable: {
+    title: { one: '1 saved item cannot be read', other: '%{count} saved items cannot be read' },
+    reason:
+      'This device’s storage is damaged. Check the charts that you worked on, and enter what is missing.',
+    stillUnreadable: 'Still unreadable',
+  },
+};

@@ -30,10 +30,8 @@ export type StackRoutes = {
     encounterId: string;
     patientId: string;
     templateId: string;
-    /** Opens at this section. */
-    sectionKey?: string;
-    /** Shows the errors of the answers at once. */
-    shouldValidate?: boolean;
+    /** The form was just picked, so there is nothing to load. */
+    isNew?: boolean;
   };
   Encounter: { encounterId: string };
   AmendEncounter: { encounterId: string };

@@ -5,19 +5,21 @@ import Feather from '@expo/vector-icons/Feather';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect } from 'react';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { PaperProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { lightTheme } from '@/constants/theme';
+import { AuthenticationContext } from '@/context/AuthenticationContext';
 import { ServicesContext } from '@/context/ServicesContext';
+import { useScreenProtection } from '@/hooks/useScreenProtection';
 import type { Services } from '@/services';
 
 import { SignInScreen } from './auth/SignInScreen';
+import { Authenticator } from './session/authenticator';
 import { SessionProvider } from './session/SessionProvider';
-import { useAuthentication } from './session/useAuthentication';
 import { SignedInApp } from './SignedInApp';
 
 const FONTS = {
@@ -31,9 +33,12 @@ void SplashScreen.preventAutoHideAsync();
 
 export function App({ services }: { services: Services }) {
   const [areFontsLoaded, fontError] = useFonts(FONTS);
-  const { state, signIn, endSession } = useAuthentication(services);
+  const [authenticator] = useState(() => new Authenticator(services));
+  const state = useSyncExternalStore(authenticator.subscribe, authenticator.getState);
   const isReady = (areFontsLoaded || fontError !== null) && state.status !== 'restoring';
 
+  useScreenProtection(services.screenProtection);
+  useEffect(() => authenticator.start(), [authenticator]);
   useEffect(() => {
     if (isReady) SplashScreen.hide();
   }, [isReady]);
@@ -41,22 +46,24 @@ export function App({ services }: { services: Services }) {
   if (!isReady) return null;
   return (
     <ServicesContext value={services}>
-      <GestureHandlerRootView>
-        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-          <KeyboardProvider>
-            <PaperProvider theme={lightTheme}>
-              <StatusBar style="dark" />
-              {state.status === 'signed_in' ? (
-                <SessionProvider resources={state.resources} onEnd={endSession}>
-                  <SignedInApp />
-                </SessionProvider>
-              ) : (
-                <SignInScreen hasSessionExpired={state.reason === 'expired'} onSignIn={signIn} />
-              )}
-            </PaperProvider>
-          </KeyboardProvider>
-        </SafeAreaProvider>
-      </GestureHandlerRootView>
+      <AuthenticationContext value={authenticator}>
+        <GestureHandlerRootView>
+          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+            <KeyboardProvider>
+              <PaperProvider theme={lightTheme}>
+                <StatusBar style="dark" />
+                {state.status === 'signed_in' ? (
+                  <SessionProvider key={state.resources.token} resources={state.resources}>
+                    <SignedInApp />
+                  </SessionProvider>
+                ) : (
+                  <SignInScreen hasSessionExpired={state.hasSessionExpired} onSignIn={authenticator.signIn} />
+                )}
+              </PaperProvider>
+            </KeyboardProvider>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </AuthenticationContext>
     </ServicesContext>
   );
 }

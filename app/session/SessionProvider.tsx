@@ -1,25 +1,30 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { Provider as StoreProvider } from 'react-redux';
 
+import { useAuthentication } from '@/context/AuthenticationContext';
 import { useServices } from '@/context/ServicesContext';
-import { SessionContext } from '@/context/SessionContext';
+import { SessionContext, type Session } from '@/context/SessionContext';
 
-import { createSession } from './createSession';
+import { createConnection } from './createConnection';
 import type { SessionResources } from './sessionResources';
-import type { SignOutReason } from './useAuthentication';
 
 interface SessionProviderProps {
   resources: SessionResources;
-  onEnd: (reason: SignOutReason) => void;
   children: ReactNode;
 }
 
-/** Mounted once per sign-in. */
-export function SessionProvider({ resources, onEnd, children }: SessionProviderProps) {
+/** Mounted once each time a user becomes active. It stays mounted while the app is locked. */
+export function SessionProvider({ resources, children }: SessionProviderProps) {
   const { apiUrl } = useServices();
-  const [session] = useState(() => createSession(apiUrl, resources, onEnd));
-  useEffect(() => session.connect(), [session]);
+  const { deviceAccounts } = useAuthentication();
+  const [{ api, socket, connect }] = useState(() => createConnection(apiUrl, resources, deviceAccounts));
+  useEffect(() => connect(), [connect]);
+
+  const session = useMemo((): Session => {
+    const { userId, outbox, cache, idleLock } = resources;
+    return { api, socket, outbox, cache, idleLock, signOut: () => void deviceAccounts.signOut(userId) };
+  }, [api, socket, resources, deviceAccounts]);
 
   return (
     <SessionContext value={session}>

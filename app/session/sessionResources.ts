@@ -1,41 +1,40 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { Persistor } from 'redux-persist';
 
+import type { DeviceAccounts } from '@/lib/accounts/deviceAccounts';
 import { createQueryClient } from '@/lib/api/queryClient';
-import type { User } from '@/lib/api/types';
-import { loadCredentials, saveCredentials } from '@/lib/storage/credentials';
-import { openUserStorage } from '@/lib/storage/userStorage';
+import { persistQueries } from '@/lib/cache/persistQueries';
+import { openUserCache, type UserCache } from '@/lib/cache/userCache';
+import { openIdleLock, type IdleLock } from '@/lib/lock/idleLock';
+import type { Outbox } from '@/lib/outbox/types';
 import type { Services } from '@/services';
 import { openUserStore, type UserStore } from '@/store';
-import { setUser } from '@/store/profileSlice';
 
-/** What belongs to one signed-in user. None of it is reused for the next user of the device. */
+/** What belongs to the active user. None of it is reused for the next user of the device. */
 export interface SessionResources {
+  userId: string;
   token: string;
   store: UserStore;
   persistor: Persistor;
   queryClient: QueryClient;
+  cache: UserCache;
+  idleLock: IdleLock;
+  /** Belongs to the account, and keeps uploading after the session has closed. */
+  outbox: Outbox;
 }
 
-async function openResources(services: Services, userId: string, token: string): Promise<SessionResources> {
-  const { store, persistor } = await openUserStore(await openUserStorage(services, userId));
-  return { token, store, persistor, queryClient: createQueryClient() };
-}
-
-export async function startSession(services: Services, user: User, token: string): Promise<SessionResources> {
-  const resources = await openResources(services, user.id, token);
-  resources.store.dispatch(setUser(user));
-  // `restoreSession` needs both, so the profile is stored before the credentials.
-  await resources.persistor.flush();
-  await saveCredentials(services.secureStorage, { userId: user.id, token });
-  return resources;
-}
-
-export async function restoreSession(services: Services): Promise<SessionResources | null> {
-  const credentials = await loadCredentials(services.secureStorage);
-  if (!credentials) return null;
-
-  const resources = await openResources(services, credentials.userId, credentials.token);
-  // The iOS keychain outlives the app, so a new installation finds credentials without a profile.
-  return resources.store.getState().profile.user ? resources : null;
+export async function openSessionResources(
+  services: Services,
+  deviceAccounts: DeviceAccounts,
+  { userId, token }: Pick<SessionResources, 'userId' | 'token'>,
+): Promise<SessionResources> {
+  const { storage, outbox } = await deviceAccounts.data.openData(userId);
+  const [{ store, persistor }, cache, idleLock] = await Promise.all([
+    openUserStore(storage),
+    openUserCache(services, userId),
+    openIdleLock(services.secureStorage, userId),
+  ]);
+  const queryClient = createQueryClient();
+  persistQueries(queryClient, cache);
+  return { userId, token, store, persistor, queryClient, cache, idleLock, outbox };
 }

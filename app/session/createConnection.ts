@@ -1,37 +1,28 @@
 import type { Session } from '@/context/SessionContext';
+import type { DeviceAccounts } from '@/lib/accounts/deviceAccounts';
 import { createApiClient } from '@/lib/api/client';
 import { queryKeys } from '@/lib/api/queryKeys';
 import { createSocket, maintainConnection } from '@/lib/realtime/socket';
-import { reportError } from '@/lib/reportError';
 
 import type { SessionResources } from './sessionResources';
-import type { SignOutReason } from './useAuthentication';
 
-interface ConnectableSession extends Session {
+interface Connection extends Pick<Session, 'api' | 'socket'> {
   /** Opens the socket. The returned function closes it and drops the cached responses. */
   connect: () => () => void;
 }
 
-export function createSession(
+export function createConnection(
   apiUrl: string,
   { token, queryClient }: Pick<SessionResources, 'token' | 'queryClient'>,
-  onEnd: (reason: SignOutReason) => void,
-): ConnectableSession {
-  let hasEnded = false;
-
-  // A late 401 for this token must not sign out the next user.
-  function endOnce(reason: SignOutReason) {
-    if (hasEnded) return;
-    hasEnded = true;
-    onEnd(reason);
-  }
-
+  deviceAccounts: Pick<DeviceAccounts, 'expireToken'>,
+): Connection {
+  const expireToken = () => void deviceAccounts.expireToken(token);
   const socket = createSocket(apiUrl, token);
   const api = createApiClient({
     baseUrl: apiUrl,
     token,
     onError(error) {
-      if (error.status === 401) endOnce('expired');
+      if (error.status === 401) expireToken();
       if (error.code === 'organization_suspended') {
         void queryClient.invalidateQueries({ queryKey: queryKeys.organization });
       }
@@ -41,13 +32,8 @@ export function createSession(
   return {
     api,
     socket,
-    signOut() {
-      // The device forgets the token at once, so that a shared tablet can be handed over without a network.
-      endOnce('requested');
-      api.post('/auth/logout').catch((error: unknown) => reportError('revokeSession', error));
-    },
     connect() {
-      const disconnect = maintainConnection(socket, () => endOnce('expired'));
+      const disconnect = maintainConnection(socket, expireToken);
       return () => {
         disconnect();
         // A response that is still on its way would otherwise stay in memory for the default gcTime.

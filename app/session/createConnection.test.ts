@@ -1,16 +1,16 @@
 import { createQueryClient } from '@/lib/api/queryClient';
 
-import { createSession } from './createSession';
+import { createConnection } from './createConnection';
 
 jest.mock('@/lib/realtime/socket', () => ({ createSocket: jest.fn(), maintainConnection: () => jest.fn() }));
 
 test('drops a response that arrives after the session has closed', () => {
   jest.useFakeTimers();
   const queryClient = createQueryClient();
-  const closeSession = createSession(
+  const closeSession = createConnection(
     'https://api.test',
     { token: 'token', queryClient },
-    jest.fn(),
+    { expireToken: jest.fn() },
   ).connect();
   closeSession();
 

@@ -1,0 +1,100 @@
+import type { Authentication } from '@/context/AuthenticationContext';
+import { DeviceAccounts } from '@/lib/accounts/deviceAccounts';
+import { ApiError } from '@/lib/api/ApiError';
+import { createApiClient } from '@/lib/api/client';
+import type { Schemas } from '@/lib/api/types';
+import { reportError } from '@/lib/reportError';
+import type { Services } from '@/services';
+import { setUser } from '@/store/profileSlice';
+
+import { openSessionResources, type SessionResources } from './sessionResources';
+
+export type AuthenticationState =
+  | { status: 'restoring' }
+  | { status: 'signed_out'; hasSessionExpired: boolean }
+  | { status: 'signed_in'; resources: SessionResources; shouldOfferPin: boolean };
+
+/** Decides whose session is on screen, as a store for useSyncExternalStore. */
+export class Authenticator implements Authentication {
+  readonly deviceAccounts: DeviceAccounts;
+  private state: AuthenticationState = { status: 'restoring' };
+  private readonly listeners = new Set<() => void>();
+
+  constructor(private readonly services: Services) {
+    this.deviceAccounts = new DeviceAccounts(services);
+  }
+
+  getState = (): AuthenticationState => this.state;
+
+  subscribe = (listener: () => void) => {
+    this.listeners.add(listener);
+    return () => void this.listeners.delete(listener);
+  };
+
+  /** Restores the last session and starts every account's uploads. Returns the function that stops them. */
+  start(): () => void {
+    const stopBackgroundWork = this.deviceAccounts.startBackgroundWork();
+    const unsubscribe = this.deviceAccounts.subscribeToSessionEnds(({ userId, reason }) => {
+      if (this.state.status === 'signed_in' && this.state.resources.userId !== userId) return;
+      this.setState({ status: 'signed_out', hasSessionExpired: reason === 'expired' });
+    });
+    this.restoreSession().catch((error: unknown) => {
+      reportError('restoreSession', error);
+      if (this.state.status === 'restoring')
+        this.setState({ status: 'signed_out', hasSessionExpired: false });
+    });
+    return () => {
+      unsubscribe();
+      stopBackgroundWork();
+    };
+  }
+
+  signIn = async (credentials: Schemas['LoginRequest']): Promise<void> => {
+    const { services, deviceAccounts } = this;
+    const api = createApiClient({ baseUrl: services.apiUrl });
+    const { user, token } = await api.post('/auth/login', { body: credentials });
+    const resources = await openSessionResources(services, deviceAccounts, { userId: user.id, token });
+    resources.store.dispatch(setUser(user));
+    // A restored session needs the profile, so it is stored before the token.
+    await resources.persistor.flush();
+    await deviceAccounts.signIn(user, token);
+
+    resources.idleLock.unlock();
+    const shouldOfferPin = deviceAccounts.registry.getAccount(user.id).pinVerifier === null;
+    this.setState({ status: 'signed_in', resources, shouldOfferPin });
+  };
+
+  switchUser = async (userId: string): Promise<void> => {
+    const resources = await this.openStoredSession(userId);
+    await this.deviceAccounts.switchUser(userId);
+    resources.idleLock.unlock();
+    this.setState({ status: 'signed_in', resources, shouldOfferPin: false });
+  };
+
+  private async restoreSession() {
+    await this.deviceAccounts.load();
+    const { activeUserId } = this.deviceAccounts.registry.getSnapshot();
+    if (activeUserId === null) return this.setState({ status: 'signed_out', hasSessionExpired: false });
+    const resources = await this.openStoredSession(activeUserId);
+    this.setState({ status: 'signed_in', resources, shouldOfferPin: false });
+  }
+
+  private async openStoredSession(userId: string): Promise<SessionResources> {
+    const { services, deviceAccounts } = this;
+    const getToken = () => deviceAccounts.registry.getAccount(userId).token;
+    const token = getToken();
+    if (token === null) throw new ApiError('unauthenticated', 401);
+
+    const resources = await openSessionResources(services, deviceAccounts, { userId, token });
+    // A full disk may have lost the profile. Only a new sign-in brings it back.
+    if (!resources.store.getState().profile.user) await deviceAccounts.expireToken(token);
+    // The account's uploader can draw a 401 while the resources open.
+    if (getToken() !== token) throw new ApiError('unauthenticated', 401);
+    return resources;
+  }
+
+  private setState(state: AuthenticationState) {
+    this.state = state;
+    this.listeners.forEach((listener) => listener());
+  }
+}

@@ -1,0 +1,79 @@
+import { createTaskQueue } from '@/lib/storage/taskQueue';
+import type { SecureStorage } from '@/services/secureStorage';
+
+import {
+  loadAccounts,
+  removeAccount,
+  saveAccount,
+  saveAccountIndex,
+  type Account,
+  type StoredAccounts,
+} from './accountStorage';
+
+/**
+ * The stored accounts, as a store for useSyncExternalStore. A change applies in memory at once, and its
+ * promise settles when it is on the device.
+ */
+export class AccountRegistry {
+  private snapshot: StoredAccounts = { accounts: [], activeUserId: null };
+  private readonly listeners = new Set<() => void>();
+  private readonly enqueueWrite = createTaskQueue();
+
+  constructor(private readonly secureStorage: SecureStorage) {}
+
+  getSnapshot = (): StoredAccounts => this.snapshot;
+
+  subscribe = (listener: () => void) => {
+    this.listeners.add(listener);
+    return () => void this.listeners.delete(listener);
+  };
+
+  async load(): Promise<void> {
+    this.updateSnapshot(await loadAccounts(this.secureStorage));
+  }
+
+  findAccount(userId: string): Account | undefined {
+    return this.snapshot.accounts.find((account) => account.userId === userId);
+  }
+
+  getAccount(userId: string): Account {
+    const account = this.findAccount(userId);
+    if (!account) throw new Error(`No account has userId=${userId}`);
+    return account;
+  }
+
+  async addAccount(account: Account): Promise<void> {
+    this.updateSnapshot({ accounts: [...this.snapshot.accounts, account] });
+    await this.enqueueWrite(() => saveAccount(this.secureStorage, account));
+    await this.saveIndex();
+  }
+
+  async updateAccount(userId: string, changes: Partial<Account>): Promise<void> {
+    const updatedAccount = { ...this.getAccount(userId), ...changes };
+    this.updateSnapshot({
+      accounts: this.snapshot.accounts.map((account) =>
+        account.userId === userId ? updatedAccount : account,
+      ),
+    });
+    await this.enqueueWrite(() => saveAccount(this.secureStorage, updatedAccount));
+  }
+
+  async removeAccount(userId: string): Promise<void> {
+    this.updateSnapshot({ accounts: this.snapshot.accounts.filter((account) => account.userId !== userId) });
+    await Promise.all([this.enqueueWrite(() => removeAccount(this.secureStorage, userId)), this.saveIndex()]);
+  }
+
+  setActiveUser(activeUserId: string | null): Promise<void> {
+    this.updateSnapshot({ activeUserId });
+    return this.saveIndex();
+  }
+
+  private saveIndex() {
+    return this.enqueueWrite(() => saveAccountIndex(this.snapshot));
+  }
+
+  private updateSnapshot(changes: Partial<StoredAccounts>) {
+    this.snapshot = { ...this.snapshot, ...changes };
+    this.listeners.forEach((listener) => listener());
+  }
+}

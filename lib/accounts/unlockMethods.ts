@@ -1,0 +1,52 @@
+import { createPinVerifier, isMatchingPin, MAX_FAILED_PIN_COUNT } from '@/lib/lock/pin';
+import type { Cryptography } from '@/services/cryptography';
+
+import type { AccountRegistry } from './accountRegistry';
+import type { Account } from './accountStorage';
+
+export type PinCheck = { isCorrect: true } | { isCorrect: false; remainingAttemptCount: number };
+
+export function canUsePin({ token, pinVerifier, failedPinCount }: Account): boolean {
+  return token !== null && pinVerifier !== null && failedPinCount < MAX_FAILED_PIN_COUNT;
+}
+
+/** Every enrolled finger or face passes, so biometrics identify a user only on a device that nobody shares. */
+export function canOfferBiometrics(account: Account, deviceAccounts: Account[]): boolean {
+  return canUsePin(account) && deviceAccounts.length === 1;
+}
+
+/** Rejects, and keeps the previous PIN, if the new one cannot be stored. */
+export async function savePin(
+  registry: AccountRegistry,
+  cryptography: Cryptography,
+  userId: string,
+  pin: string,
+) {
+  const previousVerifier = registry.getAccount(userId).pinVerifier;
+  const pinVerifier = await createPinVerifier(cryptography, pin);
+  try {
+    await registry.updateAccount(userId, { pinVerifier, failedPinCount: 0 });
+  } catch (error) {
+    await registry.updateAccount(userId, { pinVerifier: previousVerifier });
+    throw error;
+  }
+}
+
+export async function checkPin(
+  registry: AccountRegistry,
+  cryptography: Cryptography,
+  userId: string,
+  pin: string,
+): Promise<PinCheck> {
+  const account = registry.getAccount(userId);
+  if (!account.pinVerifier || !canUsePin(account)) return { isCorrect: false, remainingAttemptCount: 0 };
+
+  // Stored before the comparison, so that ending the app or filling the disk gains no attempt.
+  const failedPinCount = account.failedPinCount + 1;
+  await registry.updateAccount(userId, { failedPinCount });
+  if (!(await isMatchingPin(cryptography, account.pinVerifier, pin))) {
+    return { isCorrect: false, remainingAttemptCount: MAX_FAILED_PIN_COUNT - failedPinCount };
+  }
+  await registry.updateAccount(userId, { failedPinCount: 0 });
+  return { isCorrect: true };
+}

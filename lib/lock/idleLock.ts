@@ -1,0 +1,121 @@
+import { reportError } from '@/lib/reportError';
+import { createTaskQueue } from '@/lib/storage/taskQueue';
+import type { SecureStorage } from '@/services/secureStorage';
+
+/** Until the organization's setting has been fetched once. */
+export const DEFAULT_IDLE_LOCK_MINUTES = 5;
+/** A network time correction can move the clock back by this much without locking. */
+export const CLOCK_TOLERANCE_MS = 10_000;
+// A restart can therefore lock this much early, but never late.
+const ACTIVITY_SAVE_INTERVAL_MS = 10_000;
+
+interface StoredLockState {
+  /** Null while locked. */
+  lastActivityAtMs: number | null;
+  timeoutMinutes: number;
+}
+
+const getStorageKey = (userId: string) => `lock.${userId}`;
+
+/** Without a stored state, the lock starts locked. */
+export async function openIdleLock(secureStorage: SecureStorage, userId: string): Promise<IdleLock> {
+  const json = await secureStorage.getItem(getStorageKey(userId));
+  const storedState = json === null ? null : (JSON.parse(json) as StoredLockState);
+  const enqueueWrite = createTaskQueue();
+
+  const lock = new IdleLock(
+    storedState ?? { lastActivityAtMs: null, timeoutMinutes: DEFAULT_IDLE_LOCK_MINUTES },
+    (state) => {
+      enqueueWrite(() => secureStorage.setItem(getStorageKey(userId), JSON.stringify(state))).catch(
+        (error: unknown) => reportError('saveLockState', error),
+      );
+    },
+  );
+  lock.lockIfIdle();
+  return lock;
+}
+
+/** One user's lock, as a store for useSyncExternalStore. It has no timer: its owner calls `lockIfIdle`. */
+export class IdleLock {
+  private monotonicActivityAtMs = performance.now();
+  private savedActivityAtMs = 0;
+  private callCount = 0;
+  private readonly listeners = new Set<() => void>();
+
+  constructor(
+    private readonly state: StoredLockState,
+    private readonly onSave: (state: StoredLockState) => void,
+  ) {}
+
+  isLocked = (): boolean => this.state.lastActivityAtMs === null;
+
+  isInCall = (): boolean => this.callCount > 0;
+
+  subscribe = (listener: () => void) => {
+    this.listeners.add(listener);
+    return () => void this.listeners.delete(listener);
+  };
+
+  lock = (): void => {
+    this.state.lastActivityAtMs = null;
+    this.saveState();
+    this.notifyListeners();
+  };
+
+  unlock = (): void => {
+    this.restartIdleTime();
+    this.saveState();
+    this.notifyListeners();
+  };
+
+  /** Timers stop in the background, so a touch can come after the timeout. It then locks instead. */
+  recordActivity = (): void => {
+    this.lockIfIdle();
+    if (!this.isLocked()) this.restartIdleTime();
+  };
+
+  lockIfIdle = (): void => {
+    const { lastActivityAtMs, timeoutMinutes } = this.state;
+    if (lastActivityAtMs === null) return;
+    if (this.isInCall()) return this.restartIdleTime();
+
+    // The monotonic clock cannot be set, but it stops while the device sleeps and starts again with the app.
+    const idleMs = Date.now() - lastActivityAtMs;
+    const monotonicIdleMs = performance.now() - this.monotonicActivityAtMs;
+    const wasClockSetBack = idleMs < monotonicIdleMs - CLOCK_TOLERANCE_MS;
+    if (wasClockSetBack || idleMs >= timeoutMinutes * 60_000) this.lock();
+  };
+
+  setTimeoutMinutes(timeoutMinutes: number): void {
+    if (timeoutMinutes === this.state.timeoutMinutes) return;
+    this.state.timeoutMinutes = timeoutMinutes;
+    this.saveState();
+  }
+
+  /** Suspends the idle time. It starts from zero when the returned function is called. */
+  startCall(): () => void {
+    this.callCount += 1;
+    this.notifyListeners();
+    return () => {
+      this.recordActivity();
+      this.callCount -= 1;
+      this.notifyListeners();
+    };
+  }
+
+  private restartIdleTime() {
+    const nowMs = Date.now();
+    this.state.lastActivityAtMs = nowMs;
+    this.monotonicActivityAtMs = performance.now();
+    if (Math.abs(nowMs - this.savedActivityAtMs) >= ACTIVITY_SAVE_INTERVAL_MS) this.saveState();
+  }
+
+  private saveState() {
+    this.savedActivityAtMs = this.state.lastActivityAtMs ?? 0;
+    this.onSave({ ...this.state });
+  }
+
+  private notifyListeners() {
+    this.listeners.forEach((listener) => listener());
+  }
+}

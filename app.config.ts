@@ -4,6 +4,7 @@ const APPLICATION_ID = 'com.tendline.app';
 const BACKGROUND_COLOR = '#FAFFFE';
 const MICROPHONE_PERMISSION =
   'Tendline uses the microphone so that the care team can hear you during a visit.';
+const FACE_ID_PERMISSION = 'Tendline uses Face ID so that you can unlock the app without typing your PIN.';
 
 const isDevelopmentBuild = process.env.APP_VARIANT === 'development';
 
@@ -45,6 +46,8 @@ const config: ExpoConfig = {
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
+      // expo-screen-capture declares this to detect screenshots, which the app blocks instead.
+      'android.permission.READ_MEDIA_IMAGES',
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],
   },
@@ -69,7 +72,9 @@ const config: ExpoConfig = {
         mode: isDevelopmentBuild ? 'development' : 'production',
       },
     ],
-    ['expo-secure-store', { faceIDPermission: false }],
+    // Both plugins write the same Info.plist key.
+    ['expo-local-authentication', { faceIDPermission: FACE_ID_PERMISSION }],
+    ['expo-secure-store', { faceIDPermission: FACE_ID_PERMISSION }],
     [
       'expo-splash-screen',
       { image: './assets/images/splash-icon.png', imageWidth: 120, backgroundColor: BACKGROUND_COLOR },
@@ -77,6 +82,8 @@ const config: ExpoConfig = {
     '@react-native-community/datetimepicker',
     'expo-asset',
     'expo-font',
+    // Uploads source maps during a release build, and fails that build without a token.
+    ...(process.env.SENTRY_AUTH_TOKEN ? ['@sentry/react-native/expo'] : []),
   ],
 };
 

@@ -9,9 +9,12 @@ declare namespace NodeJS {
     EXPO_OFFLINE?: string;
     EXPO_PUBLIC_API_PORT?: string;
     EXPO_PUBLIC_API_URL?: string;
+    EXPO_PUBLIC_HAS_FAULT_PROXY?: string;
+    EXPO_PUBLIC_SENTRY_DSN?: string;
     EXPO_UNSTABLE_HEADLESS?: string;
     GOOGLE_SERVICES_JSON?: string;
     METRO_PORT?: string;
     PORT?: string;
+    SENTRY_AUTH_TOKEN?: string;
   }
 }

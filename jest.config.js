@@ -6,6 +6,7 @@ const ES_MODULE_PACKAGES = [
   '@react-navigation',
   'standard-navigation',
   '@gorhom',
+  '@sentry',
   '@shopify/flash-list',
   '@reduxjs/toolkit',
   'immer',

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
+import { Modal } from 'react-native-paper';
 
 import { radii, SCREEN_GUTTER } from '@/constants/layout';
 import { createStylesHook } from '@/hooks/createStylesHook';
@@ -9,6 +9,7 @@ import { translate } from '@/lib/i18n';
 import { Button } from './Button';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
+import { ScreenPortal } from './ScreenPortal';
 import { Text } from './Text';
 
 const MAX_DIALOG_WIDTH = 400;
@@ -40,7 +41,7 @@ export function ConfirmDialog({
   const width = Math.min(MAX_DIALOG_WIDTH, useWindowDimensions().width - 2 * SCREEN_GUTTER);
   useEffect(() => Keyboard.dismiss(), []);
   return (
-    <Portal>
+    <ScreenPortal>
       <Modal
         visible
         onDismiss={onCancel}
@@ -62,7 +63,7 @@ export function ConfirmDialog({
           <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
         </ScrollView>
       </Modal>
-    </Portal>
+    </ScreenPortal>
   );
 }
 

@@ -11,6 +11,7 @@ import type { PushNotifications } from './pushNotifications';
 import type { Ringer } from './ringer';
 import type { ScreenProtection } from './screenProtection';
 import type { SecureStorage } from './secureStorage';
+import type { SubscriptionStatus } from './subscriptionStatus';
 
 /** Everything that the app needs from its environment. Each entry point builds one. */
 export interface Services {
@@ -28,4 +29,5 @@ export interface Services {
   ringer: Ringer;
   screenProtection: ScreenProtection;
   secureStorage: SecureStorage;
+  subscriptionStatus: SubscriptionStatus;
 }

@@ -4,6 +4,6 @@ export interface Permissions {
   /** Shows the system prompt when it is still allowed. Resolves to whether `name` is granted. */
   requestPermission(name: PermissionName): Promise<boolean>;
   /** Never shows a prompt. */
-  hasNotificationPermission(): Promise<boolean>;
+  hasPermission(name: PermissionName): Promise<boolean>;
   openSettings(): Promise<void>;
 }

@@ -1,5 +1,6 @@
-import { createCipheriv, createDecipheriv, randomBytes, randomUUID } from 'node:crypto';
+import { createCipheriv, createDecipheriv, createHash, randomBytes, randomUUID } from 'node:crypto';
 
+import { FakeSubscriptionStatus } from '@/dev/stand-ins/FakeSubscriptionStatus';
 import type { Services } from '@/services';
 import type { Cryptography } from '@/services/cryptography';
 import type { Dialer } from '@/services/dialer';
@@ -24,6 +25,7 @@ const TAG_BYTE_COUNT = 16;
 
 const nodeCryptography: Cryptography = {
   createUuid: () => randomUUID(),
+  hashText: async (text) => createHash('sha256').update(text).digest('base64'),
   generateKey: async () => randomBytes(KEY_BYTE_COUNT).toString('base64'),
   async encryptText(plaintext, key) {
     const iv = randomBytes(IV_BYTE_COUNT);
@@ -61,7 +63,7 @@ class FakePermissions implements Permissions {
     return !this.deniedNames.has(name);
   };
 
-  hasNotificationPermission = async () => !this.deniedNames.has('notifications');
+  hasPermission = async (name: PermissionName) => !this.deniedNames.has(name);
 
   openSettings = async () => {
     this.openSettingsCount += 1;
@@ -157,6 +159,7 @@ export function createFakeServices(apiUrl: string) {
     ringer: new FakeRinger(),
     screenProtection: new FakeScreenProtection(),
     secureStorage: new FakeSecureStorage(),
+    subscriptionStatus: new FakeSubscriptionStatus(),
   } satisfies Services;
 }
 

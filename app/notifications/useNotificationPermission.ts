@@ -13,7 +13,7 @@ export function useNotificationPermission(): boolean | undefined {
     async queryFn({ client, queryKey }) {
       // Closing Android's prompt foregrounds the app, so a refetch that prompted would ask twice in a row.
       const hasPrompted = client.getQueryData(queryKey) !== undefined;
-      if (hasPrompted) return permissions.hasNotificationPermission();
+      if (hasPrompted) return permissions.hasPermission('notifications');
       await pushNotifications.configureNotifications();
       return permissions.requestPermission('notifications');
     },

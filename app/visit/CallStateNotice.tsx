@@ -2,7 +2,6 @@ import { DialButton } from '@/app/calls/DialButton';
 import { useServerNow } from '@/app/calls/useServerNow';
 import { Button } from '@/components/Button';
 import type { IconName } from '@/components/Icon';
-import { useServices } from '@/context/ServicesContext';
 import type { CallRequest } from '@/lib/api/types';
 import type { CallFailureReason, CallState } from '@/lib/calls/callSession';
 import { formatUserName } from '@/lib/format/text';
@@ -10,10 +9,10 @@ import { formatDuration } from '@/lib/format/time';
 import { translate } from '@/lib/i18n';
 
 import { CallNotice } from './CallNotice';
+import { MicrophoneDenied } from './MicrophoneDenied';
 import { useCounterpart } from './useCounterpart';
 
-const FAILURE_ICONS: Record<CallFailureReason, IconName> = {
-  microphone_denied: 'mic-off',
+const FAILURE_ICONS: Record<Exclude<CallFailureReason, 'microphone_denied'>, IconName> = {
   microphone_unavailable: 'mic-off',
   offline: 'wifi-off',
   connection_failed: 'video-off',
@@ -28,7 +27,6 @@ interface CallStateNoticeProps {
 
 /** Explains why the other participant's video is not on screen. */
 export function CallStateNotice({ callRequest, state, onRetry }: CallStateNoticeProps) {
-  const { permissions } = useServices();
   const { user, phoneNumber } = useCounterpart(callRequest);
   const name = user ? formatUserName(user) : callRequest.facility.name;
   const phoneButton = phoneNumber && <DialButton variant="secondary" phoneNumber={phoneNumber} />;
@@ -57,31 +55,20 @@ export function CallStateNotice({ callRequest, state, onRetry }: CallStateNotice
           {phoneButton}
         </CallNotice>
       );
-    case 'failed': {
-      const isDenied = state.reason === 'microphone_denied';
+    case 'failed':
+      if (state.reason === 'microphone_denied') {
+        return <MicrophoneDenied onRetry={onRetry}>{phoneButton}</MicrophoneDenied>;
+      }
       return (
         <CallNotice
           icon={FAILURE_ICONS[state.reason]}
           title={translate(`visit.failures.${state.reason}.title`)}
           message={translate(`visit.failures.${state.reason}.message`)}
         >
-          {isDenied && (
-            <Button
-              icon="settings"
-              label={translate('common.openSettings')}
-              onPress={() => void permissions.openSettings()}
-            />
-          )}
-          <Button
-            icon="refresh-cw"
-            label={translate('common.retry')}
-            variant={isDenied ? 'secondary' : 'primary'}
-            onPress={onRetry}
-          />
+          <Button icon="refresh-cw" label={translate('common.retry')} onPress={onRetry} />
           {phoneButton}
         </CallNotice>
       );
-    }
   }
 }
 

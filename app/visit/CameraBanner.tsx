@@ -1,8 +1,7 @@
-import { useState } from 'react';
-
 import { Banner } from '@/components/Banner';
+import { PermissionDenied } from '@/components/PermissionDenied';
 import { TextButton } from '@/components/TextButton';
-import { useServices } from '@/context/ServicesContext';
+import { usePermissionGrant } from '@/hooks/usePermissionGrant';
 import { translate } from '@/lib/i18n';
 
 interface CameraBannerProps {
@@ -11,28 +10,19 @@ interface CameraBannerProps {
 }
 
 export function CameraBanner({ cameraStatus, onRetry }: CameraBannerProps) {
-  const { permissions } = useServices();
-  const [hasOpenedSettings, setHasOpenedSettings] = useState(false);
-  const canRetry = cameraStatus === 'unavailable' || hasOpenedSettings;
-
-  function openSettings() {
-    setHasOpenedSettings(true);
-    void permissions.openSettings();
-  }
-
+  if (cameraStatus === 'denied') return <CameraDenied onGrant={onRetry} />;
   return (
     <Banner
       tone="warning"
       icon="video-off"
       title={translate('visit.camera.off')}
-      detail={translate(`visit.camera.${cameraStatus}`)}
-      trailing={
-        <TextButton
-          color="warning"
-          label={translate(canRetry ? 'common.retry' : 'common.openSettings')}
-          onPress={canRetry ? onRetry : openSettings}
-        />
-      }
+      detail={translate('visit.camera.unavailable')}
+      trailing={<TextButton color="warning" label={translate('common.retry')} onPress={onRetry} />}
     />
   );
+}
+
+function CameraDenied({ onGrant }: { onGrant: () => void }) {
+  usePermissionGrant('camera', onGrant);
+  return <PermissionDenied permission="camera" isCompact />;
 }

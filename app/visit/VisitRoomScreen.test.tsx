@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
 
+import { setAppState } from '@/test/appState';
 import { FALLBACK_PHONE } from '@/test/callBuilders';
 import { FakeStream } from '@/test/fakeCallTransport';
 import { pressControl } from '@/test/renderApp';
@@ -74,6 +75,20 @@ describe('video', () => {
     expect(screen.queryByText(/Pulse/)).toBeNull();
   });
 
+  test('lifts the screen protection that would blank it', async () => {
+    const { services } = await renderConnectedVisit();
+
+    expect(services.screenProtection.isVideoAllowed).toBe(true);
+  });
+
+  test('restores the screen protection when the visit has ended', async () => {
+    const { services, updateCallRequest } = await renderConnectedVisit();
+
+    updateCallRequest({ status: 'completed', endedAt: new Date().toISOString() });
+
+    await waitFor(() => expect(services.screenProtection.isVideoAllowed).toBe(false));
+  });
+
   test('keeps the screen awake', async () => {
     jest.mocked(useKeepAwake).mockClear();
 
@@ -125,7 +140,7 @@ describe('controls', () => {
 describe('permissions', () => {
   test.each([
     ['microphone', 'Microphone access is off'],
-    ['camera', 'Your camera is off'],
+    ['camera', 'Camera access is off'],
   ] as const)('a denied %s is explained, with a link to Settings', async (deniedPermission, expectedText) => {
     const { services } = await renderVisit({ deniedPermission });
 
@@ -136,17 +151,37 @@ describe('permissions', () => {
   });
 
   test.each(['microphone', 'camera'] as const)(
-    'Retry starts the video once the %s is allowed',
+    'starts the video when the user returns from allowing the %s',
     async (deniedPermission) => {
       const { services } = await renderVisit({ deniedPermission });
       await pressControl('Open Settings');
       services.permissions.deniedNames.clear();
 
-      await pressControl('Retry');
+      await setAppState('active');
 
       expect(await screen.findByLabelText('Your video')).toBeOnTheScreen();
     },
   );
+
+  test('does not prompt again when the user returns without allowing the camera', async () => {
+    const { services } = await renderVisit({ deniedPermission: 'camera' });
+    await pressControl('Open Settings');
+    const promptCount = services.permissions.requestedNames.length;
+
+    await setAppState('active');
+
+    expect(services.permissions.requestedNames).toHaveLength(promptCount);
+  });
+
+  test('Retry asks for the microphone again', async () => {
+    const { services } = await renderVisit({ deniedPermission: 'microphone' });
+    await screen.findByText('Microphone access is off');
+    services.permissions.deniedNames.clear();
+
+    await pressControl('Retry');
+
+    expect(await screen.findByLabelText('Your video')).toBeOnTheScreen();
+  });
 
   test.each([
     ['caregiver', FALLBACK_PHONE],

@@ -1,8 +1,9 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { useCallAction, useCallRequest } from '@/app/calls/queries';
 import type { ScreenProps } from '@/app/navigation/routes';
 import { Button } from '@/components/Button';
+import { useServices } from '@/context/ServicesContext';
 import { hasErrorCode } from '@/lib/api/ApiError';
 import { getErrorMessage } from '@/lib/api/getErrorMessage';
 import { isActionAllowed } from '@/lib/calls/callStage';
@@ -18,6 +19,7 @@ import { VisitHeader } from './VisitHeader';
 
 export function VisitRoomScreen({ route, navigation }: ScreenProps<'VisitRoom'>) {
   const { callRequestId } = route.params;
+  const { screenProtection } = useServices();
   const query = useCallRequest(callRequestId);
   const endAction = useCallAction('end');
   // Not `endAction.isError`: a retry clears that, which would turn the camera back on.
@@ -26,8 +28,11 @@ export function VisitRoomScreen({ route, navigation }: ScreenProps<'VisitRoom'>)
   const callRequest = hasErrorCode(query.error, 'not_found') ? undefined : query.data;
   const canJoin = callRequest && isActionAllowed(callRequest, 'join');
   const endVisit = () => endAction.mutate(callRequestId, { onError: () => setHasEndFailed(true) });
+  const isLive = canJoin && !hasEndFailed;
 
-  if (canJoin && !hasEndFailed) {
+  useEffect(() => (isLive ? screenProtection.allowVideo() : undefined), [isLive, screenProtection]);
+
+  if (isLive) {
     return <LiveVisit callRequest={callRequest} isEnding={endAction.isPending} onEnd={endVisit} />;
   }
 

@@ -7,10 +7,12 @@ import type { User } from '@/lib/api/types';
 
 import { findUserByToken, type FakeRecords } from './records';
 
+const PUBLIC_PATHS: PropertyKey[] = ['/health', '/auth/login', '/auth/verify-password'];
+
 interface FakeRequest<Method extends HttpMethod, Path extends ApiPath<Method>> {
   records: FakeRecords;
   token: string;
-  /** The signed-in user. The login route has none. */
+  /** The signed-in user. A public route has none. */
   user: User;
   path: ApiParameters<Method, Path> extends { path: infer PathParameters } ? PathParameters : never;
   query: Partial<Record<string, string>>;
@@ -35,7 +37,7 @@ export function defineFakeRoute<Method extends HttpMethod, Path extends ApiPath<
     createHandler: (records) => (request, response) => {
       const token = request.headers.authorization?.replace('Bearer ', '') ?? '';
       const user = findUserByToken(records, token);
-      if (!user && path !== '/auth/login') throw new ApiError('unauthenticated', 401);
+      if (!user && !PUBLIC_PATHS.includes(path)) throw new ApiError('unauthenticated', 401);
 
       // The fake trusts its caller, the typed client, and validates nothing.
       const body: unknown = request.body;

@@ -7,7 +7,8 @@ import type { Biometrics } from '@/services/biometrics';
 import type { Dialer } from '@/services/dialer';
 import { createNativeConnectivity } from '@/services/native/connectivity';
 import { nativeCryptography } from '@/services/native/cryptography';
-import type { Permissions } from '@/services/permissions';
+import { serverSubscriptionStatus } from '@/services/native/subscriptionStatus';
+import type { PermissionName, Permissions } from '@/services/permissions';
 import type { PushNotifications } from '@/services/pushNotifications';
 import type { Ringer } from '@/services/ringer';
 import type { ScreenProtection } from '@/services/screenProtection';
@@ -48,14 +49,16 @@ const screenProtection: ScreenProtection = {
   allowVideo: () => () => undefined,
 };
 
+/** In the 'prompt' state, the browser asks when the stream is opened. */
+async function hasPermission(name: PermissionName): Promise<boolean> {
+  if (name === 'notifications') return localStorage.getItem('notificationPermission') !== 'denied';
+  const { state } = await navigator.permissions.query({ name });
+  return state !== 'denied';
+}
+
 const permissions: Permissions = {
-  async requestPermission(name) {
-    if (name === 'notifications') return true;
-    // In the 'prompt' state, the browser asks when the stream is opened.
-    const { state } = await navigator.permissions.query({ name });
-    return state !== 'denied';
-  },
-  hasNotificationPermission: async () => true,
+  requestPermission: hasPermission,
+  hasPermission,
   openSettings: async () => alert("Change this site's permissions from the browser's address bar."),
 };
 
@@ -99,5 +102,6 @@ export function createBrowserServices(apiUrl: string): Services {
     ringer: createRinger(),
     screenProtection,
     secureStorage,
+    subscriptionStatus: serverSubscriptionStatus,
   };
 }

@@ -19,7 +19,15 @@ jest.mock('expo-crypto/build/aes/ExpoCryptoAES', () => {
   return webModule;
 });
 
-const { generateKey, encryptText, decryptText } = nativeCryptography;
+jest.mock('expo-crypto/build/ExpoCrypto', () =>
+  jest.requireActual<object>('expo-crypto/build/ExpoCrypto.web'),
+);
+
+const { hashText, generateKey, encryptText, decryptText } = nativeCryptography;
+
+test('hashes with SHA-256', async () => {
+  expect(await hashText('abc')).toBe('ungWv48Bz+pBQUDeXa4iI7ADYaOWF3qctBD/YfIAFa0=');
+});
 
 test('generates a 256-bit key', async () => {
   expect(Buffer.from(await generateKey(), 'base64')).toHaveLength(32);

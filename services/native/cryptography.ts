@@ -1,4 +1,13 @@
-import { AESEncryptionKey, AESSealedData, aesDecryptAsync, aesEncryptAsync, randomUUID } from 'expo-crypto';
+import {
+  AESEncryptionKey,
+  AESSealedData,
+  aesDecryptAsync,
+  aesEncryptAsync,
+  CryptoDigestAlgorithm,
+  CryptoEncoding,
+  digestStringAsync,
+  randomUUID,
+} from 'expo-crypto';
 
 import type { Cryptography } from '../cryptography';
 
@@ -8,6 +17,9 @@ function decodeBase64(text: string): Uint8Array {
 
 export const nativeCryptography: Cryptography = {
   createUuid: () => randomUUID(),
+
+  hashText: (text) =>
+    digestStringAsync(CryptoDigestAlgorithm.SHA256, text, { encoding: CryptoEncoding.BASE64 }),
 
   async generateKey() {
     const key = await AESEncryptionKey.generate();

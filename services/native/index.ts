@@ -12,6 +12,7 @@ import { createNativePushNotifications } from './pushNotifications';
 import { createNativeRinger } from './ringer';
 import { createNativeScreenProtection } from './screenProtection';
 import { nativeSecureStorage } from './secureStorage';
+import { serverSubscriptionStatus } from './subscriptionStatus';
 
 export function createNativeServices(apiUrl: string): Services {
   return {
@@ -29,5 +30,6 @@ export function createNativeServices(apiUrl: string): Services {
     ringer: createNativeRinger(),
     screenProtection: createNativeScreenProtection(),
     secureStorage: nativeSecureStorage,
+    subscriptionStatus: serverSubscriptionStatus,
   };
 }

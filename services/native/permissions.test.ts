@@ -3,6 +3,7 @@ import * as Linking from 'expo-linking';
 import { nativePermissions } from './permissions';
 
 const mockGetNotificationPermission = jest.fn();
+const mockQueryMediaPermission = jest.fn();
 const mockRequestMediaPermission = jest.fn();
 const mockRequestNotificationPermission = jest.fn();
 
@@ -12,7 +13,11 @@ jest.mock('expo-notifications', () => ({
   requestPermissionsAsync: () => mockRequestNotificationPermission(),
 }));
 jest.mock('react-native-webrtc', () => ({
-  permissions: { request: (descriptor: unknown) => mockRequestMediaPermission(descriptor) },
+  permissions: {
+    RESULT: { GRANTED: 'granted' },
+    query: (descriptor: unknown) => mockQueryMediaPermission(descriptor),
+    request: (descriptor: unknown) => mockRequestMediaPermission(descriptor),
+  },
 }));
 
 test.each([
@@ -35,7 +40,17 @@ test.each([true, false])('resolves notifications to granted=%s', async (granted)
 test.each([true, false])('reads the notification permission as granted=%s', async (granted) => {
   mockGetNotificationPermission.mockResolvedValue({ granted });
 
-  expect(await nativePermissions.hasNotificationPermission()).toBe(granted);
+  expect(await nativePermissions.hasPermission('notifications')).toBe(granted);
+});
+
+test.each([
+  ['granted', true],
+  ['prompt', false],
+  ['denied', false],
+])('reads a camera permission in the state %s as %s', async (state, isGranted) => {
+  mockQueryMediaPermission.mockResolvedValue(state);
+
+  expect(await nativePermissions.hasPermission('camera')).toBe(isGranted);
 });
 
 test("opens the app's page in the system settings", async () => {

@@ -13,9 +13,12 @@ export const nativePermissions: Permissions = {
     return Boolean(await mediaPermissions.request({ name }));
   },
 
-  async hasNotificationPermission() {
-    const { granted } = await Notifications.getPermissionsAsync();
-    return granted;
+  async hasPermission(name) {
+    if (name === 'notifications') {
+      const { granted } = await Notifications.getPermissionsAsync();
+      return granted;
+    }
+    return (await mediaPermissions.query({ name })) === mediaPermissions.RESULT.GRANTED;
   },
 
   openSettings: () => Linking.openSettings(),

@@ -29,14 +29,9 @@ export const visit = {
   },
   camera: {
     off: 'Your camera is off',
-    denied: 'Allow camera access to be seen. You can still be heard.',
     unavailable: 'Another app may be using it. You can still be heard.',
   },
   failures: {
-    microphone_denied: {
-      title: 'Microphone access is off',
-      message: 'Nobody can hear you without it. Allow the microphone in Settings, then retry.',
-    },
     microphone_unavailable: {
       title: 'The microphone did not start',
       message: 'Close any other app that is using it, then retry.',

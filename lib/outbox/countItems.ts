@@ -1,12 +1,12 @@
 import type { OutboxEntry, OutboxSnapshot } from './types';
 
 /** Whether the app made the write by itself. Users did not save these, so no count includes them. */
-export function isBackgroundEntry({ write }: OutboxEntry): boolean {
+function isBackgroundEntry({ write }: OutboxEntry): boolean {
   return write.type !== 'reading' && write.type !== 'encounter_submit';
 }
 
 /** The readings and submitted notes that will upload by themselves. */
-export function getPendingItems({ entries }: OutboxSnapshot): OutboxEntry[] {
+export function getPendingItems({ entries }: Pick<OutboxSnapshot, 'entries'>): OutboxEntry[] {
   return entries.filter((entry) => entry.state.status === 'pending' && !isBackgroundEntry(entry));
 }
 

@@ -6,6 +6,7 @@ import without from 'lodash/without';
 import type { VitalReading } from '@/lib/api/types';
 import { reportError } from '@/lib/reportError';
 import { StorageError } from '@/lib/storage/StorageError';
+import { createTaskQueue } from '@/lib/storage/taskQueue';
 
 import {
   deleteEntry,
@@ -52,9 +53,9 @@ async function loadOutbox(storage: KeyValueStorage, { authorId, createUuid }: Ou
     isDelayed: storedSequences.length > 0,
   };
   let lastSequence = storedSequences.at(-1) ?? 0;
-  let lastChange: Promise<unknown> = Promise.resolve();
   let uploader: Uploader | undefined;
   let isClosed = false;
+  const enqueueTask = createTaskQueue();
   const listeners = new Set<() => void>();
   const acknowledgementListeners = new Set<(acknowledgement: Acknowledgement) => void>();
 
@@ -70,9 +71,11 @@ async function loadOutbox(storage: KeyValueStorage, { authorId, createUuid }: Ou
   // Changes run one at a time, so that each finds the snapshot and the storage as the previous one left them.
   function enqueueChange<Result>(change: () => Promise<Result>): Promise<Result> {
     if (isClosed) return Promise.reject(new StorageError(`The outbox of authorId=${authorId} is closed`));
-    const result = lastChange.then(change);
-    lastChange = Promise.allSettled([result]);
-    return result;
+    return enqueueTask(change);
+  }
+
+  function waitForChanges() {
+    return enqueueTask(() => Promise.resolve());
   }
 
   async function storePendingEntry(entry: OutboxEntry) {
@@ -168,13 +171,13 @@ async function loadOutbox(storage: KeyValueStorage, { authorId, createUuid }: Ou
     subscribe: (listener) => addListener(listeners, listener),
     subscribeToAcknowledgements: (listener) => addListener(acknowledgementListeners, listener),
     async flush() {
-      await lastChange;
+      await waitForChanges();
       await uploader?.flush();
     },
     async close() {
       isClosed = true;
       uploader?.stop();
-      await lastChange;
+      await waitForChanges();
     },
     attachUploader(newUploader) {
       if (isClosed) throw new Error(`The outbox of authorId=${authorId} is closed`);

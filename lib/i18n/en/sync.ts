@@ -1,33 +1,34 @@
 export const sync = {
   title: 'Sync',
   uploadNow: 'Upload now',
+  lastAttemptFailed: 'Could not upload at %{time}',
   readingCount: { one: '1 reading', other: '%{count} readings' },
   noteCount: { one: '1 note', other: '%{count} notes' },
   readingsAndNotes: '%{readings} and %{notes}',
   willUpload: '%{items} will upload when you reconnect',
-  waitingCount: '%{count} waiting to upload',
+  waiting: '%{items} waiting to upload',
   rejectedCount: { one: '1 item was not uploaded', other: '%{count} items were not uploaded' },
-  rejectedDetail: 'Not on the chart until you act',
+  onDeviceOnly: 'Saved on this device only',
   review: 'Review',
-  upToDate: 'Everything is uploaded',
-  sections: { rejected: 'Needs attention · %{count}', pending: 'Waiting to upload · %{count}' },
+  upToDate: 'Nothing to upload',
   status: {
-    uploading: 'Uploading %{items}',
+    uploading: 'Uploading',
+    remaining: '%{items} to go',
     offline: 'No connection',
     unavailable: 'Tendline is not answering',
-    retrying: 'Your work is safe on this device. Tendline keeps trying.',
-    suspended: 'Your work is kept on this device, and uploads once the subscription is active.',
+    retrying: '%{items} will upload as soon as it does',
+    suspended: '%{items} will upload once it is active again',
   },
   empty: {
     message: 'Readings and notes that you save without a connection wait here until it returns.',
-    offlineTitle: 'Nothing is waiting to upload',
-    backgroundMessage: 'Your drafts and the record of charts that you opened will follow by themselves.',
+    backgroundMessage:
+      'Your readings and submitted notes are on the chart. Drafts are saved on this device and follow by themselves.',
   },
   items: {
     encounter_submit: '%{templateName} note',
     encounter_draft: '%{templateName} draft',
     encounter_discard: 'Discarded %{templateName} draft',
-    audit_event: 'Record that you opened the chart',
+    audit_event: 'Record of your chart view',
   },
   reasons: {
     not_found: 'You no longer have access to this patient. Ask your administrator, then retry.',
@@ -39,17 +40,21 @@ export const sync = {
   open: 'Open note',
   remove: 'Remove',
   removal: {
-    title: 'Remove for good?',
-    message:
-      '%{item} for %{patient}, saved %{time}, will be deleted from this device. It will never reach the chart.',
-    noteMessage: '%{item} for %{patient}, saved %{time}, will not be uploaded. Nobody else will see it.',
-    unreadableMessage: 'Whatever was saved will be deleted from this device. It will never reach a chart.',
+    title: 'Remove without uploading?',
+    readingMessage:
+      '%{item} for %{patient} (%{time}) will be deleted from this device and never reach the chart. This cannot be undone.',
+    message: '%{item} for %{patient} (%{time}) will not be uploaded, so nobody else will see it.',
+    unreadableMessage:
+      'Whatever was saved will be deleted from this device and never reach a chart. This cannot be undone.',
     keep: 'Keep it',
   },
   unreadable: {
     title: { one: '1 saved item cannot be read', other: '%{count} saved items cannot be read' },
+    retriedTitle: {
+      one: '1 saved item still cannot be read',
+      other: '%{count} saved items still cannot be read',
+    },
     reason:
       'This device’s storage is damaged. Check the charts that you worked on, and enter what is missing.',
-    stillUnreadable: 'Still unreadable',
   },
 };

@@ -19,6 +19,8 @@ const APPEARANCES: Record<Notification['type'], { icon: IconName; tone: Tone }> 
   request_escalated: { icon: 'corner-up-right', tone: 'info' },
   offer_missed: { icon: 'phone-missed', tone: 'warning' },
   site_call_missed: { icon: 'phone-missed', tone: 'warning' },
+  encounter_signed: { icon: 'check-circle', tone: 'primary' },
+  encounter_amended: { icon: 'edit-3', tone: 'info' },
 };
 
 interface NotificationRowProps {
@@ -34,7 +36,7 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
   const title = translate(`notifications.types.${type}`);
   const subject = joinDetails(patientName, facilityName);
   const time = formatDateTime(createdAt);
-  const urgencyName = translate(`clinical.urgencies.${urgency}`);
+  const urgencyName = urgency && translate(`clinical.urgencies.${urgency}`);
 
   return (
     <Touchable
@@ -58,7 +60,7 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
         </Text>
         <Row isWrapping style={styles.details}>
           <Text variant="caption">{time}</Text>
-          {urgency !== 'routine' && <UrgencyTag urgency={urgency} />}
+          {urgency && urgency !== 'routine' && <UrgencyTag urgency={urgency} />}
         </Row>
       </View>
       {isUnread && <View style={styles.unreadDot} />}

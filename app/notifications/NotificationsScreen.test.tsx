@@ -2,7 +2,9 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 
 import type { Notification } from '@/lib/api/types';
+import { buildPatient } from '@/test/builders';
 import { buildCallRequest, buildMissedState } from '@/test/callBuilders';
+import { buildEncounter, buildSignature, buildTemplate } from '@/test/encounterBuilders';
 import { pressControl, renderApp } from '@/test/renderApp';
 
 function buildNotification(overrides: Partial<Notification> = {}): Notification {
@@ -10,6 +12,7 @@ function buildNotification(overrides: Partial<Notification> = {}): Notification 
     id: randomUUID(),
     type: 'request_missed',
     callRequestId: randomUUID(),
+    encounterId: null,
     facilityName: 'Maple Grove',
     patientName: 'Rosa Alvarez',
     urgency: 'urgent',
@@ -39,6 +42,23 @@ test('explains an empty list', async () => {
   await openNotifications({});
 
   expect(await screen.findByText('No notifications')).toBeOnTheScreen();
+});
+
+test('opens the note of a signature', async () => {
+  const encounter = buildEncounter(buildPatient(), buildSignature());
+  const notifications = [
+    buildNotification({
+      type: 'encounter_signed',
+      encounterId: encounter.id,
+      callRequestId: null,
+      urgency: null,
+    }),
+  ];
+  await openNotifications({ notifications, encounters: [encounter], templates: [buildTemplate()] });
+
+  await pressControl(/^Unread · Note signed/);
+
+  expect(await screen.findByText('Chest film today.')).toBeOnTheScreen();
 });
 
 test('opens the request of a tapped notification', async () => {

@@ -19,9 +19,10 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
   const unreadCount = useUnreadCount();
   const markRead = useMarkNotificationsRead();
 
-  function openNotification({ id, callRequestId, readAt }: Notification) {
+  function openNotification({ id, callRequestId, encounterId, readAt }: Notification) {
     if (readAt === null) markRead.mutate({ ids: [id] });
-    navigation.navigate('CallStatus', { callRequestId });
+    if (encounterId) navigation.navigate('Encounter', { encounterId });
+    else if (callRequestId) navigation.navigate('CallStatus', { callRequestId });
   }
 
   return (

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEncounter } from '@/app/encounters/queries';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
-import { formatSignatureStatus } from '@/lib/encounters/noteFields';
+import { formatSignatureStatus } from '@/lib/encounters/noteStatus';
 import { translate } from '@/lib/i18n';
 
 /** Says whether the visit's note is signed, so that the bedside sees when there is a plan to read. */

@@ -16,6 +16,7 @@ import { VisitRoomScreen } from '@/app/visit/VisitRoomScreen';
 import { VitalsCaptureScreen } from '@/app/vitals/VitalsCaptureScreen';
 
 import type { StackRoutes } from './routes';
+import { ScreenScope } from './ScreenScope';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -34,7 +35,9 @@ export function StackNavigator() {
       */}
       <Stack.Group
         screenLayout={({ route, children }) => (
-          <OngoingVisitLayout key={JSON.stringify(route.params)}>{children}</OngoingVisitLayout>
+          <OngoingVisitLayout key={JSON.stringify(route.params)}>
+            <ScreenScope>{children}</ScreenScope>
+          </OngoingVisitLayout>
         )}
       >
         <Stack.Screen name="PatientChart" component={PatientChartScreen} />

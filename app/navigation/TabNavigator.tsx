@@ -9,6 +9,7 @@ import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useIsTablet } from '@/hooks/useIsTablet';
 
 import type { TabRoutes } from './routes';
+import { ScreenScope } from './ScreenScope';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -19,6 +20,7 @@ export function TabNavigator() {
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}
+      screenLayout={({ children }) => <ScreenScope>{children}</ScreenScope>}
       screenOptions={{ headerShown: false, tabBarPosition: isTablet ? 'left' : 'bottom' }}
     >
       <Tab.Screen name="Home" component={HomeScreen} />

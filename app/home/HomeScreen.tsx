@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { NotificationBell } from '@/app/notifications/NotificationBell';
 import { NotificationPermissionBanner } from '@/app/notifications/NotificationPermissionBanner';
 import { ReadOnlyBanner } from '@/app/organization/ReadOnlyBanner';
+import { UnsentItemsBanner } from '@/app/sync/UnsentItemsBanner';
 import { Logo } from '@/components/Logo';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
@@ -39,6 +40,7 @@ export function HomeScreen() {
   return (
     <Screen isWide header={header} onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
       <ConnectionBanner />
+      <UnsentItemsBanner />
       <ReadOnlyBanner />
       <NotificationPermissionBanner />
       {isClinician ? <ClinicianGreeting /> : <SiteGreeting />}

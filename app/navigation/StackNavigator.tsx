@@ -2,15 +2,16 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { QueueEditorScreen } from '@/app/admin/QueueEditorScreen';
 import { QueueListScreen } from '@/app/admin/QueueListScreen';
-import { PatientChartScreen } from '@/app/chart/PatientChartScreen';
 import { CallFacilityScreen } from '@/app/calls/facility/CallFacilityScreen';
 import { RequestClinicianScreen } from '@/app/calls/request/RequestClinicianScreen';
 import { CallStatusScreen } from '@/app/calls/status/CallStatusScreen';
+import { PatientChartScreen } from '@/app/chart/PatientChartScreen';
 import { EncounterScreen } from '@/app/encounters/EncounterScreen';
 import { NewEncounterScreen } from '@/app/encounters/NewEncounterScreen';
 import { NotificationsScreen } from '@/app/notifications/NotificationsScreen';
 import { PatientFormScreen } from '@/app/patients/form/PatientFormScreen';
 import { PatientPickerScreen } from '@/app/patients/PatientPickerScreen';
+import { SyncScreen } from '@/app/sync/SyncScreen';
 import { OngoingVisitLayout } from '@/app/visit/OngoingVisitLayout';
 import { VisitRoomScreen } from '@/app/visit/VisitRoomScreen';
 import { VitalsCaptureScreen } from '@/app/vitals/VitalsCaptureScreen';
@@ -53,6 +54,7 @@ export function StackNavigator() {
         <Stack.Screen name="Notifications" component={NotificationsScreen} />
         <Stack.Screen name="QueueList" component={QueueListScreen} />
         <Stack.Screen name="QueueEditor" component={QueueEditorScreen} />
+        <Stack.Screen name="Sync" component={SyncScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );

@@ -7,6 +7,7 @@ import { RequestClinicianScreen } from '@/app/calls/request/RequestClinicianScre
 import { CallStatusScreen } from '@/app/calls/status/CallStatusScreen';
 import { PatientChartScreen } from '@/app/chart/PatientChartScreen';
 import { EncounterScreen } from '@/app/encounters/EncounterScreen';
+import { EncounterHistoryScreen } from '@/app/encounters/history/EncounterHistoryScreen';
 import { NewEncounterScreen } from '@/app/encounters/NewEncounterScreen';
 import { NotificationsScreen } from '@/app/notifications/NotificationsScreen';
 import { PatientFormScreen } from '@/app/patients/form/PatientFormScreen';
@@ -55,6 +56,7 @@ export function StackNavigator() {
         <Stack.Screen name="QueueList" component={QueueListScreen} />
         <Stack.Screen name="QueueEditor" component={QueueEditorScreen} />
         <Stack.Screen name="Sync" component={SyncScreen} />
+        <Stack.Screen name="EncounterHistory" component={EncounterHistoryScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );

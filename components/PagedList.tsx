@@ -6,15 +6,16 @@ import { ActivityIndicator } from 'react-native-paper';
 import { BORDER_WIDTH, radii } from '@/constants/layout';
 import { createStylesHook } from '@/hooks/createStylesHook';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
+import type { QueryState } from '@/lib/api/queryState';
 import { translate } from '@/lib/i18n';
 
 import { ListSkeleton } from './ListSkeleton';
-import { QueryBoundary, StaleDataBanner, type QueryState } from './QueryBoundary';
+import { QueryBoundary } from './QueryBoundary';
 import { getColumnStyle, useBottomInset } from './ScreenFrame';
+import { StaleDataBanner } from './StaleDataBanner';
 
 interface PagedQueryState<Item> extends QueryState<Item[]> {
   hasNextPage?: boolean;
-  isFetchingNextPage?: boolean;
   fetchNextPage?: () => Promise<unknown>;
 }
 

@@ -1,22 +1,26 @@
 import type { ReactNode } from 'react';
 
+import { useIsOffline } from '@/hooks/useIsOffline';
+import { useIsSustained } from '@/hooks/useIsSustained';
 import { hasErrorCode } from '@/lib/api/ApiError';
 import { getErrorMessage } from '@/lib/api/getErrorMessage';
-import { formatDateTime } from '@/lib/format/time';
+import type { QueryState } from '@/lib/api/queryState';
 import { translate } from '@/lib/i18n';
 
-import { Banner } from './Banner';
 import { Button } from './Button';
 import { ListSkeleton } from './ListSkeleton';
+import { StaleDataBanner } from './StaleDataBanner';
 import { StateCard } from './StateCard';
-import { TextButton } from './TextButton';
 
-export interface QueryState<Data> {
-  data: Data | undefined;
-  dataUpdatedAt: number;
-  error: Error | null;
-  isFetching: boolean;
-  refetch: () => Promise<unknown>;
+export { StaleDataBanner, type QueryState };
+
+// Long enough to read a saved copy from the device, so that no error flashes before it.
+const RESTORE_TIMEOUT_MS = 400;
+
+/** True when the query has no data, and has failed or is bound to. */
+export function useIsUnavailable({ data, error }: QueryState<unknown>): boolean {
+  const isOfflineWithoutData = useIsSustained(useIsOffline() && data === undefined, RESTORE_TIMEOUT_MS);
+  return isOfflineWithoutData || (data === undefined && error !== null);
 }
 
 interface QueryBoundaryProps<Data> {
@@ -27,10 +31,10 @@ interface QueryBoundaryProps<Data> {
 
 /** Renders a query's loading, failed and stale states, so that `children` handles only data. */
 export function QueryBoundary<Data>({ query, skeleton, children }: QueryBoundaryProps<Data>) {
+  const isUnavailable = useIsUnavailable(query);
   // Access can end while a record is cached.
-  if (query.data === undefined || hasErrorCode(query.error, 'not_found')) {
-    return query.error ? <QueryErrorCard query={query} /> : (skeleton ?? <ListSkeleton />);
-  }
+  if (isUnavailable || hasErrorCode(query.error, 'not_found')) return <QueryErrorCard query={query} />;
+  if (query.data === undefined) return skeleton ?? <ListSkeleton />;
   return (
     <>
       <StaleDataBanner query={query} />
@@ -40,13 +44,13 @@ export function QueryBoundary<Data>({ query, skeleton, children }: QueryBoundary
 }
 
 export function QueryErrorCard({ query }: { query: QueryState<unknown> }) {
-  const isOffline = hasErrorCode(query.error, 'network_error');
+  const isOffline = query.error === null || hasErrorCode(query.error, 'network_error');
   return (
     <StateCard
       tone="warning"
       icon={isOffline ? 'wifi-off' : 'alert-circle'}
       title={translate(isOffline ? 'common.offline' : 'common.loadFailed')}
-      message={getErrorMessage(query.error)}
+      message={isOffline ? translate('errors.network_error') : getErrorMessage(query.error)}
     >
       <Button
         label={translate('common.retry')}
@@ -55,22 +59,5 @@ export function QueryErrorCard({ query }: { query: QueryState<unknown> }) {
         onPress={() => void query.refetch()}
       />
     </StateCard>
-  );
-}
-
-/** Renders nothing unless the query still shows older data because its last fetch failed. */
-export function StaleDataBanner({ query }: { query: QueryState<unknown> }) {
-  if (!query.error || query.data === undefined) return null;
-  const isOffline = hasErrorCode(query.error, 'network_error');
-  const time = formatDateTime(query.dataUpdatedAt);
-  return (
-    <Banner
-      tone="warning"
-      icon={isOffline ? 'wifi-off' : 'alert-circle'}
-      title={translate(isOffline ? 'common.staleOffline' : 'common.staleFailed', { time })}
-      trailing={
-        <TextButton label={translate('common.retry')} color="warning" onPress={() => void query.refetch()} />
-      }
-    />
   );
 }

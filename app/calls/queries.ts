@@ -16,6 +16,7 @@ import { fetchAllPages, getPagingOptions } from '@/lib/api/paging';
 import { invalidateCallRequest } from '@/lib/api/queryClient';
 import { queryKeys } from '@/lib/api/queryKeys';
 import type { CallRequest, Schemas, User } from '@/lib/api/types';
+import { cacheKeys } from '@/lib/cache/cachePolicy';
 import { isOpenRequestFor } from '@/lib/calls/callStage';
 import { recordServerTime } from '@/lib/calls/serverClock';
 
@@ -24,6 +25,7 @@ const DISCONNECTED_POLL_INTERVAL_MS = 2_000;
 const CONNECTED_POLL_INTERVAL_MS = 15_000;
 // An emergent offer rings for only 15 s.
 const AVAILABLE_CLINICIAN_POLL_INTERVAL_MS = 5_000;
+const QUEUE_DIRECTORY_STALE_TIME_MS = 60_000;
 
 const ACTIVE_REQUESTS_KEY = [...queryKeys.callRequestLists, 'active'];
 
@@ -147,24 +149,29 @@ export function useReportPhoneOutcome(id: string) {
   });
 }
 
-function getQueuesOptions(api: ApiClient, facilityId?: string) {
-  return queryOptions({
-    queryKey: [...queryKeys.queues, 'list', { facilityId }],
-    queryFn: () => fetchAllPages((query) => api.get('/queues', { query: { ...query, facilityId } })),
-  });
+function fetchQueues(api: ApiClient, facilityId?: string) {
+  return fetchAllPages((query) => api.get('/queues', { query: { ...query, facilityId } }));
 }
 
 /** With `facilityId`, `availableCount` counts only the members who are licensed in that facility's state. */
 export function useQueues(facilityId?: string) {
   const { api } = useSession();
-  // No socket event announces another user's availability.
-  return useQuery({ ...getQueuesOptions(api, facilityId), refetchInterval: CONNECTED_POLL_INTERVAL_MS });
+  return useQuery({
+    queryKey: [...queryKeys.queues, 'list', { facilityId }],
+    queryFn: () => fetchQueues(api, facilityId),
+    // No socket event announces another user's availability.
+    refetchInterval: CONNECTED_POLL_INTERVAL_MS,
+  });
 }
 
-/** The queues' names and telephone numbers. Not polled, so its `availableCount` is out of date. */
+/** The queues' names and telephone numbers. Kept on the device, so its `availableCount` is out of date. */
 export function useQueueDirectory() {
   const { api } = useSession();
-  return useQuery(getQueuesOptions(api));
+  return useQuery({
+    queryKey: cacheKeys.queueDirectory,
+    queryFn: () => fetchQueues(api),
+    staleTime: QUEUE_DIRECTORY_STALE_TIME_MS,
+  });
 }
 
 export function useSetAvailability() {

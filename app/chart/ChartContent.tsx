@@ -6,19 +6,14 @@ import { EncounterList } from '@/app/encounters/EncounterList';
 import { MedicationsCard } from '@/app/patients/MedicationsCard';
 import { ProblemsCard } from '@/app/patients/ProblemsCard';
 import { VitalsOverview } from '@/app/vitals/VitalsOverview';
-import { Banner } from '@/components/Banner';
-import { DialFailureBanner } from '@/components/DialFailureBanner';
-import { PatientAlerts } from '@/components/PatientAlerts';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { useIsTablet } from '@/hooks/useIsTablet';
 import type { Chart } from '@/lib/api/types';
 import { translate } from '@/lib/i18n';
 
-import { ActionTiles } from './ActionTiles';
 import { CardColumns } from './CardColumns';
-import { ChartHero } from './ChartHero';
+import { ChartTop } from './ChartTop';
 import { ProfileSection } from './ProfileSection';
-import { useChartActions } from './useChartActions';
 
 const TABS = ['vitals', 'profile', 'notes'] as const;
 
@@ -28,22 +23,10 @@ export function ChartContent({ chart }: { chart: Chart }) {
   const [tab, setTab] = useState<(typeof TABS)[number]>('vitals');
   const callRequests =
     useActiveCallRequests().data?.filter(({ patientId }) => patientId === patient.id) ?? [];
-  const { actions, failedNumber } = useChartActions(patient);
 
   return (
     <>
-      {patient.status !== 'active' && (
-        <Banner tone="neutral" icon="info" title={translate(`patients.statuses.${patient.status}`)} />
-      )}
-      {isTablet ? (
-        <ChartHero patient={patient} actions={actions} />
-      ) : (
-        <>
-          <PatientAlerts patient={patient} />
-          <ActionTiles actions={actions} />
-        </>
-      )}
-      <DialFailureBanner phoneNumber={failedNumber} />
+      <ChartTop patient={patient} />
       {callRequests.map((callRequest) => (
         <ActiveRequestCard key={callRequest.id} callRequest={callRequest} />
       ))}

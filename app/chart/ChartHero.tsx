@@ -8,7 +8,7 @@ import { HeroCard } from '@/components/HeroCard';
 import { PatientAlerts } from '@/components/PatientAlerts';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
-import type { Patient } from '@/lib/api/types';
+import type { PatientSummary } from '@/lib/api/types';
 import { joinDetails } from '@/lib/format/text';
 import {
   formatAgeAndSex,
@@ -23,7 +23,7 @@ import { EditButton } from './EditButton';
 import type { ChartAction } from './useChartActions';
 
 interface ChartHeroProps {
-  patient: Patient;
+  patient: PatientSummary;
   actions: ChartAction[];
 }
 

@@ -1,15 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
-import { usePatientChart, useRefreshPatient } from '@/app/patients/queries';
+import { useRefreshPatient } from '@/app/patients/queries';
 import { IconTile } from '@/components/IconTile';
-import { QueryBoundary } from '@/components/QueryBoundary';
 import { Screen } from '@/components/Screen';
+import { StaleDataBanner } from '@/components/StaleDataBanner';
 import { Text } from '@/components/Text';
 import { SCREEN_GUTTER } from '@/constants/layout';
 import { translate } from '@/lib/i18n';
 
-import { ChartContent } from './ChartContent';
-import { ChartSkeleton } from './ChartSkeleton';
+import { ChartBoundary } from './ChartBoundary';
 
 /** The chart beside the patient list. None opens by itself, because each view is audited. */
 export function ChartPane({ patientId }: { patientId: string | undefined }) {
@@ -28,14 +27,12 @@ export function ChartPane({ patientId }: { patientId: string | undefined }) {
 }
 
 function SelectedChart({ patientId }: { patientId: string }) {
-  const chartQuery = usePatientChart(patientId);
   const refreshPatient = useRefreshPatient(patientId);
   return (
     <Screen isWide onRefresh={refreshPatient}>
       <View style={styles.content}>
-        <QueryBoundary query={chartQuery} skeleton={<ChartSkeleton />}>
-          {(chart) => <ChartContent chart={chart} />}
-        </QueryBoundary>
+        <StaleDataBanner isPrimary />
+        <ChartBoundary patientId={patientId} />
       </View>
     </Screen>
   );

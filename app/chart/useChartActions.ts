@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { useQueues } from '@/app/calls/queries';
-import { useFacilities, useIsReadOnly } from '@/app/organization/queries';
+import { useIsReadOnly } from '@/app/organization/queries';
 import type { IconName } from '@/components/Icon';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
-import { useDialer } from '@/hooks/useDialer';
-import type { Patient } from '@/lib/api/types';
+import type { PatientSummary } from '@/lib/api/types';
 import { translate } from '@/lib/i18n';
+
+import { useFallbackCall } from './useFallbackCall';
 
 export interface ChartAction {
   label: string;
@@ -16,19 +16,12 @@ export interface ChartAction {
   onPress: () => void;
 }
 
-function useFallbackPhone(facilityId: string): string | null {
-  const facility = useFacilities().data?.find(({ id }) => id === facilityId);
-  const defaultQueue = useQueues(facilityId).data?.find(({ id }) => id === facility?.defaultQueueId);
-  return defaultQueue?.fallbackPhone ?? null;
-}
-
 /** What the user's role can do for the patient. */
-export function useChartActions({ id: patientId, facilityId }: Patient) {
+export function useChartActions({ id: patientId, facilityId }: PatientSummary) {
   const navigation = useNavigation();
   const { role } = useCurrentUser();
   const isReadOnly = useIsReadOnly();
-  const fallbackPhone = useFallbackPhone(facilityId);
-  const { dialNumber, failedNumber } = useDialer();
+  const phoneCall = useFallbackCall(facilityId);
 
   const actions: ChartAction[] = [
     {
@@ -61,14 +54,14 @@ export function useChartActions({ id: patientId, facilityId }: Patient) {
       isPrimary: true,
       onPress: () => navigation.navigate('RequestClinician', { patientId }),
     });
-    if (fallbackPhone) {
+    if (phoneCall.phoneNumber) {
       actions.push({
         label: translate('chart.actions.call'),
         icon: 'phone',
-        onPress: () => dialNumber(fallbackPhone),
+        onPress: phoneCall.startCall,
       });
     }
   }
 
-  return { actions, failedNumber };
+  return { actions, phoneCall };
 }

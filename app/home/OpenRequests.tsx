@@ -1,17 +1,34 @@
 import { ActiveRequestCard } from '@/app/calls/ActiveRequestCard';
 import { useActiveCallRequests } from '@/app/calls/queries';
 import { ListSkeleton } from '@/components/ListSkeleton';
-import { QueryBoundary } from '@/components/QueryBoundary';
+import { QueryBoundary, useIsUnavailable } from '@/components/QueryBoundary';
 import { SectionHeader } from '@/components/SectionHeader';
+import { hasErrorCode } from '@/lib/api/ApiError';
 import { translate } from '@/lib/i18n';
 
 import { EmptySection } from './EmptySection';
 
 export function OpenRequests() {
+  const query = useActiveCallRequests();
+  const isOffline = useIsUnavailable(query) && (!query.error || hasErrorCode(query.error, 'network_error'));
+  const header = <SectionHeader icon="radio" title={translate('home.openRequests')} />;
+
+  if (isOffline) {
+    return (
+      <>
+        {header}
+        <EmptySection
+          icon="wifi-off"
+          title={translate('home.requestsOffline')}
+          detail={translate('home.requestsOfflineDetail')}
+        />
+      </>
+    );
+  }
   return (
     <>
-      <SectionHeader icon="radio" title={translate('home.openRequests')} />
-      <QueryBoundary query={useActiveCallRequests()} skeleton={<ListSkeleton rowCount={1} />}>
+      {header}
+      <QueryBoundary query={query} skeleton={<ListSkeleton rowCount={1} />}>
         {(callRequests) =>
           callRequests.length === 0 ? (
             <EmptySection

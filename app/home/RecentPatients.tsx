@@ -12,6 +12,7 @@ import { EmptySection } from './EmptySection';
 
 export function RecentPatients() {
   const navigation = useNavigation();
+  const query = useRecentPatients();
   const openPatients = () => navigation.navigate('Tabs', { screen: 'Patients' });
   return (
     <>
@@ -20,7 +21,7 @@ export function RecentPatients() {
         title={translate('home.recentPatients')}
         trailing={<TextButton label={translate('common.seeAll')} onPress={openPatients} />}
       />
-      <QueryBoundary query={useRecentPatients()}>
+      <QueryBoundary query={query}>
         {(patients) =>
           patients.length === 0 ? (
             <EmptySection
@@ -35,6 +36,7 @@ export function RecentPatients() {
                 <PatientRow
                   key={patient.id}
                   patient={patient}
+                  receivedAtMs={query.dataUpdatedAt}
                   onPress={() => navigation.navigate('PatientChart', { patientId: patient.id })}
                 />
               ))}

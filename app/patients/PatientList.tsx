@@ -35,7 +35,7 @@ export function PatientList({ selectedPatientId, detailPane, onSelect }: Patient
   const canAddPatient = useCanAddPatient();
   const isNarrow = useIsNarrowPane();
   const { facility, filter, setFilter } = usePatientFilter();
-  const { text, setText, search, query, hasNoPatients } = usePatientSearch(filter);
+  const { text, setText, search, query, isSearching, isSavedList, hasNoPatients } = usePatientSearch(filter);
   const filterLabel = filter.facilityId && joinDetails(facility?.name, filter.unit);
 
   function openForm() {
@@ -49,6 +49,7 @@ export function PatientList({ selectedPatientId, detailPane, onSelect }: Patient
   );
   const noMatchCard = (
     <NoMatchCard
+      isSavedList={isSavedList}
       filter={filterLabel ? { label: filterLabel, onClear: () => setFilter(NO_PATIENT_FILTER) } : undefined}
     />
   );
@@ -61,7 +62,7 @@ export function PatientList({ selectedPatientId, detailPane, onSelect }: Patient
             title={translate('common.tabs.Patients')}
             trailing={
               <Row gap={12}>
-                {query.isPlaceholderData && <SearchIndicator />}
+                {isSearching && <SearchIndicator />}
                 {addButton}
               </Row>
             }
@@ -88,6 +89,7 @@ export function PatientList({ selectedPatientId, detailPane, onSelect }: Patient
         renderRow={(patient) => (
           <PatientRow
             patient={patient}
+            receivedAtMs={query.dataUpdatedAt}
             isSelected={patient.id === selectedPatientId}
             isNarrow={isNarrow}
             onPress={() => onSelect(patient.id)}

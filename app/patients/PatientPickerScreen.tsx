@@ -5,6 +5,7 @@ import { SearchInput } from '@/components/form/SearchInput';
 import { PagedList } from '@/components/PagedList';
 import { ScreenFrame } from '@/components/ScreenFrame';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { StaleDataBanner } from '@/components/StaleDataBanner';
 import { translate } from '@/lib/i18n';
 
 import { NoMatchCard } from './NoMatchCard';
@@ -16,8 +17,8 @@ import { usePatientSearch } from './usePatientSearch';
 
 /** Ignores the list's remembered filter, which must not hide a patient who needs a clinician. */
 export function PatientPickerScreen({ navigation }: ScreenProps<'PatientPicker'>) {
-  const recentPatients = useRecentPatients().data ?? [];
-  const { text, setText, search, query, hasNoPatients } = usePatientSearch();
+  const { data: recentPatients = [], dataUpdatedAt: recentUpdatedAt } = useRecentPatients();
+  const { text, setText, search, query, isSearching, isSavedList, hasNoPatients } = usePatientSearch();
 
   const selectPatient = (patientId: string) => navigation.replace('RequestClinician', { patientId });
   const recentSection = !search && recentPatients.length > 0 && (
@@ -25,7 +26,12 @@ export function PatientPickerScreen({ navigation }: ScreenProps<'PatientPicker'>
       <GroupLabel title={translate('patients.picker.recent')} />
       <ListCard>
         {recentPatients.map((patient) => (
-          <PatientRow key={patient.id} patient={patient} onPress={() => selectPatient(patient.id)} />
+          <PatientRow
+            key={patient.id}
+            patient={patient}
+            receivedAtMs={recentUpdatedAt}
+            onPress={() => selectPatient(patient.id)}
+          />
         ))}
       </ListCard>
       <GroupLabel title={translate('patients.picker.all')} />
@@ -39,7 +45,7 @@ export function PatientPickerScreen({ navigation }: ScreenProps<'PatientPicker'>
           <ScreenHeader
             title={translate('chart.actions.requestClinician')}
             subtitle={translate('patients.picker.subtitle')}
-            trailing={query.isPlaceholderData && <SearchIndicator />}
+            trailing={isSearching && <SearchIndicator />}
           />
           {!hasNoPatients && (
             <SearchInput
@@ -55,9 +61,20 @@ export function PatientPickerScreen({ navigation }: ScreenProps<'PatientPicker'>
       <PagedList
         query={query}
         scrollResetKey={search}
-        header={recentSection}
-        emptyState={hasNoPatients ? <NoPatientsCard /> : <NoMatchCard />}
-        renderRow={(patient) => <PatientRow patient={patient} onPress={() => selectPatient(patient.id)} />}
+        header={
+          <>
+            <StaleDataBanner isPrimary />
+            {recentSection}
+          </>
+        }
+        emptyState={hasNoPatients ? <NoPatientsCard /> : <NoMatchCard isSavedList={isSavedList} />}
+        renderRow={(patient) => (
+          <PatientRow
+            patient={patient}
+            receivedAtMs={query.dataUpdatedAt}
+            onPress={() => selectPatient(patient.id)}
+          />
+        )}
       />
     </ScreenFrame>
   );

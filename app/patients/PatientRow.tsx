@@ -1,8 +1,11 @@
 import type { UnitSystem, VitalFlag } from '@tendline/clinical-rules';
 
+import { UploadLabel } from '@/app/vitals/UploadLabel';
+import { useAlertReading } from '@/app/vitals/useLocalReadings';
 import { Avatar } from '@/components/Avatar';
 import type { IconName } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
+import { Row } from '@/components/Row';
 import { Tag } from '@/components/Tag';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import type { PatientListItem } from '@/lib/api/types';
@@ -15,6 +18,7 @@ import {
   formatLocation,
   formatMrn,
 } from '@/lib/patients/formatPatient';
+import { describeUploadStatus } from '@/lib/vitals/describeReading';
 import {
   FLAG_TONES,
   formatLabelledVital,
@@ -31,6 +35,8 @@ const FLAG_ICONS: Record<VitalFlag, IconName> = {
 
 interface PatientRowProps {
   patient: PatientListItem;
+  /** The `dataUpdatedAt` of the list that holds `patient`. */
+  receivedAtMs: number;
   onPress: () => void;
   isSelected?: boolean;
   /** Gives the chevron's width to the details. */
@@ -43,22 +49,29 @@ function formatAlertReading(reading: NonNullable<PatientListItem['alertReading']
   return `${translate(`clinical.vitalAbbreviations.${reading.type}`)} ${formatVitalValue(reading, unitSystem)}`;
 }
 
-export function PatientRow({ patient, onPress, isSelected, isNarrow }: PatientRowProps) {
+export function PatientRow({ patient, receivedAtMs, onPress, isSelected, isNarrow }: PatientRowProps) {
   const { unitSystem } = useCurrentUser();
-  const { alertReading, status } = patient;
+  const alertReading = useAlertReading(patient, receivedAtMs);
+  const { status } = patient;
   const name = formatListName(patient);
   const details = joinDetails(formatAgeAndSex(patient), formatLocation(patient), formatMrn(patient));
   const statusLabel = status !== 'active' && translate(`patients.statuses.${status}`);
   const alertDescription =
     alertReading &&
-    `${translate(`clinical.flags.${alertReading.flag}`)} ${formatLabelledVital(alertReading, unitSystem)}`;
+    joinDetails(
+      `${translate(`clinical.flags.${alertReading.flag}`)} ${formatLabelledVital(alertReading, unitSystem)}`,
+      describeUploadStatus(alertReading),
+    );
 
   const alertTag = alertReading && (
-    <Tag
-      tone={FLAG_TONES[alertReading.flag]}
-      icon={FLAG_ICONS[alertReading.flag]}
-      label={formatAlertReading(alertReading, unitSystem)}
-    />
+    <Row gap={6} isWrapping>
+      <Tag
+        tone={FLAG_TONES[alertReading.flag]}
+        icon={FLAG_ICONS[alertReading.flag]}
+        label={formatAlertReading(alertReading, unitSystem)}
+      />
+      <UploadLabel reading={alertReading} />
+    </Row>
   );
   const tag = statusLabel ? <Tag label={statusLabel} /> : alertTag;
 

@@ -1,60 +1,107 @@
 import {
   keepPreviousData,
+  queryOptions,
   useInfiniteQuery,
   useMutation,
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
+import { useMemo } from 'react';
 
+import { useSavedPatientLists } from '@/app/offline/queries';
+import { useReadingOverlay } from '@/app/vitals/useLocalReadings';
 import { useSession } from '@/context/SessionContext';
-import { hasErrorCode } from '@/lib/api/ApiError';
+import { useIsOffline } from '@/hooks/useIsOffline';
+import { hasErrorCode, isTransientError } from '@/lib/api/ApiError';
+import type { ApiClient } from '@/lib/api/client';
 import { getPagingOptions } from '@/lib/api/paging';
 import { invalidatePatient } from '@/lib/api/queryClient';
 import { queryKeys } from '@/lib/api/queryKeys';
-import type { Patient, Schemas } from '@/lib/api/types';
+import type { QueryState } from '@/lib/api/queryState';
+import type { Patient, PatientSummary, Schemas } from '@/lib/api/types';
+import { cacheKeys } from '@/lib/cache/cachePolicy';
+import { findSavedPatient, searchSavedPatients, type PatientSearch } from '@/lib/cache/savedPatients';
+import type { CachedData } from '@/lib/cache/userCache';
 
-const RECENT_PATIENTS_KEY = [...queryKeys.patientLists, 'recent'];
-
-interface PatientSearch {
-  search: string;
-  facilityId?: string;
-  unit?: string;
+/** `query` with `saved` in place of its data. */
+function substituteSavedData<Data>(query: QueryState<unknown>, saved: CachedData<Data>): QueryState<Data> {
+  const { error, isFetching, refetch } = query;
+  return {
+    data: saved.data,
+    dataUpdatedAt: saved.updatedAt,
+    isFetchedAfterMount: false,
+    error,
+    isFetching,
+    refetch,
+  };
 }
 
-/** Keeps the previous rows on screen until those of a new search arrive. */
+/**
+ * Searches the saved list at once, and shows the server's rows when they arrive. Without a saved list,
+ * the previous rows stay on screen until then.
+ */
 export function usePatients({ search, facilityId, unit }: PatientSearch) {
   const { api } = useSession();
-  const query = { search: search || undefined, facilityId, unit };
-  return useInfiniteQuery({
-    queryKey: [...queryKeys.patientLists, 'search', query],
-    ...getPagingOptions((cursor) => api.get('/patients', { query: { ...query, cursor } })),
+  const isOffline = useIsOffline();
+  const savedLists = useSavedPatientLists().data;
+  const parameters = { search: search || undefined, facilityId, unit };
+  const query = useInfiniteQuery({
+    queryKey: [...queryKeys.patientLists, 'search', parameters],
+    ...getPagingOptions((cursor) => api.get('/patients', { query: { ...parameters, cursor } })),
     placeholderData: keepPreviousData,
   });
+
+  const isAwaitingRows = query.isPending || query.isPlaceholderData;
+  // Earlier rows from the server may be only a first page, which cannot be continued without it.
+  const needsSavedRows = isAwaitingRows || isOffline || isTransientError(query.error);
+  const savedRows = useMemo(
+    () => needsSavedRows && savedLists && searchSavedPatients(savedLists, { search, facilityId, unit }),
+    [needsSavedRows, savedLists, search, facilityId, unit],
+  );
+
+  if (!savedRows) return { query, isSearching: query.isPlaceholderData, isSavedList: false };
+  return {
+    query: substituteSavedData(query, savedRows),
+    isSearching: isAwaitingRows && !isOffline,
+    isSavedList: true,
+  };
 }
 
-export function useRecentPatients() {
-  const { api } = useSession();
-  return useQuery({
-    queryKey: RECENT_PATIENTS_KEY,
+export function getRecentPatientsOptions(api: ApiClient) {
+  return queryOptions({
+    queryKey: cacheKeys.recentPatients,
     queryFn: async () => (await api.get('/patients/recent')).items,
   });
 }
 
-export function getChartKey(patientId: string) {
-  return [...queryKeys.patient(patientId), 'chart'];
+export function useRecentPatients() {
+  return useQuery(getRecentPatientsOptions(useSession().api));
 }
 
+/** Includes the readings that wait in the outbox. */
 export function usePatientChart(patientId: string) {
   const { api } = useSession();
   return useQuery({
-    queryKey: getChartKey(patientId),
+    queryKey: cacheKeys.chart(patientId),
     queryFn: async ({ client }) => {
       const chart = await api.get('/patients/{id}/chart', { path: { id: patientId } });
       // The server derives the recent patients from chart views.
-      void client.invalidateQueries({ queryKey: RECENT_PATIENTS_KEY });
+      void client.invalidateQueries({ queryKey: cacheKeys.recentPatients });
       return chart;
     },
+    select: useReadingOverlay(patientId),
   });
+}
+
+/** The patient from the chart, or from the saved list while there is no chart. */
+export function usePatientSummary(patientId: string): QueryState<PatientSummary> {
+  const chartQuery = usePatientChart(patientId);
+  const savedLists = useSavedPatientLists().data;
+  const saved = useMemo(() => savedLists && findSavedPatient(savedLists, patientId), [savedLists, patientId]);
+
+  const { data: chart, dataUpdatedAt, error, isFetching, isFetchedAfterMount, refetch } = chartQuery;
+  if (!chart && saved && !hasErrorCode(error, 'not_found')) return substituteSavedData(chartQuery, saved);
+  return { data: chart?.patient, dataUpdatedAt, error, isFetching, isFetchedAfterMount, refetch };
 }
 
 export type SaveRequest =

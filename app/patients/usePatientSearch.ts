@@ -10,15 +10,20 @@ const SEARCH_DEBOUNCE_MS = 200;
 export function usePatientSearch({ facilityId, unit }: PatientFilter = NO_PATIENT_FILTER) {
   const [text, setText] = useState('');
   const [search] = useDebounce(text.trim(), SEARCH_DEBOUNCE_MS);
-  const query = usePatients({ search, facilityId: facilityId ?? undefined, unit: unit ?? undefined });
-  // Placeholder rows are the result of the previous search.
-  const isCompleteList = !search && !facilityId && !query.isPlaceholderData;
+  const { query, isSearching, isSavedList } = usePatients({
+    search,
+    facilityId: facilityId ?? undefined,
+    unit: unit ?? undefined,
+  });
+  const isCompleteList = !search && !facilityId && !isSearching;
 
   return {
     text,
     setText,
     query,
     search,
+    isSearching,
+    isSavedList,
     hasNoPatients: isCompleteList && query.data?.length === 0,
   };
 }

@@ -2,7 +2,7 @@ import type { Query, QueryClient } from '@tanstack/react-query';
 
 import { hasErrorCode } from '@/lib/api/ApiError';
 
-import { isPersistedKey } from './cachePolicy';
+import { cacheKeys, hasKeyPrefix, isPersistedKey } from './cachePolicy';
 import type { UserCache } from './userCache';
 
 /**
@@ -22,6 +22,8 @@ export function persistQueries(queryClient: QueryClient, cache: UserCache): void
     }
     if (event.action.type === 'error' && hasErrorCode(state.error, 'not_found')) {
       void cache.removeEntries(queryKey);
+      // Otherwise the chart would show again once a network error replaces this one.
+      if (hasKeyPrefix(queryKey, cacheKeys.patients)) query.setState({ data: undefined });
     }
   });
 }

@@ -7,7 +7,7 @@ import { ErrorBanner } from '@/components/ErrorBanner';
 import { PatientAlerts } from '@/components/PatientAlerts';
 import { Screen } from '@/components/Screen';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
-import type { Facility, Patient } from '@/lib/api/types';
+import type { Facility, PatientSummary } from '@/lib/api/types';
 import { translate } from '@/lib/i18n';
 
 import { DialButton } from '../DialButton';
@@ -24,7 +24,7 @@ interface CallFacilityFormProps {
   header: ReactNode;
   /** The facilities to choose from. */
   facilities: Facility[];
-  patient?: Patient;
+  patient?: PatientSummary;
   initialReason?: string;
 }
 
@@ -83,7 +83,9 @@ export function CallFacilityForm({ header, facilities, patient, initialReason }:
           <UrgencyField control={control} />
         </>
       )}
-      <NoConnectionSheet sender={sender} name={facility?.name} phoneNumber={facility?.phone} />
+      {facility && !isReadOnly && (
+        <NoConnectionSheet sender={sender} name={facility.name} phoneNumber={facility.phone} />
+      )}
       <DiscardGuard hasUnsavedInput={hasUnsavedInput} />
     </Screen>
   );

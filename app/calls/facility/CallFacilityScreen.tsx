@@ -1,11 +1,11 @@
 import type { ScreenProps } from '@/app/navigation/routes';
 import { useFacilities } from '@/app/organization/queries';
-import { usePatientChart } from '@/app/patients/queries';
+import { usePatientSummary } from '@/app/patients/queries';
 import { QueryBoundary } from '@/components/QueryBoundary';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { StateCard } from '@/components/StateCard';
-import type { Patient } from '@/lib/api/types';
+import type { PatientSummary } from '@/lib/api/types';
 import { translate } from '@/lib/i18n';
 import { formatIdentity } from '@/lib/patients/formatPatient';
 
@@ -21,12 +21,12 @@ export function CallFacilityScreen({ route }: ScreenProps<'CallFacility'>) {
 }
 
 function PatientCall({ patientId, reason }: { patientId: string; reason?: string }) {
-  const chartQuery = usePatientChart(patientId);
-  const patient = chartQuery.data?.patient;
+  const patientQuery = usePatientSummary(patientId);
+  const patient = patientQuery.data;
   if (patient) return <FacilityCall facilityId={patient.facilityId} patient={patient} reason={reason} />;
   return (
     <Screen header={<ScreenHeader title={translate('calls.facility.title')} />}>
-      <QueryBoundary query={chartQuery}>{() => null}</QueryBoundary>
+      <QueryBoundary query={patientQuery}>{() => null}</QueryBoundary>
     </Screen>
   );
 }
@@ -34,7 +34,7 @@ function PatientCall({ patientId, reason }: { patientId: string; reason?: string
 interface FacilityCallProps {
   /** Fixes the facility. Without it, the clinician picks one. */
   facilityId?: string;
-  patient?: Patient;
+  patient?: PatientSummary;
   reason?: string;
 }
 

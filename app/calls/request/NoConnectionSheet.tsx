@@ -6,10 +6,10 @@ import { translate } from '@/lib/i18n';
 
 import { DialButton } from '../DialButton';
 import { NoticeSheet } from '../NoticeSheet';
-import type { CallRequestSender } from './useSendCallRequest';
+import type { DeliveryFailure } from './useSendCallRequest';
 
 interface NoConnectionSheetProps {
-  sender: CallRequestSender;
+  sender: { failure: DeliveryFailure | null; dismissFailure: () => void };
   /** The queue or facility that answers on `phoneNumber`. */
   name: string | null | undefined;
   phoneNumber: string | null | undefined;

@@ -3,14 +3,14 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import type { ScreenProps } from '@/app/navigation/routes';
 import { useIsReadOnly } from '@/app/organization/queries';
-import { usePatientChart } from '@/app/patients/queries';
+import { usePatientSummary } from '@/app/patients/queries';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { DiscardGuard } from '@/components/DiscardGuard';
 import { ErrorBanner } from '@/components/ErrorBanner';
 import { ListSkeleton } from '@/components/ListSkeleton';
 import { PatientAlerts } from '@/components/PatientAlerts';
-import { QueryBoundary } from '@/components/QueryBoundary';
+import { QueryBoundary, useIsUnavailable } from '@/components/QueryBoundary';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
@@ -38,9 +38,10 @@ export function RequestClinicianScreen({ route, navigation }: ScreenProps<'Reque
   const { facilityIds } = useCurrentUser();
   const isReadOnly = useIsReadOnly();
   const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
-  const chartQuery = usePatientChart(patientId);
-  const patient = chartQuery.data?.patient;
-  // Offline and without the chart, the user's own facility still gives a number to call.
+  const patientQuery = usePatientSummary(patientId);
+  const patient = patientQuery.data;
+  const isPatientUnavailable = useIsUnavailable(patientQuery);
+  // Offline and without the patient, the user's own facility still gives a number to call.
   const queueChoice = useQueueChoice(patient?.facilityId ?? facilityIds[0]);
   const { control, handleSubmit, sender, hasUnsavedInput } = useCallForm(route.params);
   const urgency = useWatch({ control, name: 'urgency' });
@@ -53,8 +54,8 @@ export function RequestClinicianScreen({ route, navigation }: ScreenProps<'Reque
     <ScreenHeader title={translate('calls.request.title')} subtitle={patient && formatIdentity(patient)} />
   );
   const patientAlerts = (
-    <QueryBoundary query={chartQuery} skeleton={<ListSkeleton rowCount={4} />}>
-      {(chart) => <PatientAlerts patient={chart.patient} />}
+    <QueryBoundary query={patientQuery} skeleton={<ListSkeleton rowCount={4} />}>
+      {(summary) => <PatientAlerts patient={summary} />}
     </QueryBoundary>
   );
 
@@ -78,7 +79,11 @@ export function RequestClinicianScreen({ route, navigation }: ScreenProps<'Reque
     return (
       <Screen header={header}>
         {patientAlerts}
-        {isReadOnly ? <SuspendedCard>{fallbackNumbers}</SuspendedCard> : chartQuery.error && fallbackNumbers}
+        {isReadOnly ? (
+          <SuspendedCard>{fallbackNumbers}</SuspendedCard>
+        ) : (
+          isPatientUnavailable && fallbackNumbers
+        )}
       </Screen>
     );
   }
@@ -110,7 +115,9 @@ export function RequestClinicianScreen({ route, navigation }: ScreenProps<'Reque
       />
       <UrgencyField control={control} hint={translate(`calls.request.urgencyHints.${urgency}`)} />
       <QueueField choice={queueChoice} />
-      <NoConnectionSheet sender={sender} name={queue?.name} phoneNumber={phoneNumber} />
+      {!queueChoice.isMissing && (
+        <NoConnectionSheet sender={sender} name={queue?.name} phoneNumber={phoneNumber} />
+      )}
       <DiscardGuard hasUnsavedInput={hasUnsavedInput} />
     </Screen>
   );

@@ -1,7 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useForm } from 'react-hook-form';
 
+import { useServices } from '@/context/ServicesContext';
 import { callFormSchema, type CallFormValues } from '@/lib/calls/callForm';
 
 import { useReplaceWithCallStatus } from '../useReplaceWithCallStatus';
@@ -9,6 +10,7 @@ import { useSendCallRequest } from './useSendCallRequest';
 
 /** The form of a call in either direction. Once the request is made, its status replaces the screen. */
 export function useCallForm({ reason = '', urgency = 'routine' }: Partial<CallFormValues>) {
+  const { connectivity } = useServices();
   const replaceWithCallStatus = useReplaceWithCallStatus();
   const sender = useSendCallRequest();
   const { control, handleSubmit, formState } = useForm<CallFormValues>({
@@ -20,6 +22,14 @@ export function useCallForm({ reason = '', urgency = 'routine' }: Partial<CallFo
   useEffect(() => {
     if (callRequestId) replaceWithCallStatus(callRequestId);
   }, [callRequestId, replaceWithCallStatus]);
+
+  // Nobody should fill in the form first, only to learn that it cannot be sent.
+  const reportOffline = useEffectEvent(sender.reportOffline);
+  useEffect(() => {
+    void connectivity.isConnected().then((isConnected) => {
+      if (!isConnected) reportOffline();
+    });
+  }, [connectivity]);
 
   return {
     control,

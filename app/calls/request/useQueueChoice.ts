@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { useFacilities } from '@/app/organization/queries';
+import { useIsOffline } from '@/hooks/useIsOffline';
 
 import { useQueueDirectory, useQueues } from '../queries';
 
@@ -9,6 +10,7 @@ export function useQueueChoice(facilityId: string | undefined) {
   const facility = useFacilities().data?.find(({ id }) => id === facilityId);
   const liveQuery = useQueues(facilityId);
   const directory = useQueueDirectory();
+  const isOffline = useIsOffline();
   const [pickedId, setPickedId] = useState<string | null>(null);
 
   const queues = liveQuery.data ?? directory.data;
@@ -18,7 +20,7 @@ export function useQueueChoice(facilityId: string | undefined) {
     queue: queues?.find(({ id }) => id === queueId),
     /** The facility has no default, and the user has not picked a queue. */
     isMissing: queueId === null,
-    hasCurrentCounts: liveQuery.isSuccess,
+    hasCurrentCounts: liveQuery.isSuccess && !isOffline,
     pickQueue: setPickedId,
   };
 }

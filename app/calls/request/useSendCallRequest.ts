@@ -2,24 +2,36 @@ import { useRef, useState } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
 import { useSession } from '@/context/SessionContext';
+import { useIsSustained } from '@/hooks/useIsSustained';
 import { hasErrorCode, isTransientError } from '@/lib/api/ApiError';
 import type { CallRequest } from '@/lib/api/types';
 import { playHaptic } from '@/lib/haptics';
-import { isDeviceOffline } from '@/lib/isDeviceOffline';
+import { flushReadings } from '@/lib/outbox/flushReadings';
 
 import { useCreateCallRequest, type NewCallRequest } from '../queries';
 
-/** `unconfirmed`: an attempt left the device and got no answer, so the server may have it. */
-type DeliveryFailure = 'not_sent' | 'unconfirmed';
+// On dead Wi-Fi a request fails only after 12 s, which is too long to wait for the telephone number.
+const SLOW_SEND_MS = 3_000;
+
+/**
+ * - `offline`: the user has not tried to send yet.
+ * - `unanswered`: the attempt is still under way.
+ * - `unconfirmed`: an attempt left the device and got no answer, so the server may have it.
+ */
+export type DeliveryFailure = 'offline' | 'not_sent' | 'unanswered' | 'unconfirmed';
 
 /** Sends a request once for each press. Nothing is queued: a request that failed is never sent later. */
 export function useSendCallRequest() {
-  const { cryptography } = useServices();
-  const { socket } = useSession();
+  const { connectivity, cryptography } = useServices();
+  const { outbox, socket } = useSession();
   const creation = useCreateCallRequest();
   const idsByContent = useRef(new Map<string, string>());
   const hasUnconfirmedAttempt = useRef(false);
   const [failure, setFailure] = useState<DeliveryFailure | null>(null);
+  const [isFlushing, setIsFlushing] = useState(false);
+  const [isWaitDismissed, setIsWaitDismissed] = useState(false);
+  const isSending = isFlushing || creation.isPending;
+  const isUnanswered = useIsSustained(isSending, SLOW_SEND_MS) && !isWaitDismissed;
 
   // The same content keeps its ID, so that a double tap or a retry makes one request.
   function getRequestId(details: NewCallRequest): string {
@@ -35,7 +47,12 @@ export function useSendCallRequest() {
   }
 
   async function sendRequest(details: NewCallRequest, onSent?: (callRequest: CallRequest) => void) {
-    if (!socket.connected && (await isDeviceOffline())) return reportFailure();
+    // A live socket overrules a failed probe, which must never hold back a request that could arrive.
+    if (!socket.connected && !(await connectivity.isConnected())) return reportFailure();
+    setIsWaitDismissed(false);
+    setIsFlushing(true);
+    if (details.patientId) await flushReadings(outbox, details.patientId);
+    setIsFlushing(false);
     creation.mutate(
       { ...details, id: getRequestId(details) },
       {
@@ -51,13 +68,15 @@ export function useSendCallRequest() {
 
   return {
     sendRequest,
-    isSending: creation.isPending,
+    isSending,
     /** Undefined until the server has made the request, and if it answered with one that was already open. */
     createdRequest: creation.data?.id === creation.variables?.id ? creation.data : undefined,
     error: hasErrorCode(creation.error, 'network_error') ? null : creation.error,
-    failure,
-    dismissFailure: () => setFailure(null),
+    failure: isUnanswered ? ('unanswered' as const) : failure,
+    reportOffline: () => setFailure('offline'),
+    dismissFailure() {
+      setFailure(null);
+      setIsWaitDismissed(true);
+    },
   };
 }
-
-export type CallRequestSender = ReturnType<typeof useSendCallRequest>;

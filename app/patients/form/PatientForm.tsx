@@ -12,6 +12,8 @@ import type { IconName } from '@/components/Icon';
 import { Screen } from '@/components/Screen';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Text } from '@/components/Text';
+import { useIsOffline } from '@/hooks/useIsOffline';
+import { hasErrorCode } from '@/lib/api/ApiError';
 import type { Facility, Patient } from '@/lib/api/types';
 import { translate } from '@/lib/i18n';
 import { describeChanges } from '@/lib/patients/describeChanges';
@@ -49,7 +51,7 @@ export function PatientForm({ header, patient, facilities, onSaved }: PatientFor
       {conflict && <ConflictNotice changes={describeChanges(conflict, facilities)} onSave={submitForm} />}
       {hasNewerInput && <Banner tone="warning" icon="edit-2" title={translate('patients.form.newerInput')} />}
       <ErrorSummary />
-      {isReadOnly ? <ReadOnlyBanner /> : <ErrorBanner error={saveError} />}
+      {isReadOnly ? <ReadOnlyBanner /> : <SaveProblem error={saveError} />}
       <Button
         label={translate('patients.form.save')}
         isLoading={isSaving || savedPatient !== null}
@@ -77,6 +79,20 @@ export function PatientForm({ header, patient, facilities, onSaved }: PatientFor
       </Screen>
       <DiscardGuard hasUnsavedInput={hasUnsavedInput} />
     </FormProvider>
+  );
+}
+
+/** A patient is never queued like a reading: only the server can check the record number. */
+function SaveProblem({ error }: { error: Error | null }) {
+  const isOffline = useIsOffline();
+  if (!isOffline && !hasErrorCode(error, 'network_error')) return <ErrorBanner error={error} />;
+  return (
+    <Banner
+      tone={error ? 'critical' : 'warning'}
+      icon="wifi-off"
+      title={translate('patients.form.needsConnection')}
+      detail={translate('patients.form.needsConnectionDetail')}
+    />
   );
 }
 

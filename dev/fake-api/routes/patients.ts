@@ -1,7 +1,8 @@
-import { randomUUID } from 'node:crypto';
+import { getSearchTerms, getSearchWords, matchesSearchWords } from '@tendline/clinical-rules';
+import { createHash, randomUUID } from 'node:crypto';
 
 import { ApiError } from '@/lib/api/ApiError';
-import type { Patient, PatientListItem, Schemas, VitalReading } from '@/lib/api/types';
+import type { Chart, Patient, PatientListItem, Schemas, VitalReading } from '@/lib/api/types';
 
 import type { FakeRecords } from '../records';
 import { defineFakeRoute, getPage, getRecordById } from '../route';
@@ -28,12 +29,24 @@ function buildListItem(records: FakeRecords, patient: Patient): PatientListItem 
 }
 
 function matchesQuery(patient: Patient, { search = '', facilityId, unit }: Partial<Record<string, string>>) {
-  const terms = [patient.givenName, patient.familyName, patient.mrn];
   return (
-    terms.some((term) => term.toLowerCase().startsWith(search.toLowerCase())) &&
+    (!search || matchesSearchWords(getSearchTerms(patient), getSearchWords(search))) &&
     (!facilityId || patient.facilityId === facilityId) &&
     (!unit || patient.unit === unit)
   );
+}
+
+function buildChart(records: FakeRecords, patient: Patient): Chart {
+  return {
+    patient,
+    latestVitals: getLatestReadings(records, patient.id),
+    vitals: getReadings(records, patient.id).slice(0, CHART_READING_COUNT),
+    encounters: records.encounters.filter(({ patientId }) => patientId === patient.id),
+  };
+}
+
+function getVersion(content: unknown): string {
+  return createHash('sha256').update(JSON.stringify(content)).digest('base64url');
 }
 
 function assertUniqueMrn(records: FakeRecords, { id, facilityId, mrn }: Patient): void {
@@ -95,10 +108,27 @@ export const patientRoutes = [
     assertUniqueMrn(records, updatedPatient);
     return Object.assign(patient, updatedPatient);
   }),
-  defineFakeRoute('get', '/patients/{id}/chart', ({ records, path }) => ({
-    patient: getRecordById(records.patients, path.id),
-    latestVitals: getLatestReadings(records, path.id),
-    vitals: getReadings(records, path.id).slice(0, CHART_READING_COUNT),
-    encounters: records.encounters.filter(({ patientId }) => patientId === path.id),
-  })),
+  defineFakeRoute('get', '/patients/{id}/chart', ({ records, path }) =>
+    buildChart(records, getRecordById(records.patients, path.id)),
+  ),
+  defineFakeRoute('get', '/facilities/{id}/patient-list-version', ({ records, path }) => {
+    const patients = records.patients.filter(({ facilityId }) => facilityId === path.id);
+    return { version: getVersion(patients.map((patient) => buildListItem(records, patient))) };
+  }),
+  defineFakeRoute('post', '/chart-downloads', ({ records, body }) => {
+    const download: Schemas['ChartDownload'] = {
+      changed: [],
+      unchangedPatientIds: [],
+      unavailablePatientIds: [],
+    };
+    for (const { patientId, version } of body.charts) {
+      const patient = records.patients.find(({ id }) => id === patientId);
+      const chart = patient && buildChart(records, patient);
+      if (!chart) download.unavailablePatientIds.push(patientId);
+      else if (getVersion(chart) === version) download.unchangedPatientIds.push(patientId);
+      else download.changed.push({ chart, version: getVersion(chart) });
+    }
+    return download;
+  }),
+  defineFakeRoute('post', '/audit-events', () => undefined),
 ];

@@ -98,6 +98,8 @@ export const calls = {
     answersOn: '%{name} answers on %{phoneNumber}',
     noNumber: 'No number is saved here. Use your on-call list.',
     fallbackName: 'The on-call line',
+    offline: { title: 'Nobody was alerted', detail: 'Tendline cannot ring anyone until it reconnects.' },
+    unanswered: { title: 'Assume that nobody was alerted', detail: 'Tendline is still trying to send this.' },
     not_sent: { title: 'Nobody was alerted', detail: 'This was not sent, and will not be sent later.' },
     unconfirmed: {
       title: 'Assume that nobody was alerted',

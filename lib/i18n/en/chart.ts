@@ -11,5 +11,11 @@ export const chart = {
   callRepresentative: 'Call %{name}',
   demographics: 'Demographics',
   birthDateWithAge: '%{date} (age %{age})',
+  notSaved: {
+    title: 'This chart is not on this device',
+    loadingTitle: 'Still loading this chart',
+    message:
+      'Vitals, medications and notes show once Tendline connects. You can still take vitals and call by phone.',
+  },
   noSelection: { title: 'Choose a patient', message: 'Their vitals, profile and notes open here.' },
 };

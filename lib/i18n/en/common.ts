@@ -16,8 +16,11 @@ export const common = {
   select: 'Select',
   loadFailed: 'Could not load this',
   offline: 'No connection',
-  staleOffline: 'Offline, showing data from %{time}',
-  staleFailed: 'Could not refresh, showing data from %{time}',
+  stale: {
+    offline: 'Offline, showing data from %{time}',
+    failed: 'Could not refresh, showing data from %{time}',
+    slow: 'Slow connection, showing data from %{time}',
+  },
   dialFailed: 'This device cannot place calls. Dial %{phoneNumber} from a phone.',
   discard: {
     title: 'Discard your changes?',

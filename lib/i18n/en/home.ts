@@ -15,6 +15,8 @@ export const home = {
   openRequests: 'Open requests',
   noOpenRequests: 'No open requests',
   noOpenRequestsDetail: 'A request stays here until it ends.',
+  requestsOffline: 'Unknown while offline',
+  requestsOfflineDetail: 'Requests show when you reconnect.',
   recentPatients: 'Recent patients',
   noRecentPatients: 'Find a patient',
   noRecentPatientsDetail: 'The charts that you open show here.',

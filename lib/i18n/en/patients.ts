@@ -15,6 +15,7 @@ export const patients = {
     title: 'No matching patients',
     search: 'Check the spelling, or search by record number or room.',
     filter: 'You are looking only in %{filter}.',
+    savedList: 'Only the list saved on this device was searched.',
     clearFilter: 'Look everywhere',
   },
   picker: {
@@ -44,6 +45,8 @@ export const patients = {
     addTitle: 'Add patient',
     editTitle: 'Edit patient',
     save: 'Save patient',
+    needsConnection: 'Saving a patient needs a connection',
+    needsConnectionDetail: 'What you enter stays here until you can save it.',
     newerInput: 'Your latest changes are not saved yet. Save again to add them.',
     alerts: 'Alerts',
     noUnit: 'No unit',

@@ -1,0 +1,33 @@
+import { useCachedViewAudit } from '@/app/offline/useCachedViewAudit';
+import { usePatientChart, usePatientSummary } from '@/app/patients/queries';
+import { QueryBoundary, useIsUnavailable } from '@/components/QueryBoundary';
+import { StaleDataBanner } from '@/components/StaleDataBanner';
+import { useIsSustained } from '@/hooks/useIsSustained';
+import { SLOW_REQUEST_MS } from '@/hooks/useStaleReason';
+
+import { ChartContent } from './ChartContent';
+import { ChartSkeleton } from './ChartSkeleton';
+import { SummaryChart } from './SummaryChart';
+
+/** One audited view of a chart in every state. Without the chart, it shows what the saved patient list holds. */
+export function ChartBoundary({ patientId }: { patientId: string }) {
+  const query = usePatientChart(patientId);
+  const summaryQuery = usePatientSummary(patientId);
+  const isUnavailable = useIsUnavailable(query);
+  const isSlow = useIsSustained(query.data === undefined, SLOW_REQUEST_MS);
+  useCachedViewAudit({ action: 'chart.view', entityId: patientId, patient: query.data?.patient }, query);
+
+  if ((isUnavailable || isSlow) && summaryQuery.data) {
+    return (
+      <>
+        <StaleDataBanner query={summaryQuery} />
+        <SummaryChart patient={summaryQuery.data} isLoading={!isUnavailable} />
+      </>
+    );
+  }
+  return (
+    <QueryBoundary query={query} skeleton={<ChartSkeleton />}>
+      {(chart) => <ChartContent chart={chart} />}
+    </QueryBoundary>
+  );
+}

@@ -6,7 +6,6 @@ import BottomSheet, {
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_FORM_WIDTH, radii, SCREEN_GUTTER } from '@/constants/layout';
@@ -15,6 +14,7 @@ import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useColors } from '@/hooks/useColors';
 import { translate } from '@/lib/i18n';
 
+import { ScreenPortal } from './ScreenPortal';
 import { Text } from './Text';
 
 interface SheetProps {
@@ -35,9 +35,9 @@ export function Sheet(props: SheetProps) {
   // The portal is above every screen, so the sheet would otherwise cover a visit room that opens meanwhile.
   if (!isFocused) return null;
   return (
-    <Portal>
+    <ScreenPortal>
       <SheetOverlay {...props} />
-    </Portal>
+    </ScreenPortal>
   );
 }
 

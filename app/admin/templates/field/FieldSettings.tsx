@@ -1,0 +1,126 @@
+import { hasOptions, INPUT_LIMITS, VITAL_TYPES } from '@tendline/clinical-rules';
+import { useState } from 'react';
+import { useController, useFormContext } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+
+import { PickerField } from '@/components/form/PickerField';
+import { SelectField } from '@/components/form/SelectField';
+import { TextField } from '@/components/form/TextField';
+import { ListCard } from '@/components/ListCard';
+import { Row } from '@/components/Row';
+import { translate } from '@/lib/i18n';
+import type { FieldFormValues } from '@/lib/templates/fieldForm';
+
+import { FieldTypeSheet } from './FieldTypeSheet';
+import { SIGNED_NUMBER_INPUT_PROPS } from './inputProps';
+import { OptionRows } from './OptionRows';
+import { SwitchRow } from './SwitchRow';
+
+function NumberSettings() {
+  const { control } = useFormContext<FieldFormValues>();
+  return (
+    <>
+      <Row gap={12} style={styles.range}>
+        {(['min', 'max'] as const).map((name) => (
+          <TextField
+            {...SIGNED_NUMBER_INPUT_PROPS}
+            key={name}
+            control={control}
+            name={name}
+            label={translate(`templates.field.${name}`)}
+            isOptional
+            style={styles.limit}
+          />
+        ))}
+      </Row>
+      <TextField
+        control={control}
+        name="unit"
+        label={translate('templates.field.unit')}
+        hint={translate('templates.field.unitHint')}
+        maxLength={INPUT_LIMITS.fieldUnitLength}
+        autoCapitalize="none"
+        autoCorrect={false}
+        isOptional
+      />
+    </>
+  );
+}
+
+function VitalTypeField() {
+  const { field, fieldState } = useController<FieldFormValues, 'vitalType'>({ name: 'vitalType' });
+  return (
+    <SelectField
+      label={translate('templates.field.vitalType')}
+      error={fieldState.error?.message}
+      options={VITAL_TYPES.map((value) => ({ value, label: translate(`clinical.vitalNames.${value}`) }))}
+      value={field.value}
+      onChange={field.onChange}
+    />
+  );
+}
+
+/** A field's wording, its type, and the settings of that type. */
+export function FieldSettings({ isNew }: { isNew: boolean }) {
+  const { control, clearErrors } = useFormContext<FieldFormValues>();
+  const { value: type, onChange: changeType } = useController({ control, name: 'type' }).field;
+  const [isPickingType, setIsPickingType] = useState(false);
+  return (
+    <>
+      <TextField
+        control={control}
+        name="label"
+        label={translate('templates.field.label')}
+        maxLength={INPUT_LIMITS.fieldLabelLength}
+        autoFocus={isNew}
+        returnKeyType="done"
+      />
+      <PickerField
+        label={translate('templates.field.type')}
+        valueLabel={translate(`templates.types.${type}.name`)}
+        icon="chevron-down"
+        onPress={() => setIsPickingType(true)}
+      />
+      {hasOptions(type) && <OptionRows />}
+      {type === 'number' && <NumberSettings />}
+      {type === 'vitals' && <VitalTypeField />}
+      <TextField
+        control={control}
+        name="helpText"
+        label={translate('templates.field.helpText')}
+        placeholder={translate('templates.field.helpTextPlaceholder')}
+        maxLength={INPUT_LIMITS.helpTextLength}
+        returnKeyType="done"
+        isOptional
+      />
+      <ListCard>
+        <SwitchRow
+          name="required"
+          title={translate('templates.field.required')}
+          subtitle={translate('templates.field.requiredDetail')}
+        />
+        {type === 'text' && (
+          <SwitchRow
+            name="isMultiline"
+            title={translate('templates.field.multiline')}
+            subtitle={translate('templates.field.multilineDetail')}
+          />
+        )}
+      </ListCard>
+      {isPickingType && (
+        <FieldTypeSheet
+          onSelect={(nextType) => {
+            clearErrors(['options', 'min', 'max', 'vitalType']);
+            changeType(nextType);
+          }}
+          onClose={() => setIsPickingType(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  range: { alignItems: 'flex-start' },
+  limit: { flex: 1 },
+});

@@ -1,0 +1,73 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getColumnStyle, useBottomInset } from '@/components/ScreenFrame';
+import { getRowKey, type OutlineRow } from '@/lib/templates/outlineRows';
+
+import { FieldOutlineRow } from './FieldOutlineRow';
+import type { OutlineControls } from './RowControls';
+import { SectionEnd } from './SectionEnd';
+import { SectionOutlineRow } from './SectionOutlineRow';
+
+interface OutlineProps {
+  rows: OutlineRow[];
+  header: ReactNode;
+  footer?: ReactNode;
+  /** Without them, the outline is read-only. */
+  controls?: OutlineControls;
+  /** The field or section to scroll into view. A field is also marked. */
+  highlightedKey?: string;
+}
+
+/** A form's sections and fields as a virtualized list. Goes in a `ScreenFrame`. */
+export function Outline({ rows, header, footer, controls, highlightedKey }: OutlineProps) {
+  const bottomInset = useBottomInset();
+  const listRef = useRef<FlashListRef<OutlineRow>>(null);
+  const highlightedIndex = rows.findIndex(
+    (row) => row.type !== 'section_end' && getRowKey(row) === highlightedKey,
+  );
+
+  useEffect(() => {
+    const list = listRef.current;
+    if (!list || highlightedIndex === -1) return;
+    // The first and the last visible row may be cut off.
+    const { startIndex, endIndex } = list.computeVisibleIndices();
+    if (highlightedIndex > startIndex && highlightedIndex < endIndex) return;
+    void list.scrollToIndex({ index: highlightedIndex, viewPosition: 0.5 });
+  }, [highlightedIndex]);
+
+  function renderRow(row: OutlineRow) {
+    switch (row.type) {
+      case 'section':
+        return <SectionOutlineRow row={row} controls={controls} />;
+      case 'field':
+        return (
+          <FieldOutlineRow row={row} controls={controls} isHighlighted={row.field.key === highlightedKey} />
+        );
+      case 'section_end':
+        return <SectionEnd row={row} controls={controls} />;
+    }
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={rows}
+      keyExtractor={({ id }) => id}
+      getItemType={({ type }) => type}
+      // By default the list would follow a row that is moved, and the others would jump.
+      maintainVisibleContentPosition={{ disabled: true }}
+      renderItem={({ item }) => <View style={getColumnStyle()}>{renderRow(item)}</View>}
+      ListHeaderComponent={<View style={[getColumnStyle(), styles.header]}>{header}</View>}
+      ListFooterComponent={
+        <View style={[getColumnStyle(), styles.footer, { marginBottom: bottomInset }]}>{footer}</View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: 12, paddingTop: 4 },
+  footer: { paddingVertical: 16 },
+});

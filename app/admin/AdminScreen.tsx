@@ -18,6 +18,7 @@ import { getGapLabels } from '@/lib/queues/coverage';
 
 import { FacilityCoverageRow } from './FacilityCoverageRow';
 import { OrganizationCard } from './OrganizationCard';
+import { FormBuilderRow } from './templates/FormBuilderRow';
 
 function QueuesRow() {
   const navigation = useNavigation();
@@ -53,6 +54,7 @@ export function AdminScreen() {
             <GroupLabel title={translate('admin.careDelivery')} />
             <ListCard>
               <QueuesRow />
+              <FormBuilderRow />
             </ListCard>
             <GroupLabel title={translate('admin.coverageNow')} />
           </>

@@ -2,6 +2,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { QueueEditorScreen } from '@/app/admin/QueueEditorScreen';
 import { QueueListScreen } from '@/app/admin/QueueListScreen';
+import { TemplateEditorScreen } from '@/app/admin/templates/TemplateEditorScreen';
+import { TemplateListScreen } from '@/app/admin/templates/TemplateListScreen';
 import { CallFacilityScreen } from '@/app/calls/facility/CallFacilityScreen';
 import { RequestClinicianScreen } from '@/app/calls/request/RequestClinicianScreen';
 import { CallStatusScreen } from '@/app/calls/status/CallStatusScreen';
@@ -57,6 +59,8 @@ export function StackNavigator() {
         <Stack.Screen name="QueueEditor" component={QueueEditorScreen} />
         <Stack.Screen name="Sync" component={SyncScreen} />
         <Stack.Screen name="EncounterHistory" component={EncounterHistoryScreen} />
+        <Stack.Screen name="TemplateList" component={TemplateListScreen} />
+        <Stack.Screen name="TemplateEditor" component={TemplateEditorScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );

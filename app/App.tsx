@@ -17,7 +17,7 @@ import { ServicesContext } from '@/context/ServicesContext';
 import { useScreenProtection } from '@/hooks/useScreenProtection';
 import type { Services } from '@/services';
 
-import { SignInScreen } from './auth/SignInScreen';
+import { SignedOutApp } from './auth/SignedOutApp';
 import { Authenticator } from './session/authenticator';
 import { SessionProvider } from './session/SessionProvider';
 import { SignedInApp } from './SignedInApp';
@@ -54,10 +54,10 @@ export function App({ services }: { services: Services }) {
                 <StatusBar style="dark" />
                 {state.status === 'signed_in' ? (
                   <SessionProvider key={state.resources.token} resources={state.resources}>
-                    <SignedInApp />
+                    <SignedInApp shouldOfferPin={state.shouldOfferPin} />
                   </SessionProvider>
                 ) : (
-                  <SignInScreen hasSessionExpired={state.hasSessionExpired} onSignIn={authenticator.signIn} />
+                  <SignedOutApp hasSessionExpired={state.hasSessionExpired} />
                 )}
               </PaperProvider>
             </KeyboardProvider>

@@ -4,26 +4,34 @@ import { Portal, useTheme } from 'react-native-paper';
 import type { AppTheme } from '@/constants/theme';
 
 import { CallAlertHost } from './calls/alerts/CallAlertHost';
+import { LockCover } from './lock/LockCover';
+import { LockProvider } from './lock/LockProvider';
 import { navigationRef } from './navigation/navigationRef';
 import { StackNavigator } from './navigation/StackNavigator';
 import { usePushRegistration } from './notifications/usePushRegistration';
+import { useBackgroundDownload } from './offline/useBackgroundDownload';
 import { useCacheInvalidation } from './session/useCacheInvalidation';
 import { useProfileSync } from './session/useProfileSync';
 
-export function SignedInApp() {
+export function SignedInApp({ shouldOfferPin }: { shouldOfferPin: boolean }) {
   const theme = useTheme<AppTheme>();
   useCacheInvalidation();
   useProfileSync();
   usePushRegistration();
+  useBackgroundDownload();
 
   return (
     <NavigationContainer ref={navigationRef} theme={theme.navigation} documentTitle={{ enabled: false }}>
-      <CallAlertHost>
-        {/* Sheets and dialogs render here, where they can read the session. */}
-        <Portal.Host>
-          <StackNavigator />
-        </Portal.Host>
-      </CallAlertHost>
+      <LockProvider>
+        <CallAlertHost>
+          <LockCover shouldOfferPin={shouldOfferPin}>
+            {/* Sheets and dialogs render here, where they can read the session and the lock covers them. */}
+            <Portal.Host>
+              <StackNavigator />
+            </Portal.Host>
+          </LockCover>
+        </CallAlertHost>
+      </LockProvider>
     </NavigationContainer>
   );
 }

@@ -1,8 +1,9 @@
 import { expect, test } from './support/fixtures';
-import { submitSignInForm } from './support/signIn';
+import { skipPinStep, submitSignInForm } from './support/signIn';
 
 test('signs a caregiver in to a Home without the Admin tab', async ({ page, organization }) => {
   await submitSignInForm(page, organization.caregivers[0].email, organization.password);
+  await skipPinStep(page);
 
   await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
   await expect(page.getByRole('tab', { name: 'Admin' })).toBeHidden();

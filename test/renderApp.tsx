@@ -13,6 +13,7 @@ import type { User } from '@/lib/api/types';
 import { buildRecords, buildUser } from './builders';
 import { createFakeServices, type FakeServices } from './fakeServices';
 
+const SKIP_PIN_LABEL = 'Not now, continue without a PIN';
 const WINDOW_SIZES = { phone: { width: 390, height: 844 }, tablet: { width: 1180, height: 820 } };
 
 interface RenderOptions extends Partial<FakeRecords> {
@@ -58,8 +59,13 @@ export function submitSignInForm(email: string, password: string): void {
   fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
 }
 
+/** Signs in and skips the PIN step. */
 export async function signIn(email: string, password: string): Promise<void> {
   submitSignInForm(email, password);
+  await waitFor(() => expect(screen.queryByLabelText('Work email')).toBeNull());
+  // The step is missing for a user with a PIN or in a visit, and hidden below an incoming call.
+  const skipButton = screen.queryByLabelText(SKIP_PIN_LABEL, { includeHiddenElements: true });
+  if (skipButton) fireEvent.press(skipButton);
   await screen.findByRole('tab', { name: 'Settings', includeHiddenElements: true });
 }
 

@@ -1,15 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { TextField } from '@/components/form/TextField';
-import { IconButton } from '@/components/IconButton';
 import { getErrorMessage } from '@/lib/api/getErrorMessage';
 import { playHaptic } from '@/lib/haptics';
 import { translate } from '@/lib/i18n';
+
+import { PasswordField } from './PasswordField';
 
 const signInSchema = z.object({
   email: z.string().trim().includes('@', translate('auth.emailInvalid')),
@@ -21,7 +21,6 @@ export interface SignInFormProps {
 }
 
 export function SignInForm({ onSignIn }: SignInFormProps) {
-  const [isPasswordVisible, setIsPasswordVisible] = useState(false);
   const { control, formState, handleSubmit, setError, setFocus } = useForm({
     resolver: zodResolver(signInSchema),
     defaultValues: { email: '', password: '' },
@@ -53,26 +52,7 @@ export function SignInForm({ onSignIn }: SignInFormProps) {
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('password')}
       />
-      <TextField
-        control={control}
-        name="password"
-        label={translate('auth.password')}
-        icon="lock"
-        secureTextEntry={!isPasswordVisible}
-        autoComplete="current-password"
-        autoCapitalize="none"
-        autoCorrect={false}
-        returnKeyType="go"
-        onSubmitEditing={() => void submitForm()}
-        trailing={
-          <IconButton
-            isPlain
-            icon={isPasswordVisible ? 'eye-off' : 'eye'}
-            label={translate(isPasswordVisible ? 'auth.hidePassword' : 'auth.showPassword')}
-            onPress={() => setIsPasswordVisible(!isPasswordVisible)}
-          />
-        }
-      />
+      <PasswordField control={control} name="password" onSubmit={() => void submitForm()} />
       {failureMessage ? <Banner tone="critical" icon="alert-circle" title={failureMessage} /> : null}
       <Button
         label={translate('auth.signIn')}

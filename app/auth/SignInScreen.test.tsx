@@ -2,12 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import { pressControl, renderSignedOutApp, submitSignInForm } from '@/test/renderApp';
 
-test('opens the app with a correct email and password', async () => {
+test('goes on to the PIN step with a correct email and password', async () => {
   const { api, user } = await renderSignedOutApp();
 
   submitSignInForm(user.email, api.records.password);
 
-  expect(await screen.findByRole('tab', { name: 'Settings' })).toBeOnTheScreen();
+  expect(await screen.findByText('Unlock with a PIN')).toBeOnTheScreen();
 });
 
 test('ignores the space that a keyboard adds after the email', async () => {
@@ -15,7 +15,7 @@ test('ignores the space that a keyboard adds after the email', async () => {
 
   submitSignInForm(`${user.email} `, api.records.password);
 
-  expect(await screen.findByRole('tab', { name: 'Settings' })).toBeOnTheScreen();
+  expect(await screen.findByText('Unlock with a PIN')).toBeOnTheScreen();
 });
 
 test('names each empty field', async () => {

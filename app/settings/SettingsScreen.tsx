@@ -14,6 +14,7 @@ import { Text } from '@/components/Text';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { translate } from '@/lib/i18n';
 
+import { DeviceSection } from './DeviceSection';
 import { ProfileCard } from './ProfileCard';
 import { useUpdateUnitSystem } from './queries';
 import { SignOutDialog } from './SignOutDialog';
@@ -29,6 +30,7 @@ export function SettingsScreen() {
     <Screen header={<TabHeader title={translate('common.tabs.Settings')} />}>
       <ReadOnlyBanner />
       <ProfileCard />
+      <DeviceSection />
       <GroupLabel title={translate('settings.units')} />
       <SegmentedControl
         label={translate('settings.units')}

@@ -3,13 +3,13 @@ import { useEffect, useMemo, useSyncExternalStore } from 'react';
 import { useServices } from '@/context/ServicesContext';
 import { useSession } from '@/context/SessionContext';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
-import { CallSession } from '@/lib/calls/callSession';
+import { CallSession, isCallActive } from '@/lib/calls/callSession';
 import { createRoomChannel } from '@/lib/calls/roomChannel';
 
 /** Runs the user's side of the call for as long as the caller is mounted. */
 export function useCallSession(callRequestId: string) {
   const { callTransport, permissions } = useServices();
-  const { api, socket } = useSession();
+  const { api, socket, idleLock } = useSession();
   const userId = useCurrentUser().id;
 
   const session = useMemo(
@@ -29,5 +29,9 @@ export function useCallSession(callRequestId: string) {
     return session.stop;
   }, [session]);
 
-  return { session, state: useSyncExternalStore(session.subscribe, session.getState) };
+  const state = useSyncExternalStore(session.subscribe, session.getState);
+  const isActive = isCallActive(state);
+  useEffect(() => (isActive ? idleLock.startCall() : undefined), [isActive, idleLock]);
+
+  return { session, state };
 }

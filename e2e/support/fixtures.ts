@@ -6,7 +6,7 @@ import { createApiClient, type ApiClient } from '@/lib/api/client';
 import { createOrganization } from './organizations';
 import type { OrganizationOptions, TestOrganization, TestUser } from './organizations';
 import { API_URL, APP_URL } from './servers';
-import { submitSignInForm } from './signIn';
+import { skipPinStep, submitSignInForm } from './signIn';
 
 export { expect };
 
@@ -17,7 +17,7 @@ type Fixtures = {
   organization: TestOrganization;
   /** Opens the sign-in screen in a new browser context. An uncaught error in it fails the test. */
   openSignedOutApp: (options?: BrowserContextOptions) => Promise<Page>;
-  /** Like `openSignedOutApp`, then signs `user` in and waits for the tab bar. */
+  /** Like `openSignedOutApp`, then signs `user` in without a PIN and waits for the tab bar. */
   openApp: (user: TestUser, options?: BrowserContextOptions) => Promise<Page>;
   /** Signs `user` in without a browser and returns the app's typed API client, for arranging data. */
   createApi: (user: TestUser) => Promise<ApiClient>;
@@ -67,6 +67,7 @@ export const test = baseTest.extend<Fixtures>({
     await use(async (user, options) => {
       const page = await openSignedOutApp(options);
       await submitSignInForm(page, user.email, organization.password);
+      await skipPinStep(page);
       await expect(page.getByRole('tab', { name: 'Settings' })).toBeVisible();
       return page;
     });

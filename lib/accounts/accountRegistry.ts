@@ -1,3 +1,4 @@
+import { StorageError } from '@/lib/storage/StorageError';
 import { createTaskQueue } from '@/lib/storage/taskQueue';
 import type { SecureStorage } from '@/services/secureStorage';
 
@@ -17,7 +18,7 @@ import {
 export class AccountRegistry {
   private snapshot: StoredAccounts = { accounts: [], activeUserId: null };
   private readonly listeners = new Set<() => void>();
-  private readonly enqueueWrite = createTaskQueue();
+  private readonly enqueueTask = createTaskQueue();
 
   constructor(private readonly secureStorage: SecureStorage) {}
 
@@ -70,6 +71,12 @@ export class AccountRegistry {
 
   private saveIndex() {
     return this.enqueueWrite(() => saveAccountIndex(this.snapshot));
+  }
+
+  private enqueueWrite(write: () => Promise<void>): Promise<void> {
+    return this.enqueueTask(write).catch((cause: unknown) => {
+      throw new StorageError('Could not store an account', { cause });
+    });
   }
 
   private updateSnapshot(changes: Partial<StoredAccounts>) {

@@ -1,3 +1,4 @@
+import isMatch from 'lodash/isMatch';
 import without from 'lodash/without';
 
 import type { User } from '@/lib/api/types';
@@ -91,6 +92,13 @@ export class DeviceAccounts {
           }),
       ...biometricUsers.map((other) => registry.updateAccount(other.userId, { isBiometricsEnabled: false })),
     ]).catch(reportSaveFailure);
+  }
+
+  /** The lock screen shows the stored name, and checks a password against the stored email. */
+  async updateProfile({ id: userId, name, credential, email }: User): Promise<void> {
+    const profile = { name, credential, email };
+    if (isMatch(this.registry.getAccount(userId), profile)) return;
+    await this.registry.updateAccount(userId, profile).catch(reportSaveFailure);
   }
 
   /** The caller has checked the user's PIN. */

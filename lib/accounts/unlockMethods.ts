@@ -1,4 +1,6 @@
+import { createApiClient } from '@/lib/api/client';
 import { createPinVerifier, isMatchingPin, MAX_FAILED_PIN_COUNT } from '@/lib/lock/pin';
+import { reportError } from '@/lib/reportError';
 import type { Cryptography } from '@/services/cryptography';
 
 import type { AccountRegistry } from './accountRegistry';
@@ -49,4 +51,18 @@ export async function checkPin(
   }
   await registry.updateAccount(userId, { failedPinCount: 0 });
   return { isCorrect: true };
+}
+
+/** Needs a connection. It leaves the session as it is, and restores the PIN's attempts. */
+export async function verifyPassword(
+  registry: AccountRegistry,
+  apiUrl: string,
+  userId: string,
+  password: string,
+) {
+  const { email } = registry.getAccount(userId);
+  await createApiClient({ baseUrl: apiUrl }).post('/auth/verify-password', { body: { email, password } });
+  await registry
+    .updateAccount(userId, { failedPinCount: 0 })
+    .catch((error: unknown) => reportError('resetFailedPinCount', error));
 }

@@ -2,11 +2,11 @@ import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
+import { useLockControls } from '@/app/lock/LockControlsContext';
 import { useFacilities } from '@/app/organization/queries';
 import { isTransientError } from '@/lib/api/ApiError';
 
 import { AcceptCallContext } from '../AcceptCallContext';
-import { openVisitRoom } from '../callNavigation';
 import { useActiveCallRequests, useQueueDirectory } from '../queries';
 import { AnswerFailureSheet } from './AnswerFailureSheet';
 import { IncomingCallSheet } from './IncomingCallSheet';
@@ -26,7 +26,12 @@ export function CallAlertHost({ children }: { children: ReactNode }) {
   useQueueDirectory();
 
   const { failure } = answer;
-  const isRinging = alert?.kind === 'offer' || alert?.kind === 'join';
+  const { deferredAction } = useLockControls();
+  const isCall = alert?.kind === 'offer' || alert?.kind === 'join';
+  // The sheet would cover the keypad on which its user is answering.
+  const isAwaitingUnlock =
+    deferredAction?.purpose === 'answer' && deferredAction.callRequestId === alert?.callRequest.id;
+  const isRinging = isCall && !isAwaitingUnlock;
 
   // The failure of an earlier answer says nothing about a new offer, even one of the same request.
   const offerKey = alert?.kind === 'offer' ? alert.key : null;
@@ -39,7 +44,8 @@ export function CallAlertHost({ children }: { children: ReactNode }) {
     if (!alert) return failure && <AnswerFailureSheet failure={failure} />;
     const { key, kind, callRequest } = alert;
     const dismiss = () => dismissAlert(key);
-    if (!isRinging) return <UnansweredRequestAlert key={key} callRequest={callRequest} onClose={dismiss} />;
+    if (!isCall) return <UnansweredRequestAlert key={key} callRequest={callRequest} onClose={dismiss} />;
+    if (isAwaitingUnlock) return null;
 
     const canRetry = failure?.callRequestId === callRequest.id && isTransientError(failure.error);
     return (
@@ -49,7 +55,7 @@ export function CallAlertHost({ children }: { children: ReactNode }) {
         error={canRetry ? failure.error : null}
         isAccepting={answer.pendingRequestId === callRequest.id}
         onAccept={() =>
-          kind === 'offer' ? answer.acceptCall(callRequest.id) : openVisitRoom(callRequest.id)
+          kind === 'offer' ? answer.acceptCall(callRequest.id) : answer.joinCall(callRequest.id)
         }
         onDecline={() => {
           if (kind === 'join') return postponeAlert(key);

@@ -10,6 +10,7 @@ import { ErrorBanner } from '@/components/ErrorBanner';
 import { Row } from '@/components/Row';
 import { getColumnStyle } from '@/components/ScreenFrame';
 import { Text } from '@/components/Text';
+import { useIsLocked } from '@/context/LockContext';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useColors } from '@/hooks/useColors';
@@ -21,6 +22,7 @@ import { translate } from '@/lib/i18n';
 import { useOpenVisitId } from '../callNavigation';
 import { useServerNow } from '../useServerNow';
 import { IncomingCallDetails } from './IncomingCallDetails';
+import { LockedCallDetails } from './LockedCallDetails';
 import { useDismissCallNotifications } from './useDismissCallNotifications';
 import { useRinger } from './useRinger';
 
@@ -46,7 +48,8 @@ export function IncomingCallSheet({
   const { top, bottom, left, right } = useSafeAreaInsets();
   const dismissNotifications = useDismissCallNotifications();
   const isInForeground = useIsInForeground();
-  const { id } = alert.callRequest;
+  const isLocked = useIsLocked();
+  const { id, urgency } = alert.callRequest;
   const isOffer = alert.kind === 'offer';
   const isInOtherVisit = useOpenVisitId() !== null && !isOffer;
   const title = translate(isOffer ? 'calls.incoming.title' : 'calls.incoming.joinTitle');
@@ -83,7 +86,11 @@ export function IncomingCallSheet({
           ]}
         >
           <ScrollView contentContainerStyle={[getColumnStyle(), styles.details]}>
-            <IncomingCallDetails alert={alert} />
+            {isLocked ? (
+              <LockedCallDetails title={title} urgency={urgency} />
+            ) : (
+              <IncomingCallDetails alert={alert} />
+            )}
           </ScrollView>
           <View style={[getColumnStyle(), styles.footer]}>
             <ErrorBanner error={error} />

@@ -1,6 +1,8 @@
 import { useEffect, useEffectEvent } from 'react';
 
+import { useLockControls } from '@/app/lock/LockControlsContext';
 import { Button } from '@/components/Button';
+import { useIsLocked } from '@/context/LockContext';
 import type { CallRequest } from '@/lib/api/types';
 import { describeCallStatus, formatCallHeadline } from '@/lib/calls/describeCallStatus';
 import { joinDetails } from '@/lib/format/text';
@@ -23,7 +25,8 @@ interface UnansweredRequestAlertProps {
 
 /** Tells the requester that their request was missed, or that it now needs a telephone call. */
 export function UnansweredRequestAlert(props: UnansweredRequestAlertProps) {
-  const isViewed = useViewedRequestId() === props.callRequest.id;
+  const isLocked = useIsLocked();
+  const isViewed = useViewedRequestId() === props.callRequest.id && !isLocked;
   return isViewed ? <StatusScreenRing {...props} /> : <UnansweredRequestSheet {...props} />;
 }
 
@@ -42,13 +45,16 @@ function StatusScreenRing({ onClose }: UnansweredRequestAlertProps) {
 }
 
 function UnansweredRequestSheet({ callRequest, onClose }: UnansweredRequestAlertProps) {
-  const { id, patient, reason, urgency, direction } = callRequest;
+  const { runWhenUnlocked } = useLockControls();
+  const isLocked = useIsLocked();
+  const { id, reason, urgency, direction } = callRequest;
+  const patient = isLocked ? null : callRequest.patient;
   const { icon, tone } = describeCallStatus(callRequest);
   useRinger(SHEET_RING_DURATION_MS);
 
   function viewRequest() {
     onClose();
-    openCallStatus(id);
+    runWhenUnlocked({ callRequestId: id, purpose: 'view', run: () => openCallStatus(id) });
   }
 
   return (
@@ -56,11 +62,15 @@ function UnansweredRequestSheet({ callRequest, onClose }: UnansweredRequestAlert
       icon={icon}
       tone={tone}
       title={formatCallHeadline(callRequest)}
-      detail={joinDetails(patient && formatListName(patient), reason)}
+      detail={
+        isLocked
+          ? translate('lock.calls.unlockToView')
+          : joinDetails(patient && formatListName(patient), reason)
+      }
       onClose={onClose}
     >
       {direction === 'site_to_clinician' && <EmergencyBanner urgency={urgency} patient={patient} />}
-      {callRequest.phoneNumber ? (
+      {callRequest.phoneNumber && !isLocked ? (
         <TelephoneStepActions callRequest={callRequest} onDial={viewRequest} />
       ) : (
         <Button label={translate('calls.actions.viewRequest')} onPress={viewRequest} />

@@ -1,5 +1,7 @@
 import { useEffect } from 'react';
 
+import { useLockControls } from '@/app/lock/LockControlsContext';
+import { useIsLocked } from '@/context/LockContext';
 import { isTransientError } from '@/lib/api/ApiError';
 import type { CallRequest } from '@/lib/api/types';
 import { isActionAllowed } from '@/lib/calls/callStage';
@@ -15,8 +17,10 @@ export interface AnswerFailure {
   dismiss: () => void;
 }
 
-/** Accept and Decline, for the incoming sheet, the cards and the notification buttons alike. */
+/** Accept and Decline, for the incoming sheet, the cards and the notification buttons alike. Accept waits for an unlock. */
 export function useAnswerCall(callRequests: CallRequest[] | undefined) {
+  const { runWhenUnlocked, cancelDeferredAction } = useLockControls();
+  const isLocked = useIsLocked();
   const accept = useCallAction('accept');
   const decline = useCallAction('decline');
 
@@ -26,17 +30,23 @@ export function useAnswerCall(callRequests: CallRequest[] | undefined) {
   )?.id;
   const resetAccept = accept.reset;
   useEffect(() => {
-    if (!acceptedRequestId) return;
+    if (!acceptedRequestId || isLocked) return;
     resetAccept();
     openVisitRoom(acceptedRequestId);
-  }, [acceptedRequestId, resetAccept]);
+  }, [acceptedRequestId, isLocked, resetAccept]);
 
   function acceptCall(callRequestId: string) {
     decline.reset();
-    accept.mutate(callRequestId, { onSuccess: () => openVisitRoom(callRequestId) });
+    const run = () => accept.mutate(callRequestId, { onSuccess: () => joinCall(callRequestId) });
+    runWhenUnlocked({ callRequestId, purpose: 'answer', run });
+  }
+
+  function joinCall(callRequestId: string) {
+    runWhenUnlocked({ callRequestId, purpose: 'answer', run: () => openVisitRoom(callRequestId) });
   }
 
   function declineCall(callRequestId: string) {
+    cancelDeferredAction();
     accept.reset();
     decline.mutate(callRequestId);
   }
@@ -66,6 +76,7 @@ export function useAnswerCall(callRequests: CallRequest[] | undefined) {
 
   return {
     acceptCall,
+    joinCall,
     declineCall,
     pendingRequestId: accept.isPending ? accept.variables : null,
     failure: acceptedRequestId ? null : getFailure(),

@@ -1,5 +1,6 @@
-import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 
+import { useIsLocked } from '@/context/LockContext';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useIsInForeground } from '@/hooks/useIsInForeground';
 import type { CallRequest } from '@/lib/api/types';
@@ -11,11 +12,12 @@ import { openVisitRoom, useOpenVisitId, useViewedRequestId } from '../callNaviga
 
 /**
  * The one alert that interrupts the user now. Opens the visit room instead when the app starts during a
- * call, and when a request is accepted while its status is on screen.
+ * call, and when a request is accepted while its status is on screen. It never opens the room while locked.
  */
 export function useCallAlert(callRequests: CallRequest[] | undefined) {
   const user = useCurrentUser();
   const isInForeground = useIsInForeground();
+  const isLocked = useIsLocked();
   const viewedRequestId = useViewedRequestId();
   const openVisitId = useOpenVisitId();
   const alerts = getCallAlerts(callRequests ?? [], user.id);
@@ -34,12 +36,16 @@ export function useCallAlert(callRequests: CallRequest[] | undefined) {
     else dismissAlert(key);
   }
 
-  const hasLoaded = callRequests !== undefined;
+  const canResume = callRequests !== undefined && !isLocked;
+  const hasResumed = useRef(false);
   const resumeCall = useEffectEvent(() => {
+    hasResumed.current = true;
     const ongoingCall = callRequests?.find((item) => isActionAllowed(item, 'join'));
     if (ongoingCall) openVisitRoom(ongoingCall.id);
   });
-  useEffect(() => resumeCall(), [hasLoaded]);
+  useEffect(() => {
+    if (canResume && !hasResumed.current) resumeCall();
+  }, [canResume]);
 
   const pendingAlerts = dismissedKeys ? alerts.filter(({ key }) => !dismissedKeys.includes(key)) : [];
   const joinedAlert = pendingAlerts.find(
@@ -59,7 +65,8 @@ export function useCallAlert(callRequests: CallRequest[] | undefined) {
 
   const joinId = alert?.kind === 'join' ? alert.callRequest.id : null;
   // The camera cannot start in the background, where the push notification rings instead.
-  const shouldJoin = joinId !== null && joinId === viewedRequestId && !openVisitId && isInForeground;
+  const shouldJoin =
+    joinId !== null && joinId === viewedRequestId && !openVisitId && isInForeground && !isLocked;
   useEffect(() => {
     if (shouldJoin) openVisitRoom(joinId);
   }, [shouldJoin, joinId]);

@@ -2,15 +2,13 @@ import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 import { FLUSH, PERSIST, persistReducer, persistStore, REHYDRATE, type Persistor } from 'redux-persist';
 
+import { createDraftStorage } from '@/lib/drafts/draftStorage';
 import { reportError } from '@/lib/reportError';
 import type { UserStorage } from '@/lib/storage/userStorage';
 
-import { noteDraftsSlice } from './noteDraftsSlice';
+import { noteDraftsSlice, setNoteDraft } from './noteDraftsSlice';
 import { patientFilterSlice } from './patientFilterSlice';
 import { profileSlice } from './profileSlice';
-
-/** Raise it, and give `persistReducer` a migration, when the shape of a released slice changes. */
-const STORAGE_VERSION = 1;
 
 const rootReducer = combineSlices(noteDraftsSlice, profileSlice, patientFilterSlice);
 
@@ -18,11 +16,12 @@ export type RootState = ReturnType<typeof rootReducer>;
 
 /** Creates one user's store, and resolves once it holds what they last saved on this device. */
 export async function openUserStore(storage: UserStorage) {
+  const draftStorage = createDraftStorage(storage);
   const persistConfig = {
     key: 'state',
-    version: STORAGE_VERSION,
     storage,
-    // With a timeout, a slow read would start from an empty state and then overwrite the stored drafts.
+    blacklist: [noteDraftsSlice.reducerPath],
+    // With a timeout, a slow read would start from an empty state and then overwrite the stored one.
     timeout: 0,
     writeFailHandler: (error: Error) => reportError('persistState', error),
   };
@@ -30,11 +29,19 @@ export async function openUserStore(storage: UserStorage) {
     reducer: persistReducer<RootState>(persistConfig, rootReducer),
     devTools: false,
     middleware: (getDefaultMiddleware) =>
-      getDefaultMiddleware({ serializableCheck: { ignoredActions: [FLUSH, PERSIST, REHYDRATE] } }),
+      getDefaultMiddleware({
+        thunk: { extraArgument: draftStorage },
+        // The check would walk a draft's whole template on each keystroke.
+        serializableCheck: {
+          ignoredActions: [FLUSH, PERSIST, REHYDRATE, setNoteDraft.type],
+          ignoredPaths: [noteDraftsSlice.reducerPath],
+        },
+      }),
   });
   const persistor = await new Promise<Persistor>((resolve) => {
     const startedPersistor = persistStore(store, null, () => resolve(startedPersistor));
   });
+  for (const draft of await draftStorage.loadDrafts()) store.dispatch(setNoteDraft(draft));
   return { store, persistor };
 }
 

@@ -1,22 +1,17 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction, type ThunkAction, type UnknownAction } from '@reduxjs/toolkit';
 
-import type { Chart } from '@/lib/api/types';
+import type { DraftStorage } from '@/lib/drafts/draftStorage';
+import type { NoteDraft } from '@/lib/drafts/noteDraft';
 
-interface NoteDraft {
-  encounterId: string;
-  patientId: string;
-  /** True for a note that was started on this device, and that the server may not have yet. */
-  isNew: boolean;
-  /** By field name. */
-  values: Record<string, string>;
-}
-
-/** Text that the user has typed into a note and not yet submitted or signed, by encounter ID. */
+/**
+ * The drafts on this device, by encounter ID. redux-persist leaves this slice out, because it cannot tell a
+ * caller whether a write succeeded. `storeNoteDraft` writes it.
+ */
 export const noteDraftsSlice = createSlice({
   name: 'noteDrafts',
   initialState: (): Record<string, NoteDraft> => ({}),
   reducers: {
-    saveNoteDraft(state, { payload: draft }: PayloadAction<NoteDraft>) {
+    setNoteDraft(state, { payload: draft }: PayloadAction<NoteDraft>) {
       state[draft.encounterId] = draft;
     },
     removeNoteDraft(state, { payload: encounterId }: PayloadAction<string>) {
@@ -25,14 +20,26 @@ export const noteDraftsSlice = createSlice({
   },
   selectors: {
     selectNoteDraft: (state, encounterId: string) => state[encounterId],
-    /** The draft of a note that is not on the chart yet. A failed submission can have put it there. */
-    selectNewNoteDraft: (state, { patient, encounters }: Chart) =>
-      Object.values(state).find(
-        ({ isNew, patientId, encounterId }) =>
-          isNew && patientId === patient.id && !encounters.some(({ id }) => id === encounterId),
-      ),
+    selectNoteDrafts: (state) => Object.values(state),
   },
 });
 
-export const { saveNoteDraft, removeNoteDraft } = noteDraftsSlice.actions;
-export const { selectNoteDraft, selectNewNoteDraft } = noteDraftsSlice.selectors;
+export const { setNoteDraft } = noteDraftsSlice.actions;
+export const { selectNoteDraft, selectNoteDrafts } = noteDraftsSlice.selectors;
+
+type DraftThunk = ThunkAction<Promise<void>, unknown, DraftStorage, UnknownAction>;
+
+/** Resolves once `draft` is on the device. Rejects with `StorageError`, and the draft then stays in memory. */
+export function storeNoteDraft(draft: NoteDraft): DraftThunk {
+  return (dispatch, _getState, draftStorage) => {
+    dispatch(setNoteDraft(draft));
+    return draftStorage.saveDraft(draft);
+  };
+}
+
+export function deleteNoteDraft(encounterId: string): DraftThunk {
+  return (dispatch, _getState, draftStorage) => {
+    dispatch(noteDraftsSlice.actions.removeNoteDraft(encounterId));
+    return draftStorage.deleteDraft(encounterId);
+  };
+}

@@ -7,13 +7,15 @@ import { IconTile } from '@/components/IconTile';
 import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
 import { StateCard } from '@/components/StateCard';
+import { useOutboxEntries } from '@/hooks/useOutboxEntries';
 import type { Chart } from '@/lib/api/types';
+import { getDiscardedIds } from '@/lib/drafts/draftList';
 import { joinDetails } from '@/lib/format/text';
 import { formatDateTime } from '@/lib/format/time';
 import { translate } from '@/lib/i18n';
-import { useAppSelector } from '@/store';
-import { selectNewNoteDraft } from '@/store/noteDraftsSlice';
 
+import { DraftRow } from './drafts/DraftRow';
+import { useDraftList } from './drafts/useDraftList';
 import { ENCOUNTER_TONES, EncounterStatusTag } from './EncounterStatusTag';
 import { usePatientEncounters } from './queries';
 
@@ -23,34 +25,40 @@ const CHART_ENCOUNTER_COUNT = 20;
 export function EncounterList({ chart }: { chart: Chart }) {
   const navigation = useNavigation();
   const patientId = chart.patient.id;
-  const hasLocalDraft = useAppSelector((state) => selectNewNoteDraft(state, chart) !== undefined);
+  const ownDrafts = useDraftList(patientId);
+  const discardedIds = getDiscardedIds(useOutboxEntries());
   const [isShowingOlder, setIsShowingOlder] = useState(false);
   const pagedQuery = usePatientEncounters(patientId, isShowingOlder);
 
   const pagedEncounters = isShowingOlder ? pagedQuery.data : undefined;
-  const encounters = pagedEncounters ?? chart.encounters;
-  const hasOlder = pagedEncounters ? pagedQuery.hasNextPage : encounters.length >= CHART_ENCOUNTER_COUNT;
+  const storedEncounters = pagedEncounters ?? chart.encounters;
+  // A draft's row replaces its encounter's, unless the note has moved on and the draft needs no attention.
+  const drafts = ownDrafts.filter(
+    ({ encounterId, status }) =>
+      status === 'rejected' ||
+      !storedEncounters.some((stored) => stored.id === encounterId && stored.status !== 'draft'),
+  );
+  const omittedIds = [...discardedIds, ...drafts.map(({ encounterId }) => encounterId)];
+  const encounters = storedEncounters.filter(({ id }) => !omittedIds.includes(id));
+  const hasOlder = pagedEncounters
+    ? pagedQuery.hasNextPage
+    : storedEncounters.length >= CHART_ENCOUNTER_COUNT;
 
-  if (encounters.length === 0 && !hasLocalDraft) {
+  if (encounters.length === 0 && drafts.length === 0) {
     return (
       <StateCard
         icon="file-text"
-        title={translate('encounters.emptyTitle')}
-        message={translate('encounters.emptyMessage')}
+        title={translate('forms.list.emptyTitle')}
+        message={translate('forms.list.emptyMessage')}
       />
     );
   }
   return (
     <>
       <ListCard>
-        {hasLocalDraft && (
-          <ListRow
-            leading={<IconTile icon="edit-3" tone="neutral" />}
-            title={translate('encounters.localDraft')}
-            subtitle={translate('encounters.localDraftDetail')}
-            onPress={() => navigation.navigate('NewEncounter', { patientId })}
-          />
-        )}
+        {drafts.map((draft) => (
+          <DraftRow key={draft.encounterId} draft={draft} />
+        ))}
         {encounters.map(({ id, status, reason, templateName, createdAt, createdByName, signedByName }) => (
           <ListRow
             key={id}
@@ -68,7 +76,7 @@ export function EncounterList({ chart }: { chart: Chart }) {
         <Button
           variant="secondary"
           isCompact
-          label={translate('encounters.showOlder')}
+          label={translate('forms.list.showOlder')}
           isLoading={pagedQuery.isFetching}
           onPress={() => (isShowingOlder ? void pagedQuery.fetchNextPage() : setIsShowingOlder(true))}
         />

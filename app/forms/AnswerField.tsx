@@ -13,6 +13,7 @@ import type { AnswerInputProps } from './fields/answerInputProps';
 import { ChoiceAnswer, DateAnswer, MultiAnswer, YesNoAnswer } from './fields/PickedAnswer';
 import { SampleVitalsAnswer } from './fields/SampleVitalsAnswer';
 import { NumberAnswer, TextAnswer } from './fields/TypedAnswer';
+import { VitalsAnswer } from './fields/VitalsAnswer';
 import type { AnswersForm } from './useAnswersForm';
 
 export const FIELD_GAP = 18;
@@ -62,6 +63,11 @@ export const AnswerField = memo(function AnswerField({
     updateError();
   }
 
+  function markUnsavedReading(hasUnsavedValue: boolean) {
+    setValue(getUnsavedReadingName(field.key), hasUnsavedValue);
+    updateError();
+  }
+
   const isClearable = hasAnswer && !field.required && SINGLE_PICK_TYPES.includes(field.type);
   const inputProps: AnswerInputProps = {
     field,
@@ -98,7 +104,16 @@ export const AnswerField = memo(function AnswerField({
         return <YesNoAnswer {...inputProps} />;
       case 'vitals':
         if (!field.vitalType) return null;
-        return <SampleVitalsAnswer key={field.vitalType} {...inputProps} type={field.vitalType} />;
+        if (!patientId)
+          return <SampleVitalsAnswer key={field.vitalType} {...inputProps} type={field.vitalType} />;
+        return (
+          <VitalsAnswer
+            {...inputProps}
+            patientId={patientId}
+            type={field.vitalType}
+            onUnsavedChange={markUnsavedReading}
+          />
+        );
     }
   }
 

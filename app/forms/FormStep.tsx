@@ -20,13 +20,13 @@ const SCROLL_MARGIN = 12;
 
 export function FormProgress({ stepper: { section, stepIndex, sectionCount } }: { stepper: FormStepper }) {
   return (
-    <Row gap={12}>
+    <Row gap={12} isWrapping style={styles.progress}>
       <Text variant="tag" color="heading" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
         {section
           ? translate('forms.progress', { number: stepIndex + 1, count: sectionCount })
           : translate('forms.lastStep')}
       </Text>
-      <View style={styles.grow}>
+      <View style={styles.progressBar}>
         <ProgressBar fraction={(stepIndex + 1) / (sectionCount + 1)} />
       </View>
     </Row>
@@ -132,5 +132,8 @@ export function FormStepButtons({ stepper, children }: { stepper: FormStepper; c
 
 const styles = StyleSheet.create({
   grow: { flex: 1 },
+  progress: { rowGap: 6 },
+  // Where the bar would be shorter, it moves below its label.
+  progressBar: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
   content: { gap: 12 },
 });

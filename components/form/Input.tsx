@@ -2,6 +2,7 @@ import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { fontFamilies } from '@/constants/typography';
+import { useRecordActivity } from '@/context/LockContext';
 import { createStylesHook } from '@/hooks/createStylesHook';
 import { useColors } from '@/hooks/useColors';
 
@@ -21,6 +22,7 @@ export function Input({ label, icon, trailing, isInvalid, onFocus, onBlur, ...pr
   const colors = useColors();
   const inputStyles = useInputStyles();
   const styles = useStyles();
+  const recordActivity = useRecordActivity();
   const [isFocused, setIsFocused] = useState(false);
 
   return (
@@ -38,6 +40,7 @@ export function Input({ label, icon, trailing, isInvalid, onFocus, onBlur, ...pr
         maxFontSizeMultiplier={2}
         placeholderTextColor={colors.placeholder}
         cursorColor={colors.primary}
+        onChange={recordActivity}
         onFocus={(event) => {
           setIsFocused(true);
           onFocus?.(event);

@@ -32,13 +32,18 @@ export type EncounterWrite = EncounterTarget &
     | { type: 'encounter_discard' }
   );
 
+/** Tells the server how far off the clock is that gave `createdAt` and `submittedAt`. */
+function getSentAt(): string {
+  return new Date().toISOString();
+}
+
 function sendRequest(api: ApiClient, write: EncounterWrite): Promise<unknown> {
   const path = { id: write.encounterId };
   switch (write.type) {
     case 'encounter_draft':
       return api.patch('/encounters/{id}', { path, body: write.body });
     case 'encounter_submit':
-      return api.post('/encounters/{id}/submit', { path, body: write.body });
+      return api.post('/encounters/{id}/submit', { path, body: { ...write.body, sentAt: getSentAt() } });
     case 'encounter_discard':
       return api.post('/encounters/{id}/discard', { path });
   }
@@ -52,7 +57,7 @@ export async function sendEncounterWrite(api: ApiClient, write: EncounterWrite):
     if (!hasErrorCode(error, 'not_found')) throw error;
     if (write.type === 'encounter_discard') return;
     const { encounterId: id, patientId, templateId, createdAt } = write;
-    await api.post('/encounters', { body: { id, patientId, templateId, createdAt } });
+    await api.post('/encounters', { body: { id, patientId, templateId, createdAt, sentAt: getSentAt() } });
     await sendRequest(api, write);
   }
 }

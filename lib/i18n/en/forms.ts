@@ -31,7 +31,6 @@ export const forms = {
     age: '%{duration} ago',
     systolic: '%{value} systolic',
     sampleHint: 'A sample value. At the bedside, this takes a reading or picks a recent one.',
-    title: 'Readings in this note',
   },
   picker: {
     title: 'New encounter',
@@ -53,11 +52,24 @@ export const forms = {
     autosaveRejected: 'Saved on this device, but not to the chart',
     submissionRejected: 'This note was not submitted',
     submissionRejectedDetail: '%{reason} Your answers are kept. Check them and submit again.',
+    rejectedAnswers: {
+      one: 'The answer to %{labels} was not accepted.',
+      other: 'The answers to %{labels} were not accepted.',
+    },
     discard: 'Discard draft',
     discardTitle: 'Discard this draft?',
     discardMessage: 'Its answers will be gone. Readings that you took stay on the chart.',
     discardConfirm: 'Discard',
     discardCancel: 'Keep draft',
+  },
+  callNote: {
+    title: 'Waiting for a clinician to sign',
+    detail: 'The plan shows here once it is signed. Until then you can add what you saw.',
+  },
+  list: {
+    emptyTitle: 'No notes yet',
+    emptyMessage: 'A note appears here after a visit or a new encounter.',
+    showOlder: 'Show older notes',
   },
   conflicts: {
     title: 'Someone else answered this too',
@@ -80,10 +92,12 @@ export const forms = {
     submit: 'Submit for signing',
     continueToSign: 'Assessment and plan',
     empty: 'Answer at least one question before you submit.',
-    pendingTitle: 'Submitted, waiting to upload',
-    pendingDetail: 'It is saved on this device and goes out by itself. No clinician has seen it yet.',
-    sentTitle: 'Submitted',
-    sentDetail: 'A clinician will review and sign it.',
+    sending: { title: 'Submitting', detail: 'It is saved on this device.' },
+    pending: {
+      title: 'Submitted, waiting to upload',
+      detail: 'It is saved on this device and goes out by itself. No clinician has seen it yet.',
+    },
+    sent: { title: 'Submitted', detail: 'A clinician will review and sign it.' },
     requestClinician: 'Request clinician',
   },
 };

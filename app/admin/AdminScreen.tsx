@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 
 import { useQueues } from '@/app/calls/queries';
+import { LockSettingsRow } from '@/app/lock/LockSettingsRow';
 import { useFacilities } from '@/app/organization/queries';
 import { ReadOnlyBanner } from '@/app/organization/ReadOnlyBanner';
 import { GroupLabel } from '@/components/GroupLabel';
@@ -55,6 +56,10 @@ export function AdminScreen() {
             <ListCard>
               <QueuesRow />
               <FormBuilderRow />
+            </ListCard>
+            <GroupLabel title={translate('admin.organization')} />
+            <ListCard>
+              <LockSettingsRow />
             </ListCard>
             <GroupLabel title={translate('admin.coverageNow')} />
           </>

@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { StyleSheet } from 'react-native';
 
+import { LockButton } from '@/app/lock/LockButton';
 import { NotificationBell } from '@/app/notifications/NotificationBell';
 import { NotificationPermissionBanner } from '@/app/notifications/NotificationPermissionBanner';
 import { ReadOnlyBanner } from '@/app/organization/ReadOnlyBanner';
@@ -33,6 +34,7 @@ export function HomeScreen() {
       <Text role="heading" variant={isTablet ? 'title' : 'heading'} style={styles.title}>
         {translate('common.appName')}
       </Text>
+      <LockButton />
       <NotificationBell />
     </Row>
   );

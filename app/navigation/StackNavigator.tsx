@@ -11,6 +11,8 @@ import { PatientChartScreen } from '@/app/chart/PatientChartScreen';
 import { EncounterScreen } from '@/app/encounters/EncounterScreen';
 import { EncounterHistoryScreen } from '@/app/encounters/history/EncounterHistoryScreen';
 import { NewEncounterScreen } from '@/app/encounters/NewEncounterScreen';
+import { LockSettingsScreen } from '@/app/lock/LockSettingsScreen';
+import { PinSetupScreen } from '@/app/lock/PinSetupScreen';
 import { NotificationsScreen } from '@/app/notifications/NotificationsScreen';
 import { PatientFormScreen } from '@/app/patients/form/PatientFormScreen';
 import { PatientPickerScreen } from '@/app/patients/PatientPickerScreen';
@@ -61,6 +63,8 @@ export function StackNavigator() {
         <Stack.Screen name="EncounterHistory" component={EncounterHistoryScreen} />
         <Stack.Screen name="TemplateList" component={TemplateListScreen} />
         <Stack.Screen name="TemplateEditor" component={TemplateEditorScreen} />
+        <Stack.Screen name="LockSettings" component={LockSettingsScreen} />
+        <Stack.Screen name="PinSetup" component={PinSetupScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );

@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { StyleSheet } from 'react-native';
 
+import { OwnDrafts } from '@/app/encounters/drafts/OwnDrafts';
 import { LockButton } from '@/app/lock/LockButton';
 import { NotificationBell } from '@/app/notifications/NotificationBell';
 import { NotificationPermissionBanner } from '@/app/notifications/NotificationPermissionBanner';
@@ -47,7 +48,12 @@ export function HomeScreen() {
       <NotificationPermissionBanner />
       {isClinician ? <ClinicianGreeting /> : <SiteGreeting />}
       <Columns
-        first={isClinician ? <IncomingQueue /> : <OpenRequests />}
+        first={
+          <>
+            {isClinician ? <IncomingQueue /> : <OpenRequests />}
+            <OwnDrafts />
+          </>
+        }
         second={isClinician ? <AssignedVisits /> : <RecentPatients />}
       />
     </Screen>

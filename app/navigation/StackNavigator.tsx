@@ -9,6 +9,7 @@ import { RequestClinicianScreen } from '@/app/calls/request/RequestClinicianScre
 import { CallStatusScreen } from '@/app/calls/status/CallStatusScreen';
 import { PatientChartScreen } from '@/app/chart/PatientChartScreen';
 import { EncounterScreen } from '@/app/encounters/EncounterScreen';
+import { EncounterFormScreen } from '@/app/encounters/form/EncounterFormScreen';
 import { EncounterHistoryScreen } from '@/app/encounters/history/EncounterHistoryScreen';
 import { NewEncounterScreen } from '@/app/encounters/NewEncounterScreen';
 import { LockSettingsScreen } from '@/app/lock/LockSettingsScreen';
@@ -65,6 +66,7 @@ export function StackNavigator() {
         <Stack.Screen name="TemplateEditor" component={TemplateEditorScreen} />
         <Stack.Screen name="LockSettings" component={LockSettingsScreen} />
         <Stack.Screen name="PinSetup" component={PinSetupScreen} />
+        <Stack.Screen name="EncounterForm" component={EncounterFormScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );

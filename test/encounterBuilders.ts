@@ -25,8 +25,11 @@ export function buildTemplate(overrides: Partial<FormTemplate> = {}): FormTempla
 
 /** An empty draft on `buildTemplate`, unless `overrides` says otherwise. */
 export function buildEncounter(patient: PatientSummary, overrides: Partial<Encounter> = {}): Encounter {
+  const id = overrides.id ?? randomUUID();
   return {
-    id: randomUUID(),
+    id,
+    firstVersionId: id,
+    clinicianId: null,
     patientId: patient.id,
     patient,
     templateId: TEMPLATE_ID,

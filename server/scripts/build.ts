@@ -9,7 +9,9 @@ await rm(outputDirectory, { recursive: true, force: true });
 const { metafile } = await build({
   absWorkingDir: fileURLToPath(serverDirectory),
   entryPoints: ['src/main.ts'],
-  outfile: 'dist/bin/main.js',
+  outdir: 'dist/bin',
+  // A dynamic import becomes a file of its own, which is not parsed until it is used.
+  splitting: true,
   // Named, or the rules package would take the app's, which needs the app's packages.
   tsconfig: 'tsconfig.json',
   bundle: true,
@@ -21,9 +23,9 @@ const { metafile } = await build({
   metafile: true,
   // A native addon, which stays in node_modules.
   external: ['@node-rs/argon2'],
-  // Bundled CommonJS packages call require() for Node's own modules.
+  // Bundled CommonJS packages call require() for Node's own modules. The alias avoids a clash with pdfkit's import.
   banner: {
-    js: "import { createRequire } from 'node:module'; const require = createRequire(import.meta.url);",
+    js: "import { createRequire as createBundleRequire } from 'node:module'; const require = createBundleRequire(import.meta.url);",
   },
 });
 
@@ -35,6 +37,6 @@ if (developmentFiles.length > 0) {
   throw new Error(`The production bundle imports development code: ${developmentFiles.join(', ')}`);
 }
 
-await cp(new URL('migrations/', serverDirectory), new URL('migrations/', outputDirectory), {
-  recursive: true,
-});
+for (const directory of ['migrations/', 'assets/']) {
+  await cp(new URL(directory, serverDirectory), new URL(directory, outputDirectory), { recursive: true });
+}

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { z } from 'zod';
-import type { Encounter } from '../src/encounters/schemas';
+import type { AuditEvent } from '../src/audit/schemas';
+import type { Page } from '../src/database/pagination';
+import type { AmendEncounterRequest, Encounter } from '../src/encounters/schemas';
 import type { createPatientSchema, Patient } from '../src/patients/schemas';
 import type { createVitalSchema, VitalReading } from '../src/vitals/schemas';
 import type { ApiClient } from './apiClient';
@@ -52,6 +54,32 @@ export async function createSubmittedEncounter(caregiver: ApiClient, patientId: 
 export async function createSignedEncounter(clinician: ApiClient, patientId: string): Promise<Encounter> {
   const { id, revision } = await createEncounter(clinician, patientId);
   return clinician.post(`/encounters/${id}/sign`, { revision, ...NOTE });
+}
+
+/** Changes the plan, unless `fields` says otherwise. */
+export function buildAmendment(fields: Partial<AmendEncounterRequest> = {}): AmendEncounterRequest {
+  return {
+    id: randomUUID(),
+    reason: 'Wrong flow',
+    answers: {},
+    ...NOTE,
+    plan: 'Oxygen at 3 L/min.',
+    ...fields,
+  };
+}
+
+export function createAmendment(
+  clinician: ApiClient,
+  encounterId: string,
+  fields?: Partial<AmendEncounterRequest>,
+): Promise<Encounter> {
+  return clinician.post(`/encounters/${encounterId}/amend`, buildAmendment(fields));
+}
+
+/** The actions that were audited for `entityId`, newest first. */
+export async function listAuditActions(admin: ApiClient, entityId: string): Promise<string[]> {
+  const { items } = await admin.get<Page<AuditEvent>>('/audit-events?limit=200');
+  return items.filter((event) => event.entityId === entityId).map(({ action }) => action);
 }
 
 export async function createOrganizationWithPatient(server: TestServer) {

@@ -71,6 +71,7 @@ export const encounterRoutes = [
       ...(template && { templateName: template.name, templateVersion: template.version }),
       createdBy: user.id,
       createdByName: user.name,
+      clinicianId: user.role === 'clinician' ? user.id : null,
     });
     records.encounters.unshift(encounter);
     return encounter;
@@ -88,7 +89,11 @@ export const encounterRoutes = [
   defineFakeRoute('post', '/encounters/{id}/review', ({ records, user, path }) => {
     const encounter = getRecordById(records.encounters, path.id);
     if (encounter.status !== 'submitted') return encounter;
-    return Object.assign(encounter, { status: 'in_review', reviewerName: user.name } as const);
+    return Object.assign(encounter, {
+      status: 'in_review',
+      reviewerName: user.name,
+      clinicianId: user.id,
+    } as const);
   }),
   defineFakeRoute('post', '/encounters/{id}/discard', ({ records, path }) => {
     records.encounters = records.encounters.filter(({ id }) => id !== path.id);

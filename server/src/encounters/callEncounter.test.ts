@@ -1,18 +1,27 @@
 import { afterAll, describe, expect, test } from 'vitest';
 import type { ApiClient } from '../../test/apiClient';
-import { createEncounter, createReading, createSignedEncounter, NOTE } from '../../test/builders';
+import {
+  createAmendment,
+  createEncounter,
+  createReading,
+  createSignedEncounter,
+  createSubmittedEncounter,
+  listAuditActions,
+  NOTE,
+} from '../../test/builders';
 import {
   actOnCall,
   createAcceptedCall,
+  createCallOrganization,
   createConnectedCall,
   createRingingCall,
+  getCall,
+  goOnDuty,
 } from '../../test/callBuilders';
 import { waitForBlockedStatement } from '../../test/databaseActivity';
 import { FORBIDDEN } from '../../test/expectedErrors';
 import { startTestServer } from '../../test/testServer';
-import type { AuditEvent } from '../audit/schemas';
 import { runInSession } from '../auth/sessions';
-import type { Page } from '../database/pagination';
 import { createVital } from '../vitals/service';
 import type { Encounter } from './schemas';
 
@@ -60,11 +69,118 @@ test('an undone accept is audited as an edit of the encounter', async () => {
 
   await actOnCall(clinician, call.id, 'end');
 
-  const { items } = await admin.get<Page<AuditEvent>>('/audit-events');
-  expect(items.filter(({ entityId }) => entityId === call.encounterId).map(({ action }) => action)).toEqual([
+  expect(await listAuditActions(admin, call.encounterId ?? '')).toEqual([
     'encounter.update',
     'encounter.create',
   ]);
+});
+
+test("a call's draft is among the own drafts of the caregiver who last wrote to it", async () => {
+  const { call, caregiver } = await createAcceptedCall(server);
+  await caregiver.patch(`/encounters/${call.encounterId}`, { revision: 1, answers: { concern: 'Cough' } });
+
+  expect(await caregiver.get('/encounters?ownDrafts=true')).toMatchObject({
+    items: [{ id: call.encounterId }],
+  });
+});
+
+test('a call links to the newest version of its note', async () => {
+  const { call, clinician } = await createAcceptedCall(server);
+  const { id } = await clinician.post<Encounter>(`/encounters/${call.encounterId}/sign`, {
+    revision: 1,
+    ...NOTE,
+  });
+
+  const amendment = await createAmendment(clinician, id);
+
+  expect(await getCall(clinician, call.id)).toMatchObject({ encounterId: amendment.id });
+});
+
+test('a clinician who accepts after another signed and never joined gets a new note', async () => {
+  const { call, admin, clinician, queue, addClinician } = await createAcceptedCall(server);
+  const nextClinician = await addClinician();
+  await admin.put(`/queues/${queue.id}`, {
+    name: queue.name,
+    revision: queue.revision,
+    memberIds: [nextClinician.id],
+  });
+  await goOnDuty(server.url, nextClinician);
+  await clinician.post(`/encounters/${call.encounterId}/sign`, { revision: 1, ...NOTE });
+  await actOnCall(clinician, call.id, 'end');
+
+  const { encounterId } = await actOnCall(nextClinician, call.id, 'accept');
+
+  expect(await nextClinician.get(`/encounters/${encounterId}`)).toMatchObject({
+    status: 'draft',
+    callRequestId: call.id,
+    createdBy: nextClinician.id,
+  });
+});
+
+describe("the requester's earlier note", () => {
+  async function createOrganizationOnDuty() {
+    const organization = await createCallOrganization(server);
+    const { clinician, requestClinician } = organization;
+    await goOnDuty(server.url, clinician);
+    const requestAndAccept = async () => actOnCall(clinician, (await requestClinician()).id, 'accept');
+    return { ...organization, requestAndAccept };
+  }
+
+  test.each([
+    [59, true],
+    [61, false],
+  ])("submitted %i minutes before the request is the call's note: %s", async (minutes, isLinkExpected) => {
+    const { caregiver, patient, requestAndAccept } = await createOrganizationOnDuty();
+    const submittedAt = new Date(server.clock.now().getTime() - minutes * 60_000);
+    const { id } = await caregiver.post<Encounter>('/encounters', {
+      patientId: patient.id,
+      createdAt: submittedAt,
+    });
+    await caregiver.post(`/encounters/${id}/submit`, { revision: 1, submittedAt });
+
+    expect((await requestAndAccept()).encounterId === id).toBe(isLinkExpected);
+  });
+
+  test('that was just submitted is preferred to an older draft', async () => {
+    const { caregiver, patient, requestAndAccept } = await createOrganizationOnDuty();
+    await createEncounter(caregiver, patient.id);
+    const { id } = await createSubmittedEncounter(caregiver, patient.id);
+
+    expect(await requestAndAccept()).toMatchObject({ encounterId: id });
+  });
+
+  test('can be signed by the clinician who accepted, from outside the facility', async () => {
+    const { caregiver, clinician, patient, requestAndAccept } = await createOrganizationOnDuty();
+    const { id, revision } = await createSubmittedEncounter(caregiver, patient.id);
+    await requestAndAccept();
+
+    expect(await clinician.post(`/encounters/${id}/sign`, { revision, ...NOTE })).toMatchObject({
+      status: 'signed',
+    });
+  });
+
+  test('leaves review when the accept is undone', async () => {
+    const { caregiver, clinician, patient, requestAndAccept } = await createOrganizationOnDuty();
+    const { id } = await createSubmittedEncounter(caregiver, patient.id);
+    const call = await requestAndAccept();
+    await clinician.post(`/encounters/${id}/review`);
+
+    await actOnCall(clinician, call.id, 'end');
+
+    expect(await caregiver.get(`/encounters/${id}`)).toMatchObject({
+      status: 'submitted',
+      reviewerName: null,
+      callRequestId: null,
+    });
+  });
+
+  test('is not linked once it is discarded', async () => {
+    const { caregiver, patient, requestAndAccept } = await createOrganizationOnDuty();
+    const { id } = await createEncounter(caregiver, patient.id);
+    await caregiver.post(`/encounters/${id}/discard`);
+
+    expect((await requestAndAccept()).encounterId).not.toBe(id);
+  });
 });
 
 describe("an accepted call's note", () => {

@@ -1,4 +1,4 @@
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, test, vi } from 'vitest';
 import {
   createEncounter,
   createOrganizationWithPatient,
@@ -27,6 +27,22 @@ test('a caregiver saves answers in a draft', async () => {
     revision: revision + 1,
   });
 });
+
+test.each([
+  ['a private draft', caregiver, createEncounter, 0],
+  ['a submitted encounter', clinician, createSubmittedEncounter, 1],
+])(
+  'saving %s announces a change to the patient only if others can see it',
+  async (_description, writer, createNote, expectedCount) => {
+    const { id, revision } = await createNote(caregiver, patient.id);
+    const listener = vi.fn();
+    server.context.events.once('patientChanged', listener);
+
+    await writer.patch(`/encounters/${id}`, { revision, answers: {} });
+
+    expect(listener).toHaveBeenCalledTimes(expectedCount);
+  },
+);
 
 test('an answer to a field that the template lacks is refused', async () => {
   const { id, revision } = await createEncounter(caregiver, patient.id);
@@ -58,6 +74,61 @@ test('a retried submit returns the submitted encounter', async () => {
   const encounter = await caregiver.post(`/encounters/${id}/submit`, body);
 
   expect(await caregiver.post(`/encounters/${id}/submit`, body)).toEqual(encounter);
+});
+
+test('a submit that is retried after the signature succeeds', async () => {
+  const { id, revision } = await createEncounter(caregiver, patient.id);
+  const body = { revision, answers: { concern: 'Fall' } };
+  await caregiver.post(`/encounters/${id}/submit`, body);
+  await clinician.post(`/encounters/${id}/sign`, {
+    revision: revision + 1,
+    answers: { concern: 'Slip' },
+    ...NOTE,
+  });
+
+  expect(await caregiver.post(`/encounters/${id}/submit`, body)).toMatchObject({ status: 'signed' });
+});
+
+test('a second submit with other answers is a conflict', async () => {
+  const { id } = await createSubmittedEncounter(caregiver, patient.id);
+
+  expect(
+    await caregiver.send('POST', `/encounters/${id}/submit`, { revision: 1, answers: { concern: 'Fall' } }),
+  ).toMatchObject(buildError(409, 'encounter_submitted'));
+});
+
+test('a review names the clinician and keeps the revision', async () => {
+  const { id, revision } = await createSubmittedEncounter(caregiver, patient.id);
+
+  expect(await clinician.post(`/encounters/${id}/review`)).toMatchObject({
+    status: 'in_review',
+    reviewerName: clinician.name,
+    revision,
+  });
+});
+
+test('a second clinician sees who has the encounter in review', async () => {
+  const { id } = await createSubmittedEncounter(caregiver, patient.id);
+  await clinician.post(`/encounters/${id}/review`);
+
+  expect(await otherClinician.post(`/encounters/${id}/review`)).toMatchObject({
+    reviewerName: clinician.name,
+  });
+});
+
+test('a clinician may sign an encounter that a colleague has in review', async () => {
+  const { id, revision } = await createSubmittedEncounter(caregiver, patient.id);
+  await clinician.post(`/encounters/${id}/review`);
+
+  expect(await otherClinician.post(`/encounters/${id}/sign`, { revision, ...NOTE })).toMatchObject({
+    signedBy: otherClinician.id,
+  });
+});
+
+test('a late review leaves a signed encounter unchanged', async () => {
+  const encounter = await createSignedEncounter(clinician, patient.id);
+
+  expect(await otherClinician.post(`/encounters/${encounter.id}/review`)).toEqual(encounter);
 });
 
 test("a clinician's edit of a submitted encounter starts the review", async () => {

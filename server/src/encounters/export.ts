@@ -1,9 +1,50 @@
+import { insertAuditEvent } from '../audit/service';
 import type { RequestContext } from '../context';
-import { NotFoundError } from '../errors';
+import { ConflictError } from '../errors';
+import { getTemplate } from '../templates/service';
+import type { EncounterDocument } from './pdf/encounterDocument';
+import { loadEncounter, loadEncounterVersions } from './queries';
 
-export function exportEncounter(
-  _context: RequestContext,
+async function loadEncounterDocument(
+  context: RequestContext,
+  encounterId: string,
+): Promise<EncounterDocument> {
+  const encounter = await loadEncounter(context, encounterId);
+  if (!encounter.signedAt) {
+    throw new ConflictError(
+      'encounter_not_signed',
+      `encounter id=${encounterId} has status=${encounter.status}`,
+    );
+  }
+  const { organizationName, ...facility } = await context.db
+    .selectFrom('facilities')
+    .innerJoin('organizations', 'organizations.id', 'facilities.orgId')
+    .select(['organizations.name as organizationName', 'facilities.name', 'timezone', 'phone'])
+    .where('facilities.id', '=', encounter.patient.facilityId)
+    .executeTakeFirstOrThrow();
+  return {
+    encounter,
+    versions: await loadEncounterVersions(context, encounterId),
+    form: await getTemplate(context, encounter.templateId),
+    organizationName,
+    facility,
+    printedByName: context.user.name,
+    printedAt: context.clock.now().toISOString(),
+  };
+}
+
+/** Loads and audits a signed encounter, and returns the function that renders it as a PDF. */
+export async function exportEncounter(
+  context: RequestContext,
   encounterId: string,
 ): Promise<() => Promise<Buffer>> {
-  throw new NotFoundError('encounter', encounterId);
+  const document = await loadEncounterDocument(context, encounterId);
+  const { patientId } = document.encounter;
+  await insertAuditEvent(context, { action: 'encounter.export', entityId: encounterId, patientId });
+
+  return async () => {
+    // Imported on first use, so that pdfkit and the fonts cost neither start-up time nor memory before.
+    const { renderEncounterPdf } = await import('./pdf/renderEncounterPdf');
+    return renderEncounterPdf(document);
+  };
 }

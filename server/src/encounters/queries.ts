@@ -65,16 +65,16 @@ function selectEncounterRows(context: RequestContext) {
   return selectSummaryColumns(context)
     .select(['formTemplates.version as templateVersion', 'fields', 'answers', 'plan', 'encounters.revision'])
     .select(['firstVersionId', 'previousVersionId', 'amendmentReason', 'editId as lastEditId'])
-    .select(nextVersionId.as('nextVersionId'));
+    .select(['clinicianId', nextVersionId.as('nextVersionId')]);
 }
 
 type EncounterRow = Awaited<ReturnType<ReturnType<typeof selectEncounterRows>['executeTakeFirstOrThrow']>>;
 
 async function loadWithReadings(context: RequestContext, row: EncounterRow): Promise<Encounter> {
-  const { firstVersionId, fields, ...encounter } = row;
+  const { fields, ...encounter } = row;
   const readingIds = getReadingIds(removeHiddenAnswers(fields, encounter.answers));
   const readings = await selectVitalReadings(context)
-    .where(sql<SqlBool>`(encounter_id = ${firstVersionId} or id = any(${readingIds}))`)
+    .where(sql<SqlBool>`(encounter_id = ${encounter.firstVersionId} or id = any(${readingIds}))`)
     .orderBy('takenAt', 'desc')
     .orderBy('id', 'desc')
     .execute();

@@ -67,6 +67,10 @@ export const encounterSchema = z
     answers: answersSchema,
     plan: z.string().nullable(),
     revision: revisionSchema,
+    clinicianId: idSchema
+      .nullable()
+      .describe('Who started the encounter, accepted its call, or first worked on it'),
+    firstVersionId: idSchema,
     previousVersionId: idSchema.nullable(),
     nextVersionId: idSchema.nullable(),
     amendmentReason: z.string().nullable(),

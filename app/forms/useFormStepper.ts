@@ -65,7 +65,7 @@ export function useFormStepper(answersForm: AnswersForm, initialSectionKey?: str
     sectionCount: sections.length,
     hasPreviousStep: previousSection !== undefined,
     isReviewNext: nextSection === undefined,
-    openSection: (sectionKey: string) => openStep({ sectionKey }),
+    openSection: (sectionKey: string | null) => openStep({ sectionKey }),
     correctSection: (sectionKey: string) => openStep({ sectionKey, isCorrection: true }),
     async openNextStep() {
       if (await checkFields(sectionFields)) openStep({ sectionKey: nextSection?.key ?? null });

@@ -28,7 +28,7 @@ function getAnswerKeys(...contents: NoteContent[]): string[] {
   return [...new Set(contents.flatMap(({ answers }) => Object.keys(answers)))];
 }
 
-function isSameContent(first: NoteContent, second: NoteContent): boolean {
+export function isSameContent(first: NoteContent, second: NoteContent): boolean {
   return (
     getAnswerKeys(first, second).every((key) => isSameValue(first.answers[key], second.answers[key])) &&
     NOTE_TEXT_NAMES.every((name) => isSameValue(first[name], second[name])) &&

@@ -1,84 +1,70 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { shallowEqual } from 'react-redux';
 
 import type { ScreenProps } from '@/app/navigation/routes';
-import { Banner } from '@/components/Banner';
-import { IconButton } from '@/components/IconButton';
-import { PatientAlerts } from '@/components/PatientAlerts';
-import { QueryBoundary, StaleDataBanner } from '@/components/QueryBoundary';
+import { useCachedViewAudit } from '@/app/offline/useCachedViewAudit';
+import { useIsReadOnly } from '@/app/organization/queries';
+import { ListSkeleton } from '@/components/ListSkeleton';
+import { QueryBoundary } from '@/components/QueryBoundary';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
-import { canWriteNote, getBedsideFields } from '@/lib/encounters/noteFields';
+import { hasErrorCode } from '@/lib/api/ApiError';
+import { canWriteNote } from '@/lib/encounters/noteStatus';
 import { translate } from '@/lib/i18n';
-import { formatIdentity } from '@/lib/patients/formatPatient';
+import { useAppSelector } from '@/store';
+import { selectNoteDraft } from '@/store/noteDraftsSlice';
 
-import { NoteForm } from './NoteForm';
-import { NoteReadings } from './NoteReadings';
-import { NoteRecord } from './NoteRecord';
-import { NoteTextCard } from './NoteTextCard';
 import { useEncounter } from './queries';
+import { NoteRecord } from './record/NoteRecord';
+import { NoteReview } from './review/NoteReview';
 
-export function EncounterScreen({ route }: ScreenProps<'Encounter'>) {
-  return <StoredNote encounterId={route.params.encounterId} />;
+/** The parts of the local draft that do not change with a keystroke. */
+function useDraftOrigin(encounterId: string) {
+  return useAppSelector((state) => {
+    const draft = selectNoteDraft(state, encounterId);
+    return draft && { patient: draft.patient, template: draft.template, kind: draft.kind };
+  }, shallowEqual);
 }
 
-/** A note that the server has: a form while the user may write to it, then a record. */
-export function StoredNote({ encounterId }: { encounterId: string }) {
-  const navigation = useNavigation();
+/** Opens a note as whatever it is to this user: to review and sign, to answer, or to read. */
+export function EncounterScreen({ route, navigation }: ScreenProps<'Encounter'>) {
+  const { encounterId } = route.params;
   const user = useCurrentUser();
+  const isFocused = useIsFocused();
+  const isSuspended = useIsReadOnly();
   const query = useEncounter(encounterId);
-  const note = query.data;
-
-  const header = (
-    <ScreenHeader
-      title={note?.template.name ?? translate('encounters.title')}
-      subtitle={note && formatIdentity(note.encounter.patient)}
-      trailing={
-        note && (
-          <IconButton
-            icon="clipboard"
-            label={translate('encounters.openChart')}
-            onPress={() => navigation.navigate('PatientChart', { patientId: note.encounter.patientId })}
-          />
-        )
-      }
-    />
+  const draft = useDraftOrigin(encounterId);
+  useCachedViewAudit(
+    { action: 'encounter.view', entityId: encounterId, patient: query.data?.encounter.patient },
+    query,
   );
 
-  if (!note || !canWriteNote(note.encounter, user)) {
-    return (
-      <Screen header={header} onRefresh={query.refetch}>
-        <QueryBoundary query={query}>{(data) => <NoteRecord {...data} />}</QueryBoundary>
-      </Screen>
-    );
-  }
-
-  const { encounter, template } = note;
-  const { patientId, patient, templateId, revision, reason, callRequestId } = encounter;
+  // The server does not know the user's own draft before its upload. For any other note, access has ended.
+  const isAccessEnded = hasErrorCode(query.error, 'not_found') && draft?.kind !== 'autosave';
+  const note = isAccessEnded ? undefined : query.data;
+  const encounter = note?.encounter;
+  const patient = encounter?.patient ?? draft?.patient;
+  const template = note?.template ?? draft?.template;
+  const isWritable = encounter ? canWriteNote(encounter, user) : !isAccessEnded;
   const isClinician = user.role === 'clinician';
-  const bedsideAnswers = isClinician ? getBedsideFields(template, encounter) : [];
+
+  // The bedside reads a call's note first: they mostly open it for the plan.
+  const isBeingAnswered = draft !== undefined || encounter?.callRequestId === null;
+  const shouldOpenForm = !isClinician && isWritable && isBeingAnswered && !(isSuspended && note);
+  useEffect(() => {
+    if (!shouldOpenForm || !isFocused || !patient || !template) return;
+    navigation.replace('EncounterForm', { encounterId, patientId: patient.id, templateId: template.id });
+  }, [shouldOpenForm, isFocused, navigation, encounterId, patient, template]);
+
+  if (isClinician && isWritable && patient && template) {
+    return <NoteReview target={{ encounterId, patient, template, encounter }} query={query} />;
+  }
+  if (note && !shouldOpenForm) return <NoteRecord {...note} query={query} />;
   return (
-    <NoteForm
-      header={header}
-      target={{ encounterId, patientId, templateId, revision }}
-      patient={patient}
-      template={template}
-      encounter={encounter}
-    >
-      <StaleDataBanner query={query} />
-      <PatientAlerts patient={patient} />
-      {callRequestId && !isClinician && (
-        <Banner
-          tone="info"
-          icon="clock"
-          title={translate('encounters.awaitingSignature')}
-          detail={translate('encounters.addBeforeSignature')}
-        />
-      )}
-      <NoteTextCard
-        entries={[{ label: translate('encounters.reason'), savedValue: reason }, ...bedsideAnswers]}
-      />
-      <NoteReadings readings={encounter.vitals} />
-    </NoteForm>
+    <Screen header={<ScreenHeader title={translate('encounters.title')} />}>
+      <QueryBoundary query={query}>{() => <ListSkeleton />}</QueryBoundary>
+    </Screen>
   );
 }

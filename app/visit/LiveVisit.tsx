@@ -1,9 +1,11 @@
 import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { Row } from '@/components/Row';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useIsTablet } from '@/hooks/useIsTablet';
 import type { CallRequest } from '@/lib/api/types';
@@ -47,11 +49,22 @@ export function LiveVisit({ callRequest, isEnding, onEnd }: LiveVisitProps) {
   function renderMainAction(patientId: string) {
     if (role !== 'clinician') {
       return (
-        <Button
-          icon="activity"
-          label={translate('visit.takeVitals')}
-          onPress={() => navigation.navigate('VitalsCapture', { patientId })}
-        />
+        <Row gap={12} isWrapping>
+          {encounterId && (
+            <Button
+              variant="secondary"
+              icon="file-text"
+              label={translate('encounters.title')}
+              onPress={() => navigation.navigate('Encounter', { encounterId })}
+            />
+          )}
+          <Button
+            icon="activity"
+            label={translate('visit.takeVitals')}
+            onPress={() => navigation.navigate('VitalsCapture', { patientId })}
+            style={styles.mainAction}
+          />
+        </Row>
       );
     }
     return (
@@ -107,3 +120,7 @@ export function LiveVisit({ callRequest, isEnding, onEnd }: LiveVisitProps) {
     </VisitFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  mainAction: { flexGrow: 1 },
+});

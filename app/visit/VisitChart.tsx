@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { UrgencyTag } from '@/app/calls/UrgencyTag';
+import { useCachedViewAudit } from '@/app/offline/useCachedViewAudit';
 import { MedicationsCard } from '@/app/patients/MedicationsCard';
 import { ProblemsCard } from '@/app/patients/ProblemsCard';
 import { usePatientChart } from '@/app/patients/queries';
@@ -56,6 +57,10 @@ function ChartSummary({ callRequest, patient: requestPatient }: Omit<VisitChartP
   const chartQuery = usePatientChart(requestPatient.id);
   // Only the chart is refetched when someone edits the patient during the call.
   const patient = chartQuery.data?.patient ?? requestPatient;
+  useCachedViewAudit(
+    { action: 'chart.view', entityId: patient.id, patient: chartQuery.data?.patient },
+    chartQuery,
+  );
   return (
     <>
       <View>

@@ -3,11 +3,13 @@ import orderBy from 'lodash/orderBy';
 
 import type { Encounter, EncounterSummary, User } from '@/lib/api/types';
 import { joinDetails } from '@/lib/format/text';
-import { formatDate, formatTime } from '@/lib/format/time';
+import { formatDate, formatDateTime, formatTime } from '@/lib/format/time';
 import { translate } from '@/lib/i18n';
 
-export function canWriteNote({ status, signedAt }: Encounter, { role }: User): boolean {
-  return role === 'clinician' ? signedAt === null : status === 'draft';
+/** A draft is for the bedside and its own clinician. Once it is submitted, any clinician may complete it. */
+export function canWriteNote({ status, signedAt, clinicianId }: Encounter, { id, role }: User): boolean {
+  if (role !== 'clinician') return status === 'draft';
+  return status === 'draft' ? clinicianId === id : signedAt === null;
 }
 
 /** "Signed by Priya Nair, NP", or what the note is waiting for. */
@@ -42,4 +44,13 @@ export function sortByPriority(notes: EncounterSummary[]): EncounterSummary[] {
 /** Names no patient, form or date: a file name shows in other apps and in their logs. */
 export function getPdfFileName({ id, version }: Encounter): string {
   return `tendline-note-${id.slice(0, 8)}-v${version}.pdf`;
+}
+
+/** "Submitted by Dana Ruiz · 2:06 AM" */
+export function describeOrigin(note: EncounterSummary): string {
+  const { submittedByName, createdByName } = note;
+  const author = submittedByName
+    ? translate('encounters.submittedBy', { name: submittedByName })
+    : translate('encounters.startedBy', { name: createdByName });
+  return joinDetails(author, formatDateTime(getWaitingSince(note)));
 }

@@ -1,4 +1,5 @@
 import type { ScreenProps } from '@/app/navigation/routes';
+import { useCachedViewAudit } from '@/app/offline/useCachedViewAudit';
 import { QueryBoundary } from '@/components/QueryBoundary';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
@@ -11,7 +12,8 @@ import { VersionCard } from './VersionCard';
 export function EncounterHistoryScreen({ route }: ScreenProps<'EncounterHistory'>) {
   const { encounterId } = route.params;
   const query = useEncounterVersions(encounterId);
-  const patient = query.data?.current.patient;
+  const patient = query.data?.versions[0]?.patient;
+  useCachedViewAudit({ action: 'encounter.view', entityId: encounterId, patient }, query);
 
   return (
     <Screen

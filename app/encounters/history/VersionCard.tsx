@@ -52,7 +52,7 @@ export function VersionCard({ encounter, previous, template }: VersionCardProps)
       </Row>
       {previous && (
         <>
-          <LabelledText label={translate('encounters.amend.reason')} text={amendmentReason} />
+          <LabelledText label={translate('encounters.amendmentReason')} text={amendmentReason} />
           <Divider bold />
           <ChangeList
             changes={getNoteChanges(template, previous, encounter, {

@@ -26,7 +26,7 @@ export function SignatureCard({ encounter, signedAt }: { encounter: Encounter; s
       <View style={styles.text}>
         <LabelledText label={translate('encounters.assessment')} text={assessment} />
         <LabelledText label={translate('encounters.plan')} text={plan} />
-        <LabelledText label={translate('encounters.amend.reason')} text={amendmentReason} />
+        <LabelledText label={translate('encounters.amendmentReason')} text={amendmentReason} />
       </View>
       {hasOtherVersions && (
         <ListRow

@@ -1,29 +1,27 @@
-import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { useServices } from '@/context/ServicesContext';
 import { useSession } from '@/context/SessionContext';
-import type { ApiClient } from '@/lib/api/client';
 import type { Encounter } from '@/lib/api/types';
 import { getPdfFileName } from '@/lib/encounters/noteStatus';
 
 import { getEncounterKey, getTemplateOptions } from '../queries';
 
-export function getVersionsOptions(api: ApiClient, encounterId: string) {
-  return queryOptions({
+/** Every version of the note that `encounterId` is a version of, oldest first, with their one template. */
+export function useEncounterVersions(encounterId: string) {
+  const { api } = useSession();
+  return useQuery({
     queryKey: [...getEncounterKey(encounterId), 'versions'],
     async queryFn({ client }) {
       const { items: versions } = await api.get('/encounters/{id}/versions', { path: { id: encounterId } });
-      const current = versions.at(-1);
-      if (!current) throw new Error(`GET /encounters/${encounterId}/versions returned no items`);
-      const template = await client.ensureQueryData(getTemplateOptions(api, current.templateId));
-      return { versions, current, template };
+      const [original] = versions;
+      if (!original) throw new Error(`GET /encounters/${encounterId}/versions returned no items`);
+      return {
+        versions,
+        template: await client.ensureQueryData(getTemplateOptions(api, original.templateId)),
+      };
     },
   });
-}
-
-/** Every version of the note that `encounterId` is a version of, oldest first. */
-export function useEncounterVersions(encounterId: string) {
-  return useQuery(getVersionsOptions(useSession().api, encounterId));
 }
 
 export function useSharePdf() {

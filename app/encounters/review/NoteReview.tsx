@@ -1,0 +1,134 @@
+import { useEffect, useState } from 'react';
+
+import { useIsReadOnly } from '@/app/organization/queries';
+import { useKnownReadings } from '@/app/forms/useKnownReadings';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { StaleDataBanner } from '@/components/QueryBoundary';
+import { Sheet } from '@/components/Sheet';
+import { Text } from '@/components/Text';
+import { TextButton } from '@/components/TextButton';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useIsOffline } from '@/hooks/useIsOffline';
+import type { QueryState } from '@/lib/api/queryState';
+import { NOTE_TEXT_NAMES } from '@/lib/drafts/noteDraft';
+import { translate } from '@/lib/i18n';
+import { formatFullName } from '@/lib/patients/formatPatient';
+
+import { ChangeList } from '../ChangeList';
+import type { DraftEditor, DraftTarget } from '../drafts/draftEditor';
+import { useNoteDraft } from '../drafts/useNoteDraft';
+import { NoteEditor } from '../editor/NoteEditor';
+import { SigningFailure } from '../editor/SigningFailure';
+import type { NotePane } from '../editor/useNoteEditor';
+import { useSignNote, useStartReview } from './queries';
+import { useUnseenChanges } from './useUnseenChanges';
+
+/** The findings come first if someone else wrote some, and the clinician has not begun to write. */
+function getInitialPane(editor: DraftEditor, { encounter }: DraftTarget): NotePane {
+  if (!encounter || editor.getDraft()) return 'conclusion';
+  const hasCallAnswers = encounter.callRequestId !== null && Object.keys(encounter.answers).length > 0;
+  return encounter.status !== 'draft' || hasCallAnswers ? 'findings' : 'conclusion';
+}
+
+/** Tells the others who has the note. A failure is not shown, because a signature does not depend on it. */
+function useReviewStart({ encounterId, encounter }: DraftTarget): void {
+  const { mutate: startReview } = useStartReview();
+  const isOffline = useIsOffline();
+  const isSuspended = useIsReadOnly();
+  const shouldStart = encounter?.status === 'submitted' && !isOffline && !isSuspended;
+  useEffect(() => {
+    if (shouldStart) startReview(encounterId);
+  }, [shouldStart, startReview, encounterId]);
+}
+
+/** An unsigned note, for the clinician who completes and signs it. */
+export function NoteReview({ target, query }: { target: DraftTarget; query: QueryState<unknown> }) {
+  const { patient, template, encounter } = target;
+  const user = useCurrentUser();
+  const editor = useNoteDraft(target);
+  const readings = useKnownReadings(patient.id, encounter?.vitals);
+  const signNote = useSignNote(editor, target);
+  const { changes, markSeen } = useUnseenChanges(editor, target, readings);
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const otherReviewerName = encounter?.clinicianId === user.id ? null : encounter?.reviewerName;
+  useReviewStart(target);
+
+  function confirmChanges() {
+    markSeen();
+    signNote.reset();
+    setIsDialogOpen(false);
+  }
+
+  function confirmSignature() {
+    setIsDialogOpen(false);
+    signNote.mutate(editor.getSignRequest());
+  }
+
+  const notices = (
+    <>
+      <StaleDataBanner query={query} />
+      {otherReviewerName ? (
+        <Banner
+          tone="info"
+          icon="eye"
+          title={translate('encounters.inReviewWith', { name: otherReviewerName })}
+        />
+      ) : null}
+      {changes.length > 0 && (
+        <Banner
+          tone="warning"
+          icon="users"
+          title={translate('encounters.unseen.banner', { count: changes.length })}
+          trailing={
+            <TextButton
+              label={translate('encounters.unseen.open')}
+              color="warning"
+              onPress={() => setIsDialogOpen(true)}
+            />
+          }
+        />
+      )}
+    </>
+  );
+
+  return (
+    <>
+      <NoteEditor
+        title={template.name}
+        editor={editor}
+        target={target}
+        readings={readings}
+        textNames={NOTE_TEXT_NAMES}
+        initialPane={getInitialPane(editor, target)}
+        notices={notices}
+        failure={<SigningFailure error={signNote.error} template={template} />}
+        actionLabel={translate('encounters.sign')}
+        isSigning={signNote.isPending}
+        onAction={() => setIsDialogOpen(true)}
+      />
+      {/* Unseen changes take the confirmation's place, also when they arrive while it is open. */}
+      {isDialogOpen && changes.length > 0 && (
+        <Sheet title={translate('encounters.unseen.title')} onClose={() => setIsDialogOpen(false)}>
+          <Text color="secondaryText">{translate('encounters.unseen.message')}</Text>
+          <Card>
+            <ChangeList changes={changes} />
+          </Card>
+          <Button label={translate('encounters.unseen.confirm')} icon="check" onPress={confirmChanges} />
+        </Sheet>
+      )}
+      {isDialogOpen && changes.length === 0 && (
+        <ConfirmDialog
+          icon="edit-3"
+          title={translate('encounters.signTitle')}
+          message={translate('encounters.signMessage', { patientName: formatFullName(patient) })}
+          confirmLabel={translate('encounters.signConfirm')}
+          onConfirm={confirmSignature}
+          onCancel={() => setIsDialogOpen(false)}
+        />
+      )}
+    </>
+  );
+}

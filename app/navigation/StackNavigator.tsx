@@ -8,6 +8,7 @@ import { CallFacilityScreen } from '@/app/calls/facility/CallFacilityScreen';
 import { RequestClinicianScreen } from '@/app/calls/request/RequestClinicianScreen';
 import { CallStatusScreen } from '@/app/calls/status/CallStatusScreen';
 import { PatientChartScreen } from '@/app/chart/PatientChartScreen';
+import { AmendEncounterScreen } from '@/app/encounters/amend/AmendEncounterScreen';
 import { EncounterScreen } from '@/app/encounters/EncounterScreen';
 import { EncounterFormScreen } from '@/app/encounters/form/EncounterFormScreen';
 import { EncounterHistoryScreen } from '@/app/encounters/history/EncounterHistoryScreen';
@@ -67,6 +68,7 @@ export function StackNavigator() {
         <Stack.Screen name="LockSettings" component={LockSettingsScreen} />
         <Stack.Screen name="PinSetup" component={PinSetupScreen} />
         <Stack.Screen name="EncounterForm" component={EncounterFormScreen} />
+        <Stack.Screen name="AmendEncounter" component={AmendEncounterScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );

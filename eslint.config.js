@@ -127,7 +127,9 @@ module.exports = defineConfig([
   },
   {
     files: ['dev/index.tsx'],
-    rules: { '@typescript-eslint/no-require-imports': ['error', { allow: ['^@/services/native$'] }] },
+    rules: {
+      '@typescript-eslint/no-require-imports': ['error', { allow: ['^@/services/native$', '/PanelLayout$'] }],
+    },
   },
   {
     files: TEST_FILES,

@@ -84,7 +84,7 @@ describe('video', () => {
   test('restores the screen protection when the visit has ended', async () => {
     const { services, updateCallRequest } = await renderConnectedVisit();
 
-    updateCallRequest({ status: 'completed', endedAt: new Date().toISOString() });
+    updateCallRequest({ status: 'completed', endedAt: new Date().toISOString(), allowedActions: [] });
 
     await waitFor(() => expect(services.screenProtection.isVideoAllowed).toBe(false));
   });

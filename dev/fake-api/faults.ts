@@ -1,4 +1,4 @@
-import type { RequestHandler } from 'express';
+import type { Request, RequestHandler } from 'express';
 
 import type { Schemas } from '@/lib/api/types';
 
@@ -13,9 +13,9 @@ export type Fault = {
 );
 
 /** Applies the current fault, if any, in front of whichever API follows it. */
-export function createFaultMiddleware(getFault: () => Fault | null): RequestHandler {
+export function createFaultMiddleware(getFault: (request: Request) => Fault | null): RequestHandler {
   return (request, response, next) => {
-    const fault = getFault();
+    const fault = getFault(request);
     if (!fault || !`${request.method} ${request.path}`.startsWith(fault.requestPrefix ?? '')) return next();
 
     switch (fault.type) {

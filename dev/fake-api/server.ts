@@ -23,8 +23,8 @@ const handleError: ErrorRequestHandler = (error, _request, response, next) => {
   response.status(status ?? 500).json({ code, message, fieldErrors });
 };
 
-/** An in-memory API on a free loopback port. It stores and returns `records`, and holds no business rule. */
-export async function startFakeApi(records: FakeRecords) {
+/** An in-memory API on loopback, by default on a free port. It stores and returns `records`, and holds no business rule. */
+export async function startFakeApi(records: FakeRecords, port = 0) {
   const requests: ReceivedRequest[] = [];
   let fault: Fault | null = null;
 
@@ -39,7 +39,7 @@ export async function startFakeApi(records: FakeRecords) {
   }
   app.use(handleError);
 
-  const httpServer = app.listen(0, '127.0.0.1');
+  const httpServer = app.listen(port, '127.0.0.1');
   const sockets = new SocketServer<ClientEvents, ServerEvents>(httpServer, { serveClient: false });
   sockets.use((socket, next) =>
     next(findUserByToken(records, socket.handshake.auth.token) ? undefined : new Error('unauthenticated')),

@@ -6,6 +6,7 @@ export type TestUser = { id: string; email: string; name: string };
 type NamedRecord = { id: string; name: string };
 
 export type TestOrganization = {
+  id: string;
   /** The password of every user. */
   password: string;
   facility: NamedRecord;
@@ -27,4 +28,12 @@ export type OrganizationOptions = {
 export async function createOrganization(options: OrganizationOptions): Promise<TestOrganization> {
   const response = await axios.post<TestOrganization>(`${CONTROL_URL}/organizations`, options);
   return response.data;
+}
+
+/** As the provider would, outside the app: no open page is told. */
+export async function setOrganizationStatus(
+  { id }: TestOrganization,
+  status: 'active' | 'suspended',
+): Promise<void> {
+  await axios.put(`${CONTROL_URL}/organization-status`, { organizationId: id, status });
 }

@@ -6,6 +6,6 @@ await requirePostgres();
 await createDevelopmentDatabaseIfMissing();
 
 const server = await startDemoServer({ DATABASE_URL: developmentDatabaseUrl });
-console.log(`Tendline API: http://localhost:${server.port} (logins are in dev/accounts.json)`);
+console.log(`The server is listening on port ${server.port}. Logins are in dev/accounts.json.`);
 await waitForShutdownSignal();
 await server.stop();

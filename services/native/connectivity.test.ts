@@ -10,7 +10,9 @@ const NO_LINK = { type: 'none', isConnected: false };
 const mockFetch = jest.fn();
 
 async function startConnectivity(linkState: object = WIFI) {
-  jest.mocked(NativeModules.RNCNetInfo as { getCurrentState(): Promise<object> }).getCurrentState.mockResolvedValue(linkState);
+  jest
+    .mocked(NativeModules.RNCNetInfo as { getCurrentState(): Promise<object> })
+    .getCurrentState.mockResolvedValue(linkState);
   const connectivity = createNativeConnectivity('https://api.example.test/');
   await jest.advanceTimersByTimeAsync(0);
   const listener = jest.fn();

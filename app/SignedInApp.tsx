@@ -4,6 +4,7 @@ import { Portal, useTheme } from 'react-native-paper';
 import type { AppTheme } from '@/constants/theme';
 
 import { CallAlertHost } from './calls/alerts/CallAlertHost';
+import { useDraftSync } from './encounters/drafts/useDraftSync';
 import { LockCover } from './lock/LockCover';
 import { LockProvider } from './lock/LockProvider';
 import { navigationRef } from './navigation/navigationRef';
@@ -19,6 +20,7 @@ export function SignedInApp({ shouldOfferPin }: { shouldOfferPin: boolean }) {
   useProfileSync();
   usePushRegistration();
   useBackgroundDownload();
+  useDraftSync();
 
   return (
     <NavigationContainer ref={navigationRef} theme={theme.navigation} documentTitle={{ enabled: false }}>

@@ -5,6 +5,7 @@ import {
   type RuleOperator,
   type UnitSystem,
 } from '@tendline/clinical-rules';
+import { z } from 'zod';
 
 import { formatDate, parseDateOnly } from '@/lib/format/time';
 import { translate } from '@/lib/i18n';
@@ -33,7 +34,7 @@ function describeValue(sourceField: FormField, value: BranchingRule['value'], un
 export function isValueOfType({ type }: FormField, value: BranchingRule['value']): boolean {
   if (type === 'yesno') return typeof value === 'boolean';
   if (type === 'number' || type === 'vitals') return typeof value === 'number';
-  return typeof value === 'string' && (type !== 'date' || !Number.isNaN(parseDateOnly(value).getTime()));
+  return typeof value === 'string' && (type !== 'date' || z.iso.date().safeParse(value).success);
 }
 
 /** "Show when Fall? is Yes". `sourceField` is the field that `rule` refers to. */

@@ -76,7 +76,7 @@ function parseValue(sourceField: FormField, text: string, unitSystem: UnitSystem
   if (hasOptions(type)) return options.includes(text) ? { value: text } : missingChoice;
   if (type === 'yesno')
     return text === 'true' || text === 'false' ? { value: text === 'true' } : missingChoice;
-  if (type === 'date') return z.iso.date().safeParse(text).success ? { value: text } : missingChoice;
+  if (type === 'date') return isValueOfType(sourceField, text) ? { value: text } : missingChoice;
   if (type === 'text') {
     return text.trim() ? { value: text.trim() } : { message: translate('templates.errors.ruleText') };
   }

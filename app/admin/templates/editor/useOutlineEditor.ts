@@ -52,6 +52,50 @@ export function useOutlineEditor(content: TemplateContent, onChange: (content: T
     setPane({ type: 'field', field, problems });
   }
 
+  function applyEdit(editedContent: TemplateContent) {
+    onChange(editedContent);
+    setPane(null);
+  }
+
+  function editRow(row: FieldRow | SectionRow) {
+    if (row.type === 'field') openFieldPane(row.field, row.problems);
+    else setPane({ type: 'section', section: row.section });
+  }
+
+  function requestField(sectionKey: string) {
+    if (checkLimits(1)) setPrompt({ type: 'field_type', sectionKey });
+  }
+
+  function addField(sectionKey: string, type: FieldType) {
+    openFieldPane({ key: createKey(), sectionKey, label: '', type, required: false });
+  }
+
+  function addSection() {
+    if (!checkLimits(0, 1)) return;
+    const section = { key: createKey(), title: '' };
+    setActiveKey(section.key);
+    setPane({ type: 'section', section });
+  }
+
+  function duplicateRow(row: FieldRow | SectionRow) {
+    if (row.type === 'section') {
+      if (checkLimits(row.fieldCount, 1)) onChange(duplicateSection(content, row.section, createKey));
+    } else if (checkLimits(1)) {
+      const copyKey = createKey();
+      onChange(duplicateField(content, row.field.key, copyKey));
+      setActiveKey(copyKey);
+    }
+  }
+
+  function moveRow(row: FieldRow | SectionRow, offset: MoveOffset) {
+    if (row.type === 'field') requestMove(moveField(content, row.field, offset), row.field.key);
+    else requestMove(moveSection(content, row.section.key, offset), row.section.key);
+  }
+
+  function moveToSection(field: FormField, sectionKey: string) {
+    requestMove(moveFieldToSection(content, field, sectionKey), field.key);
+  }
+
   return {
     content,
     rows,
@@ -62,42 +106,14 @@ export function useOutlineEditor(content: TemplateContent, onChange: (content: T
     setPane,
     setPrompt,
     setIsReordering,
-    applyEdit(editedContent: TemplateContent) {
-      onChange(editedContent);
-      setPane(null);
-    },
-    editRow(row: FieldRow | SectionRow) {
-      if (row.type === 'field') openFieldPane(row.field, row.problems);
-      else setPane({ type: 'section', section: row.section });
-    },
-    requestField(sectionKey: string) {
-      if (checkLimits(1)) setPrompt({ type: 'field_type', sectionKey });
-    },
-    addField(sectionKey: string, type: FieldType) {
-      openFieldPane({ key: createKey(), sectionKey, label: '', type, required: false });
-    },
-    addSection() {
-      if (!checkLimits(0, 1)) return;
-      const section = { key: createKey(), title: '' };
-      setActiveKey(section.key);
-      setPane({ type: 'section', section });
-    },
-    duplicateRow(row: FieldRow | SectionRow) {
-      if (row.type === 'section') {
-        if (checkLimits(row.fieldCount, 1)) onChange(duplicateSection(content, row.section, createKey));
-      } else if (checkLimits(1)) {
-        const copyKey = createKey();
-        onChange(duplicateField(content, row.field.key, copyKey));
-        setActiveKey(copyKey);
-      }
-    },
-    moveRow(row: FieldRow | SectionRow, offset: MoveOffset) {
-      if (row.type === 'field') requestMove(moveField(content, row.field, offset), row.field.key);
-      else requestMove(moveSection(content, row.section.key, offset), row.section.key);
-    },
-    moveToSection(field: FormField, sectionKey: string) {
-      requestMove(moveFieldToSection(content, field, sectionKey), field.key);
-    },
+    applyEdit,
+    editRow,
+    requestField,
+    addField,
+    addSection,
+    duplicateRow,
+    moveRow,
+    moveToSection,
     revealKey: setActiveKey,
   };
 }

@@ -49,7 +49,7 @@ export function useTemplateDraft(
   const [unconfirmedContents, setUnconfirmedContents] = useState<TemplateContent[]>([]);
   const [saveState, setSaveState] = useState<SaveState>({ status: 'idle' });
 
-  const hasUnsavedChanges = useMemo(
+  const isEdited = useMemo(
     () => (base ? !isEqual(content, getTemplateContent(base)) : content.name !== ''),
     [base, content],
   );
@@ -96,7 +96,7 @@ export function useTemplateDraft(
   return {
     content,
     version: base?.status === 'draft' ? base.version : (base?.version ?? 0) + 1,
-    hasUnsavedChanges,
+    hasUnsavedChanges: isEdited || unconfirmedContents.length > 0,
     saveState,
     isSubmitting: saveState.status === 'saving' || saveState.status === 'publishing',
     changeContent,

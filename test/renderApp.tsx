@@ -1,6 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { CommonActions } from '@react-navigation/native';
-import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+  waitForElementToBeRemoved,
+  within,
+} from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
 import { App } from '@/app/App';
@@ -62,11 +70,10 @@ export function submitSignInForm(email: string, password: string): void {
 /** Signs in and skips the PIN step. */
 export async function signIn(email: string, password: string): Promise<void> {
   submitSignInForm(email, password);
-  await waitFor(() => expect(screen.queryByLabelText('Work email')).toBeNull());
+  await waitForElementToBeRemoved(() => screen.queryByLabelText('Work email'));
   // The step is missing for a user with a PIN or in a visit, and hidden below an incoming call.
   const skipButton = screen.queryByLabelText(SKIP_PIN_LABEL, { includeHiddenElements: true });
   if (skipButton) fireEvent.press(skipButton);
-  await screen.findByRole('tab', { name: 'Settings', includeHiddenElements: true });
 }
 
 /** Unmounts the app and starts it again on the same device storage. */

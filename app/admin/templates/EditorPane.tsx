@@ -6,6 +6,7 @@ import { DiscardDialog } from '@/components/DiscardDialog';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { translate } from '@/lib/i18n';
 
 interface EditorPaneProps {
@@ -41,6 +42,7 @@ export function EditorPane({
     else onClose();
   }
   useAndroidBack(requestClose);
+  useAnnouncement(title);
 
   return (
     <>

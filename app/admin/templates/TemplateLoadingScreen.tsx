@@ -1,6 +1,7 @@
-import { QueryBoundary, type QueryState } from '@/components/QueryBoundary';
+import { QueryBoundary } from '@/components/QueryBoundary';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import type { QueryState } from '@/lib/api/queryState';
 import { translate } from '@/lib/i18n';
 
 interface TemplateLoadingScreenProps {

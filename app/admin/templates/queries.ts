@@ -50,6 +50,7 @@ export function useTemplateVersion(templateId: string) {
     queryKey: [...queryKeys.templates, 'builder', templateId],
     queryFn: () => fetchVersion(api, templateId),
     gcTime: 0,
+    refetchOnMount: 'always',
   });
 }
 

@@ -157,6 +157,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   blocked: { opacity: 0.6, pointerEvents: 'none' },
   // Offsets the header's gap and the first section's padding, which the tall button makes redundant.
-  summary: { minHeight: MIN_TOUCH_SIZE, marginTop: -8, marginBottom: -12 },
+  summary: { minHeight: MIN_TOUCH_SIZE, marginTop: -8, marginBottom: -12, alignContent: 'center' },
   addButton: { alignSelf: 'center' },
 });

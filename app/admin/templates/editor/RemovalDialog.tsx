@@ -17,16 +17,19 @@ export function RemovalDialog({ row, content, onRemove, onClose }: RemovalDialog
   const remainingContent =
     row.type === 'field' ? removeField(content, row.field.key) : removeSection(content, row.section.key);
   const invalidatedFields = getInvalidatedFields(content, remainingContent);
+  const name = getRowTitle(row);
   const sentences = [
-    row.type === 'section' && translate('templates.section.removeMessage', { count: row.fieldCount }),
+    row.type === 'field'
+      ? translate('templates.field.removeMessage', { name })
+      : translate('templates.section.removeMessage', { name, count: row.fieldCount }),
     invalidatedFields.length > 0 && describeInvalidatedRules(invalidatedFields),
   ];
   return (
     <ConfirmDialog
       isDestructive
       icon="trash-2"
-      title={translate(`templates.${row.type}.removeTitle`, { name: getRowTitle(row) })}
-      message={sentences.filter(Boolean).join(' ') || translate('templates.field.removeMessage')}
+      title={translate(`templates.${row.type}.removeTitle`)}
+      message={sentences.filter(Boolean).join(' ')}
       confirmLabel={translate('templates.actions.remove')}
       onConfirm={() => {
         onClose();

@@ -1,4 +1,4 @@
-import { hasOptions, INPUT_LIMITS, VITAL_TYPES } from '@tendline/clinical-rules';
+import { hasOptions, INPUT_LIMITS, VITAL_TYPES, type VitalType } from '@tendline/clinical-rules';
 import { useState } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
@@ -15,6 +15,8 @@ import { FieldTypeSheet } from './FieldTypeSheet';
 import { SIGNED_NUMBER_INPUT_PROPS } from './inputProps';
 import { OptionRows } from './OptionRows';
 import { SwitchRow } from './SwitchRow';
+
+const getVitalName = (type: VitalType) => translate(`clinical.vitalNames.${type}`);
 
 function NumberSettings() {
   const { control } = useFormContext<FieldFormValues>();
@@ -48,14 +50,25 @@ function NumberSettings() {
 }
 
 function VitalTypeField() {
+  const { getValues, setValue } = useFormContext<FieldFormValues>();
   const { field, fieldState } = useController<FieldFormValues, 'vitalType'>({ name: 'vitalType' });
+
+  function changeVitalType(vitalType: VitalType) {
+    // The vital sign's name is the question until the admin writes another.
+    const label = getValues('label').trim();
+    if (label === '' || (field.value && label === getVitalName(field.value))) {
+      setValue('label', getVitalName(vitalType), { shouldDirty: true, shouldValidate: true });
+    }
+    field.onChange(vitalType);
+  }
+
   return (
     <SelectField
       label={translate('templates.field.vitalType')}
       error={fieldState.error?.message}
-      options={VITAL_TYPES.map((value) => ({ value, label: translate(`clinical.vitalNames.${value}`) }))}
+      options={VITAL_TYPES.map((value) => ({ value, label: getVitalName(value) }))}
       value={field.value}
-      onChange={field.onChange}
+      onChange={changeVitalType}
     />
   );
 }
@@ -90,7 +103,7 @@ export function FieldSettings({ isNew }: { isNew: boolean }) {
         label={translate('templates.field.helpText')}
         placeholder={translate('templates.field.helpTextPlaceholder')}
         maxLength={INPUT_LIMITS.helpTextLength}
-        returnKeyType="done"
+        multiline
         isOptional
       />
       <ListCard>

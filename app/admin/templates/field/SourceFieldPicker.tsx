@@ -3,6 +3,7 @@ import type { FormField, FormSection } from '@tendline/clinical-rules';
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { CardSegment } from '@/components/CardSegment';
 import { SearchInput } from '@/components/form/SearchInput';
 import { Icon } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
@@ -16,7 +17,6 @@ import { joinDetails } from '@/lib/format/text';
 import { translate } from '@/lib/i18n';
 
 import { FIELD_TYPE_ICONS } from '../appearance';
-import { CardSegment } from '../CardSegment';
 
 interface SourceFieldPickerProps {
   /** In display order. */

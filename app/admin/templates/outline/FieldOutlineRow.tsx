@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { CardSegment } from '@/components/CardSegment';
 import { IconTile } from '@/components/IconTile';
 import { Row } from '@/components/Row';
 import { Touchable } from '@/components/Touchable';
@@ -7,7 +8,6 @@ import { createStylesHook } from '@/hooks/createStylesHook';
 import type { FieldRow } from '@/lib/templates/outlineRows';
 
 import { FIELD_TYPE_ICONS } from '../appearance';
-import { CardSegment } from '../CardSegment';
 import { FieldSummary } from './FieldSummary';
 import { RowControls, type OutlineControls } from './RowControls';
 

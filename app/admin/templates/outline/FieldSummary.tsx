@@ -17,7 +17,11 @@ export function FieldSummary({ row, isBrief }: { row: FieldRow; isBrief?: boolea
       <Text variant="item">{getRowTitle(row)}</Text>
       {!isBrief && <Text variant="caption">{describeField(field)}</Text>}
       {field.showIf && sourceField && (
-        <Annotation type="rule" text={describeRule(field.showIf, sourceField, unitSystem)} />
+        <Annotation
+          type="rule"
+          text={describeRule(field.showIf, sourceField, unitSystem)}
+          emphasis={sourceField.label}
+        />
       )}
       {problems.map((problem) => (
         <Annotation key={problem} type="problem" text={problem} />

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { CardSegment } from '@/components/CardSegment';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
@@ -7,7 +8,6 @@ import { useColors } from '@/hooks/useColors';
 import { translate } from '@/lib/i18n';
 import type { SectionEndRow } from '@/lib/templates/outlineRows';
 
-import { CardSegment } from '../CardSegment';
 import type { OutlineControls } from './RowControls';
 
 export function SectionEnd({ row, controls }: { row: SectionEndRow; controls: OutlineControls | undefined }) {

@@ -1,4 +1,6 @@
-import { useSyncExternalStore } from 'react';
+import { lruMemoize } from '@reduxjs/toolkit';
+import { useMemo, useSyncExternalStore } from 'react';
+import { shallowEqual } from 'react-redux';
 
 import { useSession } from '@/context/SessionContext';
 import type { OutboxEntry, OutboxSnapshot } from '@/lib/outbox/types';
@@ -7,6 +9,13 @@ import type { OutboxEntry, OutboxSnapshot } from '@/lib/outbox/types';
 export function useOutboxSelector<Value>(select: (snapshot: OutboxSnapshot) => Value): Value {
   const { outbox } = useSession();
   return useSyncExternalStore(outbox.subscribe, () => select(outbox.getSnapshot()));
+}
+
+/** Renders again only when the selected items change. `select` must be memoized. */
+export function useOutboxList<Item>(select: (snapshot: OutboxSnapshot) => Item[]): Item[] {
+  return useOutboxSelector(
+    useMemo(() => lruMemoize(select, { resultEqualityCheck: shallowEqual }), [select]),
+  );
 }
 
 /** The user's pending and rejected entries, in capture order. */

@@ -3,13 +3,13 @@ import { useCallback, useMemo } from 'react';
 import { useVitalThresholds } from '@/app/organization/queries';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useNow } from '@/hooks/useNow';
-import { useOutboxEntries, useOutboxSelector } from '@/hooks/useOutboxEntries';
+import { useOutboxList, useOutboxSelector } from '@/hooks/useOutboxEntries';
 import type { Chart, PatientListItem } from '@/lib/api/types';
 import { getServerNow } from '@/lib/calls/serverClock';
 import {
   addLocalReadings,
+  buildLocalReadings,
   findAlertReading,
-  getLocalReadings,
   type AlertReading,
   type DisplayedReading,
   type ReadingContext,
@@ -26,15 +26,28 @@ export function useReadingContext(): ReadingContext {
 /** The patient's readings that this user saved on this device, newest first: unsent, or uploaded since `sinceMs`. */
 export function useLocalReadings(patientId: string, sinceMs = 0): DisplayedReading[] {
   const context = useReadingContext();
-  const entries = useOutboxEntries();
-  const allUploadedReadings = useOutboxSelector((snapshot) => snapshot.uploadedReadings);
-  const isDelayed = useOutboxSelector((snapshot) => snapshot.isDelayed);
-  return useMemo(() => {
-    const uploadedReadings = allUploadedReadings.filter(
-      ({ uploadedAt }) => Date.parse(uploadedAt) >= sinceMs,
-    );
-    return getLocalReadings({ entries, uploadedReadings, isDelayed }, patientId, context);
-  }, [entries, allUploadedReadings, isDelayed, patientId, sinceMs, context]);
+  // Each draft autosave changes the outbox, and must not render every chart and patient row again.
+  const entries = useOutboxList(
+    useCallback(
+      (snapshot) =>
+        snapshot.entries.filter(({ patient, write }) => write.type === 'reading' && patient.id === patientId),
+      [patientId],
+    ),
+  );
+  const uploadedReadings = useOutboxList(
+    useCallback(
+      (snapshot) =>
+        snapshot.uploadedReadings.filter(
+          ({ reading, uploadedAt }) => reading.patientId === patientId && Date.parse(uploadedAt) >= sinceMs,
+        ),
+      [patientId, sinceMs],
+    ),
+  );
+  const isDelayed = useOutboxSelector((snapshot) => snapshot.isDelayed && entries.length > 0);
+  return useMemo(
+    () => buildLocalReadings({ entries, uploadedReadings, isDelayed }, context),
+    [entries, uploadedReadings, isDelayed, context],
+  );
 }
 
 /** The `select` of a chart query. It adds the local readings to `vitals` and `latestVitals`. */

@@ -59,18 +59,15 @@ export function buildLocalReading(
   };
 }
 
-/** The patient's unsent and recently uploaded readings, newest first. */
-export function getLocalReadings(
+/** The unsent and the uploaded readings as one list, newest first. */
+export function buildLocalReadings(
   outbox: Pick<OutboxSnapshot, 'entries' | 'uploadedReadings' | 'isDelayed'>,
-  patientId: string,
   context: ReadingContext,
 ): DisplayedReading[] {
-  const uploadedReadings = outbox.uploadedReadings
-    .map(({ reading }) => reading)
-    .filter((reading) => reading.patientId === patientId);
+  const uploadedReadings = outbox.uploadedReadings.map(({ reading }) => reading);
   const pendingStatus = outbox.isDelayed ? 'pending' : 'uploading';
-  const unsentReadings = outbox.entries.flatMap(({ patient, write, state }): DisplayedReading[] => {
-    if (write.type !== 'reading' || patient.id !== patientId) return [];
+  const unsentReadings = outbox.entries.flatMap(({ write, state }): DisplayedReading[] => {
+    if (write.type !== 'reading') return [];
     const uploadStatus = state.status === 'rejected' ? 'rejected' : pendingStatus;
     return [{ ...buildLocalReading(write.body, context), uploadStatus }];
   });

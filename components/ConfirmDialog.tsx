@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
 import { Modal } from 'react-native-paper';
 
@@ -23,6 +23,8 @@ interface ConfirmDialogProps {
   isDestructive?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
+  /** A safer choice, above the confirm button. */
+  children?: ReactNode;
 }
 
 /** A question that is open while it is mounted. */
@@ -35,6 +37,7 @@ export function ConfirmDialog({
   isDestructive,
   onConfirm,
   onCancel,
+  children,
 }: ConfirmDialogProps) {
   const styles = useStyles();
   // On iOS, Paper paints an outer layer that takes `width` but not `maxWidth`.
@@ -59,6 +62,7 @@ export function ConfirmDialog({
               {message}
             </Text>
           </View>
+          {children}
           <Button label={confirmLabel} variant={isDestructive ? 'critical' : 'primary'} onPress={onConfirm} />
           <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
         </ScrollView>

@@ -12,6 +12,7 @@ import { translate } from '@/lib/i18n';
 import { MAX_FAILED_PIN_COUNT } from '@/lib/lock/pin';
 import { reportError } from '@/lib/reportError';
 
+import { BiometricIcon } from './BiometricIcon';
 import { PasswordForm } from './PasswordForm';
 import { PinPad } from './PinPad';
 import { useBiometrics } from './useBiometrics';
@@ -63,7 +64,7 @@ export function IdentityCheck({ account, purpose, onVerified, onSubmitPassword }
         .then((isMatch) => (isMatch ? onVerified() : undefined))
         .catch((error: unknown) => reportError('unlockWithBiometrics', error));
     };
-    return { icon: biometrics.icon, label: biometrics.label, onPress };
+    return { icon: <BiometricIcon type={biometrics.type} size={32} />, label: biometrics.label, onPress };
   }
 
   if (isCheckingPin || (canUsePin(account) && !prefersPassword)) {

@@ -73,11 +73,7 @@ function MinuteOptions({ savedMinutes }: { savedMinutes: number }) {
         aria-disabled={isDisabled}
         isSelected={isSaved}
         title={translate('lock.idle.minutes', { count: minutes })}
-        titleTag={
-          minutes === DEFAULT_IDLE_LOCK_MINUTES && (
-            <Tag tone="primary" label={translate('lock.idle.recommended')} />
-          )
-        }
+        titleTag={minutes === DEFAULT_IDLE_LOCK_MINUTES && <Tag label={translate('lock.idle.default')} />}
         trailing={indicator}
         onPress={() => {
           if (!isDisabled && !isSaved) update.mutate(minutes);

@@ -1,10 +1,10 @@
 import clamp from 'lodash/clamp';
 import times from 'lodash/times';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { useHasTwoColumns } from '@/app/auth/AuthFrame';
-import { Icon, type IconName } from '@/components/Icon';
+import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
@@ -27,15 +27,15 @@ const MAX_KEY_SIZE = 84;
 const STACKED_HEIGHT_IN_KEYS = 12;
 const TWO_COLUMN_HEIGHT_IN_KEYS = 8.5;
 
-export interface IconKey {
-  icon: IconName;
+interface IconKey {
+  icon: ReactNode;
   label: string;
   onPress: () => void;
 }
 
 interface PinPadProps {
   prompt: string;
-  /** Takes the place left of the zero. */
+  /** The key left of the zero. */
   extraKey?: IconKey;
   /** Resolves to the text that says why `pin` was refused, if it was. The digits are then cleared. */
   onComplete: (pin: string) => Promise<string | undefined>;
@@ -81,7 +81,7 @@ export function PinPad({ prompt, extraKey, onComplete }: PinPadProps) {
 
   const renderIconKey = ({ icon, label, onPress }: IconKey) => (
     <Touchable aria-label={label} onPress={onPress} style={[styles.key, keyShape]}>
-      <Icon name={icon} size={26} color={colors.heading} />
+      {icon}
     </Touchable>
   );
 
@@ -119,7 +119,7 @@ export function PinPad({ prompt, extraKey, onComplete }: PinPadProps) {
         {extraKey ? renderIconKey(extraKey) : <View style={keyShape} />}
         {renderDigitKey('0')}
         {renderIconKey({
-          icon: 'delete',
+          icon: <Icon name="delete" size={26} color={colors.heading} />,
           label: translate('lock.deleteDigit'),
           onPress: () => setDigits(digits.slice(0, -1)),
         })}

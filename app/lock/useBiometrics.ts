@@ -8,8 +8,6 @@ import { translate } from '@/lib/i18n';
 import { reportError } from '@/lib/reportError';
 import type { BiometricType } from '@/services/biometrics';
 
-const BIOMETRIC_ICONS = { face: 'smile', fingerprint: 'target' } as const;
-
 /** Null unless the device has biometrics and `account` may use them. It says nothing of the user's opt-in. */
 export function useBiometrics(account: Account) {
   const { biometrics } = useServices();
@@ -23,7 +21,7 @@ export function useBiometrics(account: Account) {
 
   if (!biometricType || !canOfferBiometrics(account, accounts)) return null;
   return {
-    icon: BIOMETRIC_ICONS[biometricType],
+    type: biometricType,
     label: translate(`lock.biometrics.${biometricType}`),
     authenticate: () => biometrics.authenticate(translate('lock.biometrics.prompt')),
   };

@@ -1,6 +1,6 @@
 import type { Authentication } from '@/context/AuthenticationContext';
 import { DeviceAccounts } from '@/lib/accounts/deviceAccounts';
-import { ApiError } from '@/lib/api/ApiError';
+import { ApiError, hasErrorCode } from '@/lib/api/ApiError';
 import { createApiClient } from '@/lib/api/client';
 import type { Schemas } from '@/lib/api/types';
 import { reportError } from '@/lib/reportError';
@@ -35,13 +35,13 @@ export class Authenticator implements Authentication {
   start(): () => void {
     const stopBackgroundWork = this.deviceAccounts.startBackgroundWork();
     const unsubscribe = this.deviceAccounts.subscribeToSessionEnds(({ userId, reason }) => {
-      if (this.state.status === 'signed_in' && this.state.resources.userId !== userId) return;
+      if (this.state.status !== 'signed_in' || this.state.resources.userId !== userId) return;
       this.setState({ status: 'signed_out', hasSessionExpired: reason === 'expired' });
     });
     this.restoreSession().catch((error: unknown) => {
-      reportError('restoreSession', error);
-      if (this.state.status === 'restoring')
-        this.setState({ status: 'signed_out', hasSessionExpired: false });
+      const hasSessionExpired = hasErrorCode(error, 'unauthenticated');
+      if (!hasSessionExpired) reportError('restoreSession', error);
+      this.setState({ status: 'signed_out', hasSessionExpired });
     });
     return () => {
       unsubscribe();
@@ -61,14 +61,14 @@ export class Authenticator implements Authentication {
 
     resources.idleLock.unlock();
     const shouldOfferPin = deviceAccounts.registry.getAccount(user.id).pinVerifier === null;
-    this.setState({ status: 'signed_in', resources, shouldOfferPin });
+    this.showSession(resources, { shouldOfferPin });
   };
 
   switchUser = async (userId: string): Promise<void> => {
     const resources = await this.openStoredSession(userId);
     await this.deviceAccounts.switchUser(userId);
     resources.idleLock.unlock();
-    this.setState({ status: 'signed_in', resources, shouldOfferPin: false });
+    this.showSession(resources, { shouldOfferPin: false });
   };
 
   private async restoreSession() {
@@ -76,21 +76,30 @@ export class Authenticator implements Authentication {
     const { activeUserId } = this.deviceAccounts.registry.getSnapshot();
     if (activeUserId === null) return this.setState({ status: 'signed_out', hasSessionExpired: false });
     const resources = await this.openStoredSession(activeUserId);
-    this.setState({ status: 'signed_in', resources, shouldOfferPin: false });
+    this.showSession(resources, { shouldOfferPin: false });
   }
 
   private async openStoredSession(userId: string): Promise<SessionResources> {
     const { services, deviceAccounts } = this;
-    const getToken = () => deviceAccounts.registry.getAccount(userId).token;
-    const token = getToken();
+    const { token } = deviceAccounts.registry.getAccount(userId);
     if (token === null) throw new ApiError('unauthenticated', 401);
 
     const resources = await openSessionResources(services, deviceAccounts, { userId, token });
-    // A full disk may have lost the profile. Only a new sign-in brings it back.
-    if (!resources.store.getState().profile.user) await deviceAccounts.expireToken(token);
+    if (resources.store.getState().profile.user) return resources;
+    // A full disk has lost the profile. Only a new sign-in brings it back.
+    await deviceAccounts.expireToken(token);
+    throw new ApiError('unauthenticated', 401);
+  }
+
+  private showSession(resources: SessionResources, { shouldOfferPin }: { shouldOfferPin: boolean }) {
     // The account's uploader can draw a 401 while the resources open.
-    if (getToken() !== token) throw new ApiError('unauthenticated', 401);
-    return resources;
+    const hasSessionExpired =
+      this.deviceAccounts.registry.getAccount(resources.userId).token !== resources.token;
+    this.setState(
+      hasSessionExpired
+        ? { status: 'signed_out', hasSessionExpired }
+        : { status: 'signed_in', resources, shouldOfferPin },
+    );
   }
 
   private setState(state: AuthenticationState) {

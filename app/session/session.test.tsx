@@ -1,8 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { navigationRef } from '@/app/navigation/navigationRef';
 import { buildClinician } from '@/test/builders';
 import { pressControl, pressDialogButton, renderApp, restartApp, signIn } from '@/test/renderApp';
+import { renderCapture, submitValue } from '@/test/renderVitals';
 
 async function signOut() {
   await pressControl('Settings', 'tab');
@@ -86,4 +88,32 @@ test('shows the next user nothing of the previous one', async () => {
 
   expect(await screen.findByText('Priya Nair, NP')).toBeOnTheScreen();
   expect(screen.queryByText(/Dana/, { includeHiddenElements: true })).toBeNull();
+});
+
+describe('a sign-out with an unsent reading', () => {
+  async function openSignOutDialog() {
+    const { api } = await renderCapture({ type: 'hr' });
+    api.setFault({ type: 'disconnect', requestPrefix: 'POST /vitals' });
+    await submitValue('Pulse', '72');
+    await screen.findByText(/Saved 72/);
+    await act(async () => navigationRef.goBack());
+    await pressControl('Settings', 'tab');
+    await pressControl('Sign out');
+  }
+
+  test('offers to switch user instead', async () => {
+    await openSignOutDialog();
+
+    await pressDialogButton('Sign out of Tendline?', 'Switch user');
+
+    expect(await screen.findByRole('button', { name: /Dana Ruiz.*1 unsent item/ })).toBeOnTheScreen();
+  });
+
+  test('names its author on the sign-in screen', async () => {
+    await openSignOutDialog();
+
+    await pressDialogButton('Sign out of Tendline?', 'Sign out');
+
+    expect(await screen.findByText('1 waiting for Dana Ruiz to sign in')).toBeOnTheScreen();
+  });
 });

@@ -59,7 +59,7 @@ export function DeviceSection() {
           <ListRow
             role="switch"
             aria-checked={isBiometricsEnabled}
-            leading={<IconTile icon={biometrics.icon} />}
+            leading={<IconTile icon="unlock" />}
             title={biometrics.label}
             subtitle={translate('lock.biometrics.warning')}
             trailing={

@@ -37,8 +37,8 @@ export const lock = {
   },
   unsentCount: { one: '1 unsent item', other: '%{count} unsent items' },
   unsentOnDevice: { one: '1 unsent item on this device', other: '%{count} unsent items on this device' },
-  unsentOfUser: '%{name}: %{count}',
-  unsentOfSignedOutUser: '%{name}: %{count}, sent at their next sign-in',
+  unsentOfUser: '%{count} from %{name}',
+  unsentOfSignedOutUser: '%{count} waiting for %{name} to sign in',
   accounts: {
     title: 'Who is using this device?',
     detail: 'Each person sees only their own work.',
@@ -80,7 +80,7 @@ export const lock = {
     summary: { one: 'After 1 minute without use', other: 'After %{count} minutes without use' },
     groupLabel: 'Lock after',
     minutes: { one: '1 minute', other: '%{count} minutes' },
-    recommended: 'Recommended',
+    default: 'Default',
     headline: 'Keep charts private on shared devices',
     explanation:
       'Tendline locks when nobody has touched it for this long. It never locks during a visit, and a locked device still rings.',

@@ -1,0 +1,40 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { renderSignedOutApp, submitSignInForm } from './renderApp';
+
+export const PIN = '274906';
+
+export async function enterPin(pin = PIN): Promise<void> {
+  await screen.findByLabelText('0 of 6 digits entered');
+  for (const digit of pin) await act(async () => fireEvent.press(screen.getByLabelText(digit)));
+}
+
+/** Renders the whole app, signed in with `PIN` and connected to the socket. */
+export async function renderAppWithPin(options?: Parameters<typeof renderSignedOutApp>[0]) {
+  const environment = await renderSignedOutApp(options);
+  const { api, user } = environment;
+  submitSignInForm(user.email, api.records.password);
+  await enterPin();
+  await enterPin();
+  await waitForUnlock();
+  await waitFor(() => expect(api.sockets.sockets.sockets.size).toBe(1));
+  await waitFor(() => expect(api.getRequests('GET /call-requests')).not.toEqual([]));
+  return environment;
+}
+
+/** From Home. */
+export async function lockApp(): Promise<void> {
+  fireEvent.press(await screen.findByLabelText('Lock now'));
+}
+
+export async function waitForUnlock(): Promise<void> {
+  await screen.findByRole('tab', { name: 'Settings' });
+}
+
+/** Moves the wall clock forward without running timers, as time in the background does. */
+export function advanceClock(minutes: number): void {
+  const offsetMs = Date.now() - new Date().getTime() + minutes * 60_000;
+  jest.spyOn(Date, 'now').mockImplementation(() => new Date().getTime() + offsetMs);
+}
+
+afterEach(() => jest.spyOn(Date, 'now').mockRestore());

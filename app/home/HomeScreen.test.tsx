@@ -95,13 +95,33 @@ describe('for a clinician', () => {
     expect(await screen.findByText('1 waiting')).toBeOnTheScreen();
   });
 
-  test('opens a note that waits for their signature', async () => {
-    const encounter = buildEncounter(buildPatient(), { reason: 'Fever' });
-    await renderApp({ user: buildClinician(), encounters: [encounter], templates: [buildTemplate()] });
+  test("opens their visit's unsigned note", async () => {
+    const user = buildClinician();
+    const encounter = buildEncounter(buildPatient(), {
+      reason: 'Fever',
+      callRequestId: 'call-1',
+      clinicianId: user.id,
+    });
+    await renderApp({ user, encounters: [encounter], templates: [buildTemplate()] });
 
     await pressControl(/Fever · note to sign/);
 
     expect(await screen.findByRole('button', { name: 'Sign note' })).toBeOnTheScreen();
+  });
+
+  test("sees a submitted note's flag, wait and reviewer", async () => {
+    const encounter = buildEncounter(buildPatient(), {
+      status: 'in_review',
+      worstFlag: 'critical',
+      submittedAt: new Date(Date.now() - 2.5 * 3_600_000).toISOString(),
+      reviewerName: 'Marcus Hale',
+    });
+
+    await renderApp({ user: buildClinician(), encounters: [encounter] });
+
+    expect(
+      await screen.findByRole('button', { name: /Critical.*Waiting 2 h · In review with Marcus Hale/s }),
+    ).toBeOnTheScreen();
   });
 
   test('warns that calls cannot ring while the server is unreachable', async () => {

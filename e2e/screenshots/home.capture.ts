@@ -19,7 +19,7 @@ test('caregiver home, visits and settings', async ({ openApp, organization }) =>
 
 test('clinician home', async ({ openApp, organization }) => {
   const page = await openApp(organization.clinicians[0]);
-  await expect(page.getByText(/note to sign/).first()).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Notes to sign' })).toBeVisible();
   await captureScreen(page, 'home-clinician');
 });
 

@@ -1,4 +1,4 @@
-import { pressButton } from '../steps/controls';
+import { getButton, pressButton } from '../steps/controls';
 import { test } from '../steps/visit';
 import { captureScreen, expect } from '../support/screenshots';
 import { expectDecodedFrames } from '../support/video';
@@ -14,6 +14,12 @@ test('captures a visit from joining to ending', async ({ joinVisit }, { project 
 
   await pressButton(caregiverPage, 'Mute');
   await captureScreen(caregiverPage, 'visit-caregiver-muted');
+
+  if (project.name === 'phone') await pressButton(caregiverPage, 'Chart');
+  await captureScreen(caregiverPage, 'visit-caregiver-chart');
+  await pressButton(caregiverPage, 'Note');
+  await expect(getButton(caregiverPage, 'Add what you saw')).toBeVisible();
+  await captureScreen(caregiverPage, 'visit-caregiver-note');
 
   if (project.name === 'phone') {
     await pressButton(page, 'Chart');

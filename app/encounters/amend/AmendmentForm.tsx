@@ -12,7 +12,6 @@ import { translate } from '@/lib/i18n';
 
 import { useNoteDraft } from '../drafts/useNoteDraft';
 import { NoteEditor } from '../editor/NoteEditor';
-import { SigningFailure } from '../editor/SigningFailure';
 import { useAmendNote } from '../review/queries';
 import { AmendmentSheet } from './AmendmentSheet';
 
@@ -76,7 +75,7 @@ export function AmendmentForm({ encounter, template, query }: AmendmentFormProps
         textNames={TEXT_NAMES}
         initialPane="conclusion"
         notices={notices}
-        failure={<SigningFailure error={amendNote.error} template={template} />}
+        error={amendNote.error}
         actionLabel={translate('encounters.amend.review')}
         isSigning={amendNote.isPending}
         onAction={() => setIsSheetOpen(true)}

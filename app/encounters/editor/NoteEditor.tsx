@@ -3,7 +3,6 @@ import { View } from 'react-native';
 
 import { useIsReadOnly } from '@/app/organization/queries';
 import { ReadOnlyBanner } from '@/app/organization/ReadOnlyBanner';
-import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { PatientAlerts } from '@/components/PatientAlerts';
 import { Row } from '@/components/Row';
@@ -13,7 +12,6 @@ import { SegmentedControl } from '@/components/SegmentedControl';
 import { Text } from '@/components/Text';
 import { MIN_TOUCH_SIZE } from '@/constants/layout';
 import { createStylesHook } from '@/hooks/createStylesHook';
-import { useIsOffline } from '@/hooks/useIsOffline';
 import { useIsTablet } from '@/hooks/useIsTablet';
 import type { VitalReading } from '@/lib/api/types';
 import type { ClinicianTextName } from '@/lib/encounters/noteTexts';
@@ -30,6 +28,7 @@ import { OpenChartButton } from '../OpenChartButton';
 import { LatestReadingTags } from './LatestReadingTags';
 import { NoteTextField } from './NoteTextField';
 import { SectionEditor } from './SectionEditor';
+import { SigningFooter } from './SigningFooter';
 import { useNoteEditor, type NotePane } from './useNoteEditor';
 
 const PANES = ['findings', 'conclusion'] as const;
@@ -45,7 +44,7 @@ interface NoteEditorProps {
   /** Banners, above the text. */
   notices: ReactNode;
   /** Why the last attempt did not sign. */
-  failure: ReactNode;
+  error: Error | null;
   actionLabel: string;
   isSigning: boolean;
   /** Runs when the main action is pressed and the note is complete. */
@@ -58,9 +57,7 @@ export function NoteEditor(props: NoteEditorProps) {
   const { patient, template, encounter } = target;
   const styles = useStyles();
   const isTablet = useIsTablet();
-  const isOffline = useIsOffline();
-  const isSuspended = useIsReadOnly();
-  const isReadOnly = isSuspended || isSigning;
+  const isReadOnly = useIsReadOnly() || isSigning;
   const { stepper, pane, openPane, textValidation, conclusionScrollRef, checkNote } = useNoteEditor({
     editor,
     template,
@@ -134,20 +131,13 @@ export function NoteEditor(props: NoteEditorProps) {
     </Row>
   );
   const conclusionFooter = (
-    <>
-      {isOffline ? (
-        <Banner tone="warning" icon="wifi-off" title={translate('encounters.signOffline')} />
-      ) : (
-        props.failure
-      )}
-      <Button
-        label={props.actionLabel}
-        icon="edit-3"
-        isDisabled={isSuspended || isOffline}
-        isLoading={isSigning}
-        onPress={() => void checkNote().then((isComplete) => isComplete && props.onAction())}
-      />
-    </>
+    <SigningFooter
+      label={props.actionLabel}
+      template={template}
+      error={props.error}
+      isSigning={isSigning}
+      onPress={() => void checkNote().then((isComplete) => isComplete && props.onAction())}
+    />
   );
   const conclusionPane = (
     <Screen

@@ -47,7 +47,10 @@ export function useNoteEditor({ editor, template, textNames, initialPane }: Note
       playHaptic('error');
       return false;
     }
-    return stepper.checkAllSections();
+    if (!(await stepper.checkAllSections())) return false;
+    // On a tablet, an open section would take input that the signature no longer includes.
+    stepper.openSection(null);
+    return true;
   }
 
   return { stepper, pane, openPane, textValidation, conclusionScrollRef, checkNote };

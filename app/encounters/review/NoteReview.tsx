@@ -21,7 +21,6 @@ import { ChangeList } from '../ChangeList';
 import type { DraftEditor, DraftTarget } from '../drafts/draftEditor';
 import { useNoteDraft } from '../drafts/useNoteDraft';
 import { NoteEditor } from '../editor/NoteEditor';
-import { SigningFailure } from '../editor/SigningFailure';
 import type { NotePane } from '../editor/useNoteEditor';
 import { useSignNote, useStartReview } from './queries';
 import { useUnseenChanges } from './useUnseenChanges';
@@ -104,7 +103,7 @@ export function NoteReview({ target, query }: { target: DraftTarget; query: Quer
         textNames={NOTE_TEXT_NAMES}
         initialPane={getInitialPane(editor, target)}
         notices={notices}
-        failure={<SigningFailure error={signNote.error} template={template} />}
+        error={signNote.error}
         actionLabel={translate('encounters.sign')}
         isSigning={signNote.isPending}
         onAction={() => setIsDialogOpen(true)}

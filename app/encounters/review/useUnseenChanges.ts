@@ -16,11 +16,12 @@ export function useUnseenChanges(
   const [seenContent, setSeenContent] = useState<ComparedContent>(
     () => editor.getDraft()?.base.content ?? editor.getContent(),
   );
-  // Nobody else sees a draft that documents no call, and it changes with the clinician's own autosaves.
-  const isShared =
-    encounter !== undefined && (encounter.status !== 'draft' || encounter.callRequestId !== null);
+  const isOwnAutosave = encounter?.lastEditId === editor.getDraft()?.edit.id;
   return {
-    changes: isShared ? getNoteChanges(template, seenContent, encounter, { unitSystem, readings }) : [],
+    changes:
+      encounter && !isOwnAutosave
+        ? getNoteChanges(template, seenContent, encounter, { unitSystem, readings })
+        : [],
     markSeen: () => setSeenContent(encounter ?? seenContent),
   };
 }

@@ -51,8 +51,8 @@ export const encounters = {
   changes: { before: 'Before', after: 'After' },
   unseen: {
     banner: {
-      one: 'Someone made 1 change while you had this open',
-      other: 'Someone made %{count} changes while you had this open',
+      one: '1 change by someone else since you last looked',
+      other: '%{count} changes by someone else since you last looked',
     },
     open: 'See changes',
     title: 'This note has changed',

@@ -8,6 +8,8 @@ const APP_FILES = `${APP_URL}/**`;
 export async function goOffline(page: Page): Promise<void> {
   // Playwright fetches these outside the browser, where offline mode does not apply.
   await page.context().route(APP_FILES, async (route) => route.fulfill({ response: await route.fetch() }));
+  // A page served that way has no address, so Chromium would ask before it lets it reach the API on 127.0.0.1.
+  await page.context().grantPermissions(['local-network-access']);
   await page.context().setOffline(true);
 }
 

@@ -8,6 +8,8 @@ export interface HeldRequest {
   /** "POST /vitals" */
   route: string;
   body: { id?: string; sentAt?: string; edit?: { sequence: number } };
+  /** Whether another request with this token was unanswered when this one left. */
+  isConcurrent: boolean;
   succeed: () => void;
   fail: (status: number, code: Schemas['ErrorCode']) => void;
   disconnect: () => void;
@@ -47,6 +49,7 @@ export class ManualNetwork {
         token,
         route: `${config.method?.toUpperCase()} ${config.url}`,
         body,
+        isConcurrent: this.heldRequests.some((other) => other.token === token),
         succeed: () => resolve(buildResponse(200, body)),
         fail: (status, code) =>
           reject(new AxiosError('', undefined, config, null, buildResponse(status, { code }))),

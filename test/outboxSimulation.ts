@@ -1,7 +1,8 @@
+import differenceBy from 'lodash/differenceBy';
 import { randomUUID } from 'node:crypto';
 
 import { openOutbox } from '@/lib/outbox/outbox';
-import type { KeyValueStorage } from '@/lib/outbox/outboxStorage';
+import { loadEntries, loadEntrySequences, type KeyValueStorage } from '@/lib/outbox/outboxStorage';
 import type { Outbox } from '@/lib/outbox/types';
 import { startUploader } from '@/lib/outbox/uploader';
 import { openUserStorage } from '@/lib/storage/userStorage';
@@ -113,13 +114,20 @@ export class OutboxSimulation {
     } while (this.network.heldRequests.length > 0);
   }
 
-  /** The requests that a run sent after it was replaced, or for a reading whose acknowledgement it had. */
+  /** The IDs of the entries that a user sees in the outbox, but that a restart would not restore. */
+  async findUnstoredEntryIds({ id, outbox }: SimulatedUser): Promise<string[]> {
+    const storage = await openUserStorage(this.services, id);
+    const { entries } = await loadEntries(storage, await loadEntrySequences(storage));
+    return differenceBy(outbox.getEntries(), entries, 'id').map((entry) => entry.id);
+  }
+
+  /** The requests that a run sent beside another, after it was replaced, or for an acknowledged reading. */
   findSurplusRequests(): HeldRequest[] {
     const runs = this.users.flatMap((user) => user.runs);
-    return this.network.sentRequests.filter(({ token, body }, index) => {
+    return this.network.sentRequests.filter(({ token, body, isConcurrent }, index) => {
       const run = runs.find((other) => other.token === token);
       const acknowledgementIndex = run?.acknowledgementIndexes.get(body.id ?? '') ?? Infinity;
-      return !run || index >= Math.min(run.endIndex, acknowledgementIndex);
+      return !run || isConcurrent || index >= Math.min(run.endIndex, acknowledgementIndex);
     });
   }
 

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
 import type { VitalType } from '@tendline/clinical-rules';
 
@@ -28,4 +29,8 @@ export function typeValue(fieldName: string, text: string): void {
 export async function submitValue(fieldName: string, text: string): Promise<void> {
   typeValue(fieldName, text);
   await pressControl('Save reading');
+}
+
+export function failNextStorageWrite(): void {
+  jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('database or disk is full'));
 }

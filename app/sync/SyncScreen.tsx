@@ -1,10 +1,11 @@
+import { FlashList } from '@shopify/flash-list';
 import { useMutation } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { CardSegment } from '@/components/CardSegment';
 import { ErrorBanner } from '@/components/ErrorBanner';
-import { PagedList } from '@/components/PagedList';
 import { getColumnStyle, ScreenFrame, useBottomInset } from '@/components/ScreenFrame';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { StateCard } from '@/components/StateCard';
@@ -12,6 +13,7 @@ import { Text } from '@/components/Text';
 import { useSession } from '@/context/SessionContext';
 import { createStylesHook } from '@/hooks/createStylesHook';
 import { useOutboxEntries, useOutboxSelector } from '@/hooks/useOutboxEntries';
+import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { formatTime } from '@/lib/format/time';
 import { translate } from '@/lib/i18n';
 import { getPendingItems } from '@/lib/outbox/countItems';
@@ -24,7 +26,8 @@ import { UnreadableEntriesCard } from './UnreadableEntriesCard';
 export function SyncScreen() {
   const { outbox } = useSession();
   const entries = useOutboxEntries();
-  const unreadableCount = useOutboxSelector(({ unreadableSequences }) => unreadableSequences.length);
+  const bottomInset = useBottomInset();
+  const refreshControl = useRefreshControl(outbox.flush);
   const retryEntry = useMutation({ mutationFn: outbox.retryEntry });
   const removeEntry = useMutation({ mutationFn: outbox.removeEntry });
   const [removalId, setRemovalId] = useState<string | null>(null);
@@ -34,7 +37,6 @@ export function SyncScreen() {
     [entries],
   );
   const entryToRemove = entries.find(({ id, state }) => id === removalId && state.status === 'rejected');
-  const hasPendingEntry = entries.some(({ state }) => state.status === 'pending');
 
   return (
     <ScreenFrame
@@ -45,30 +47,26 @@ export function SyncScreen() {
         </>
       }
     >
-      <PagedList
-        query={{ data: rows, dataUpdatedAt: 0, error: null, isFetching: false, refetch: outbox.flush }}
-        header={
-          <>
-            <SyncStatusBanner />
-            {unreadableCount > 0 && <UnreadableEntriesCard count={unreadableCount} />}
-          </>
-        }
-        renderRow={(entry) => (
-          <EntryRow
-            entry={entry}
-            onRetry={() => retryEntry.mutate(entry.id)}
-            onRemove={() => setRemovalId(entry.id)}
-          />
+      <FlashList
+        data={rows}
+        keyExtractor={({ id }) => id}
+        getItemType={({ state }) => state.status}
+        // By default a newly rejected row would land above the viewport.
+        maintainVisibleContentPosition={{ disabled: true }}
+        refreshControl={refreshControl}
+        contentContainerStyle={{ paddingBottom: bottomInset + 24 }}
+        ListHeaderComponent={<ListHeader isListEmpty={rows.length === 0} />}
+        renderItem={({ item: entry, index }) => (
+          <View style={getColumnStyle()}>
+            <CardSegment isFirst={index === 0} isLast={index === rows.length - 1}>
+              <EntryRow
+                entry={entry}
+                onRetry={() => retryEntry.mutate(entry.id)}
+                onRemove={() => setRemovalId(entry.id)}
+              />
+            </CardSegment>
+          </View>
         )}
-        emptyState={
-          unreadableCount === 0 && (
-            <StateCard
-              icon="check"
-              title={translate('sync.upToDate')}
-              message={translate(hasPendingEntry ? 'sync.empty.backgroundMessage' : 'sync.empty.message')}
-            />
-          )
-        }
       />
       {rows.some(({ state }) => state.status === 'pending') && <UploadFooter />}
       {entryToRemove && (
@@ -82,6 +80,28 @@ export function SyncScreen() {
         />
       )}
     </ScreenFrame>
+  );
+}
+
+function ListHeader({ isListEmpty }: { isListEmpty: boolean }) {
+  const styles = useStyles();
+  const unreadableCount = useOutboxSelector(({ unreadableSequences }) => unreadableSequences.length);
+  const hasEntry = useOutboxSelector(({ entries }) => entries.length > 0);
+
+  return (
+    <View style={[getColumnStyle(), styles.listHeader]}>
+      <SyncStatusBanner />
+      {unreadableCount > 0 && <UnreadableEntriesCard count={unreadableCount} />}
+      {isListEmpty && unreadableCount === 0 && (
+        <StateCard
+          icon="check"
+          title={translate('sync.upToDate')}
+          message={translate(hasEntry ? 'sync.empty.backgroundMessage' : 'sync.empty.message')}
+        />
+      )}
+      {/* An empty last child makes the gap separate any banner from the first row. */}
+      <View />
+    </View>
   );
 }
 
@@ -112,6 +132,7 @@ function UploadFooter() {
 }
 
 const useStyles = createStylesHook((colors) => ({
+  listHeader: { gap: 12, paddingTop: 4 },
   footer: { backgroundColor: colors.background, borderTopWidth: 1, borderTopColor: colors.divider },
   footerContent: { gap: 8, paddingVertical: 12 },
 }));

@@ -6,7 +6,7 @@ import { buildClinician } from '@/test/builders';
 import { buildCallRequest } from '@/test/callBuilders';
 import { openScreen, pressControl, pressDialogButton } from '@/test/renderApp';
 import { getRouteNames, renderConnectedVisit } from '@/test/renderVisit';
-import { PATIENT, renderCapture, submitValue } from '@/test/renderVitals';
+import { failNextStorageWrite, PATIENT, renderCapture, submitValue } from '@/test/renderVitals';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual<object>('expo-haptics'),
@@ -37,9 +37,29 @@ test('opens for a very high pulse, which is not flagged critical', async () => {
   expect(await screen.findByText('Pulse 131 bpm is very high')).toBeOnTheScreen();
 });
 
-test('opens when the save fails, and says that the reading is not saved', async () => {
+test('opens offline, and says that the reading is not on the chart', async () => {
   const { api } = await renderCapture();
-  api.setFault({ type: 'disconnect', requestPrefix: 'POST /vitals' });
+  api.setFault({ type: 'disconnect' });
+
+  await submitValue(SPO2, '82');
+
+  expect(await screen.findByText(/^Saved on this device for Rosa Alvarez at /)).toBeOnTheScreen();
+});
+
+test('opens when only the server’s newer thresholds make the reading critical', async () => {
+  const { api } = await renderCapture();
+  const { organization } = api.records;
+  const { spo2 } = organization.vitalThresholds;
+  organization.vitalThresholds = { ...organization.vitalThresholds, spo2: { ...spo2, criticalBelow: 89 } };
+
+  await submitValue(SPO2, '88');
+
+  expect(await screen.findByText('SpO₂ 88 % is critical')).toBeOnTheScreen();
+});
+
+test('opens on a full disk, and says that the reading is not saved', async () => {
+  await renderCapture();
+  failNextStorageWrite();
 
   await submitValue(SPO2, '82');
 

@@ -25,9 +25,11 @@ import { ValueStatus } from './ValueStatus';
 interface ValueCardProps {
   capture: VitalsCapture;
   previousReading: DisplayedReading | undefined;
+  /** The chart has not loaded, so a missing `previousReading` does not mean that there is none. */
+  isHistoryUnknown?: boolean;
 }
 
-export function ValueCard({ capture, previousReading }: ValueCardProps) {
+export function ValueCard({ capture, previousReading, isHistoryUnknown }: ValueCardProps) {
   const { type, unit, evaluation } = capture;
   const thresholds = useVitalThresholds();
   const { unitSystem } = useCurrentUser();
@@ -65,7 +67,7 @@ export function ValueCard({ capture, previousReading }: ValueCardProps) {
               describeOxygen(previousReading.oxygenFlowLpm),
               describeUploadStatus(previousReading),
             )
-          : translate('vitals.capture.noPrevious')}
+          : translate(isHistoryUnknown ? 'vitals.capture.unknownPrevious' : 'vitals.capture.noPrevious')}
       </Text>
     </Card>
   );

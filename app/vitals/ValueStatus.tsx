@@ -9,6 +9,7 @@ import { joinDetails } from '@/lib/format/text';
 import { translate } from '@/lib/i18n';
 import { describeAssessment, describeRounding } from '@/lib/vitals/describeAssessment';
 import { FLAG_TONES, formatVitalWithUnit } from '@/lib/vitals/formatVital';
+import { isOnDeviceOnly } from '@/lib/vitals/localReadings';
 import { hasTypedValue } from '@/lib/vitals/vitalDraft';
 
 import type { VitalsCapture } from './useVitalsCapture';
@@ -43,7 +44,8 @@ export function ValueStatus({
   }
   if (hasTypedValue(draft)) return null;
   if (savedReading) {
-    const label = translate('vitals.capture.saved', { value: formatVitalWithUnit(savedReading, unitSystem) });
+    const textKey = isOnDeviceOnly(savedReading) ? 'vitals.capture.savedOnDevice' : 'vitals.capture.saved';
+    const label = translate(textKey, { value: formatVitalWithUnit(savedReading, unitSystem) });
     return <AnnouncedTag tone={FLAG_TONES[savedReading.flag]} icon="check" label={label} />;
   }
   return <Text variant="caption">{translate('vitals.capture.hint')}</Text>;

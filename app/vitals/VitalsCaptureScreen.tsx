@@ -2,12 +2,14 @@ import { VITAL_TYPES, type VitalType } from '@tendline/clinical-rules';
 
 import type { ScreenProps } from '@/app/navigation/routes';
 import { ReadOnlyBanner } from '@/app/organization/ReadOnlyBanner';
-import { usePatientChart } from '@/app/patients/queries';
+import { usePatientChart, usePatientSummary } from '@/app/patients/queries';
 import { DiscardGuard } from '@/components/DiscardGuard';
-import { QueryBoundary, StaleDataBanner } from '@/components/QueryBoundary';
+import { QueryBoundary } from '@/components/QueryBoundary';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { StaleDataBanner } from '@/components/StaleDataBanner';
 import { hasErrorCode } from '@/lib/api/ApiError';
+import type { QueryState } from '@/lib/api/queryState';
 import type { PatientSummary } from '@/lib/api/types';
 import { translate } from '@/lib/i18n';
 import { formatIdentity } from '@/lib/patients/formatPatient';
@@ -23,13 +25,13 @@ import { ValueCard } from './ValueCard';
 
 export function VitalsCaptureScreen({ route }: ScreenProps<'VitalsCapture'>) {
   const { patientId, type: initialType = 'spo2' } = route.params;
-  const chartQuery = usePatientChart(patientId);
-  const patient = hasErrorCode(chartQuery.error, 'not_found') ? undefined : chartQuery.data?.patient;
+  const patientQuery = usePatientSummary(patientId);
+  const patient = hasErrorCode(patientQuery.error, 'not_found') ? undefined : patientQuery.data;
 
-  if (patient) return <CaptureForm patient={patient} initialType={initialType} chartQuery={chartQuery} />;
+  if (patient) return <CaptureForm patient={patient} initialType={initialType} patientQuery={patientQuery} />;
   return (
     <Screen header={<ScreenHeader title={translate('vitals.takeVitals')} />}>
-      <QueryBoundary query={chartQuery}>{() => null}</QueryBoundary>
+      <QueryBoundary query={patientQuery}>{() => null}</QueryBoundary>
     </Screen>
   );
 }
@@ -37,13 +39,13 @@ export function VitalsCaptureScreen({ route }: ScreenProps<'VitalsCapture'>) {
 interface CaptureFormProps {
   patient: PatientSummary;
   initialType: VitalType;
-  chartQuery: ReturnType<typeof usePatientChart>;
+  patientQuery: QueryState<PatientSummary>;
 }
 
-function CaptureForm({ patient, initialType, chartQuery }: CaptureFormProps) {
+function CaptureForm({ patient, initialType, patientQuery }: CaptureFormProps) {
   const capture = useVitalsCapture(patient, initialType);
   const escalation = useEscalation(patient.id);
-  const previousReading = chartQuery.data?.latestVitals.find(({ type }) => type === capture.type);
+  const chart = usePatientChart(patient.id).data;
 
   return (
     <Screen
@@ -51,10 +53,15 @@ function CaptureForm({ patient, initialType, chartQuery }: CaptureFormProps) {
       footer={<CaptureFooter capture={capture} />}
     >
       <ReadOnlyBanner />
-      <StaleDataBanner query={chartQuery} />
       <TypeChips capture={capture} />
-      <ValueCard capture={capture} previousReading={previousReading} />
+      <ValueCard
+        capture={capture}
+        previousReading={chart?.latestVitals.find(({ type }) => type === capture.type)}
+        isHistoryUnknown={!chart}
+      />
       {capture.type === 'spo2' && <OxygenField capture={capture} />}
+      {/* Below the inputs, which must stay above the keyboard. */}
+      <StaleDataBanner query={patientQuery} />
       <SavedReadings readings={capture.savedReadings} escalation={escalation} />
       {capture.promptedReading && (
         <CriticalPrompt

@@ -3,9 +3,9 @@ import moment from 'moment';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import type { VitalReading } from '@/lib/api/types';
-import { buildReading } from '@/test/builders';
+import { buildPatient, buildReading } from '@/test/builders';
 import { openScreen, pressControl, renderApp } from '@/test/renderApp';
-import { PATIENT, submitValue } from '@/test/renderVitals';
+import { PATIENT, renderCapture, submitValue } from '@/test/renderVitals';
 
 function buildPastReading(hoursAgo: number, overrides: Partial<VitalReading> = {}): VitalReading {
   const takenAt = moment().subtract(hoursAgo, 'hours').toISOString();
@@ -74,13 +74,49 @@ test('loads every page of the range', async () => {
   expect(await screen.findByRole('img', { name: /last 30 days: 450 readings/ })).toBeOnTheScreen();
 });
 
-test('draws the chart’s own readings, with a warning, when the range fails to load', async () => {
-  await renderOverview([buildPastReading(1), buildPastReading(2)], {
-    prepare: ({ api }) => api.setFault({ type: 'disconnect', requestPrefix: 'GET /vitals' }),
+describe('when the range fails to load', () => {
+  const renderWithoutRange = (readingCount: number) =>
+    renderOverview(
+      Array.from({ length: readingCount }, (_, index) => buildPastReading(index)),
+      { prepare: ({ api }) => api.setFault({ type: 'disconnect', requestPrefix: 'GET /vitals' }) },
+    );
+
+  test('draws the chart’s own readings', async () => {
+    await renderWithoutRange(2);
+
+    expect(await screen.findByRole('img', { name: /2 readings/ })).toBeOnTheScreen();
   });
 
-  expect(await screen.findByText('Some readings may be missing')).toBeOnTheScreen();
-  expect(screen.getByRole('img', { name: /2 readings/ })).toBeOnTheScreen();
+  test('warns if the chart does not hold the whole range', async () => {
+    await renderWithoutRange(60);
+
+    expect(await screen.findByText('Some readings may be missing')).toBeOnTheScreen();
+  });
+});
+
+test('marks a pending reading in its tile and in the trend', async () => {
+  const { api } = await renderOverview([buildPastReading(1)]);
+  await pressControl('Take vitals');
+  await screen.findByRole('button', { name: 'Save reading' });
+  api.setFault({ type: 'disconnect' });
+  await submitValue('Oxygen saturation', '93');
+
+  await pressControl('Done');
+
+  expect(await screen.findByRole('radio', { name: /93 % · No alert · Pending/ })).toBeOnTheScreen();
+  expect(screen.getByRole('img', { name: /2 readings .* 1 only on this device$/ })).toBeOnTheScreen();
+});
+
+test('does not show a pending reading on another patient’s chart', async () => {
+  const otherPatient = buildPatient({ givenName: 'Walter', familyName: 'Brooks' });
+  const { api } = await renderCapture({ patients: [PATIENT, otherPatient] });
+  api.setFault({ type: 'disconnect', requestPrefix: 'POST /vitals' });
+  await submitValue('Oxygen saturation', '93');
+  await pressControl('Done');
+
+  await openScreen('PatientChart', { patientId: otherPatient.id });
+
+  expect(await screen.findByText('No vitals yet')).toBeOnTheScreen();
 });
 
 describe('reading a point', () => {

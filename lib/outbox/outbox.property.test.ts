@@ -60,7 +60,7 @@ async function restartKilledRuns(simulation: OutboxSimulation) {
   }
 }
 
-/** Runs `steps`, then ends the faults and waits until the uploaders are idle. */
+/** Runs `steps`, then ends the write faults. Requests can still be unanswered. */
 async function simulate(steps: Step[]): Promise<OutboxSimulation> {
   const simulation = new OutboxSimulation();
   await simulation.addUser();
@@ -76,11 +76,10 @@ async function simulate(steps: Step[]): Promise<OutboxSimulation> {
   for (const user of simulation.users) user.writeFaults.length = 0;
   await jest.advanceTimersByTimeAsync(0);
   await restartKilledRuns(simulation);
-  await simulation.drain();
   return simulation;
 }
 
-async function checkProperty(check: (simulation: OutboxSimulation) => Promise<void> | void) {
+async function checkProperty(check: (simulation: OutboxSimulation) => Promise<void>) {
   const property = fc.asyncProperty(
     fc.array(stepArbitrary, { maxLength: 60, size: 'max' }),
     async (steps) => {
@@ -98,6 +97,7 @@ afterEach(() => jest.useRealTimers());
 
 test('every saved reading arrives once under its author, in capture order, and a rejected one after Retry', () =>
   checkProperty(async (simulation) => {
+    await simulation.drain();
     simulation.isRejecting = false;
     for (const { outbox } of simulation.users) {
       for (const { id } of outbox.getEntries()) await outbox.retryEntry(id);
@@ -116,11 +116,22 @@ test('every saved reading arrives once under its author, in capture order, and a
   }));
 
 test('the last saved content of a draft arrives', () =>
-  checkProperty(({ users }) => {
-    for (const { storedDraftSequence, savedDraftSequence } of users) {
+  checkProperty(async (simulation) => {
+    await simulation.drain();
+
+    for (const { storedDraftSequence, savedDraftSequence } of simulation.users) {
       expect(storedDraftSequence).toBeGreaterThanOrEqual(savedDraftSequence);
     }
   }));
 
-test('an uploader sends nothing after it is replaced, and no acknowledged reading again', () =>
-  checkProperty((simulation) => expect(simulation.findSurplusRequests()).toEqual([])));
+test('every entry in an outbox is on the device', () =>
+  checkProperty(async (simulation) => {
+    for (const user of simulation.users) expect(await simulation.findUnstoredEntryIds(user)).toEqual([]);
+  }));
+
+test('an uploader sends no surplus request', () =>
+  checkProperty(async (simulation) => {
+    await simulation.drain();
+
+    expect(simulation.findSurplusRequests()).toEqual([]);
+  }));

@@ -1,14 +1,13 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
-import { BORDER_WIDTH, radii } from '@/constants/layout';
-import { createStylesHook } from '@/hooks/createStylesHook';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 import type { QueryState } from '@/lib/api/queryState';
 import { translate } from '@/lib/i18n';
 
+import { CardSegment } from './CardSegment';
 import { ListSkeleton } from './ListSkeleton';
 import { QueryBoundary } from './QueryBoundary';
 import { getColumnStyle, useBottomInset } from './ScreenFrame';
@@ -38,7 +37,6 @@ export function PagedList<Item extends { id: string }>({
   header,
   scrollResetKey,
 }: PagedListProps<Item>) {
-  const styles = useStyles();
   const bottomInset = useBottomInset();
   const refreshControl = useRefreshControl(query.refetch);
   const items = query.data ?? [];
@@ -60,10 +58,9 @@ export function PagedList<Item extends { id: string }>({
       }}
       renderItem={({ item, index }) => (
         <View style={getColumnStyle()}>
-          <View style={[styles.row, index === 0 && styles.first, index === items.length - 1 && styles.last]}>
-            {index > 0 && <View style={styles.divider} />}
+          <CardSegment isFirst={index === 0} isLast={index === items.length - 1}>
             {renderRow(item)}
-          </View>
+          </CardSegment>
         </View>
       )}
       ListHeaderComponent={
@@ -89,21 +86,7 @@ export function PagedList<Item extends { id: string }>({
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
+const styles = StyleSheet.create({
   header: { gap: 12, paddingTop: 4 },
   footer: { paddingVertical: 12 },
-  row: {
-    overflow: 'hidden',
-    backgroundColor: colors.surface,
-    borderColor: colors.border,
-    borderLeftWidth: BORDER_WIDTH,
-    borderRightWidth: BORDER_WIDTH,
-  },
-  first: { borderTopWidth: BORDER_WIDTH, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
-  last: {
-    borderBottomWidth: BORDER_WIDTH,
-    borderBottomLeftRadius: radii.card,
-    borderBottomRightRadius: radii.card,
-  },
-  divider: { height: 1, backgroundColor: colors.divider },
-}));
+});

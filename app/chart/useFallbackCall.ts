@@ -21,7 +21,7 @@ export function useFallbackCall(facilityId: string) {
     failedNumber,
     failure,
     dismissFailure: () => setFailure(null),
-    startCall() {
+    startCall: () => {
       if (isOffline) setFailure('offline');
       else if (phoneNumber) dialNumber(phoneNumber);
     },

@@ -1,5 +1,4 @@
-import NetInfo, { NetInfoStateType } from '@react-native-community/netinfo';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 
 import type { StackRoutes } from '@/app/navigation/routes';
@@ -137,23 +136,27 @@ test("offers the queue's number when the server cannot be reached", async () => 
 });
 
 test('sends nothing from a device without a network, and says so', async () => {
-  const { api, user } = await renderSignedOutApp({
+  const { api, services, user } = await renderSignedOutApp({
     patients: [patient],
     prepare: ({ api }) => api.sockets.use((_socket, next) => next(new Error('unreachable'))),
   });
   await signIn(user.email, api.records.password);
   await openScreen('RequestClinician', { patientId: patient.id, ...PREFILLED });
-  jest.mocked(NetInfo.refresh).mockResolvedValueOnce({
-    type: NetInfoStateType.none,
-    isConnected: false,
-    isInternetReachable: false,
-    details: null,
-  });
+  await act(async () => services.connectivity.setIsConnected(false));
 
   await pressControl('Send request');
 
   expect(await screen.findByText('Nobody was alerted')).toBeOnTheScreen();
   expect(api.getRequests(CREATE_LINE)).toEqual([]);
+});
+
+test('offers the telephone while a request hangs, long before its timeout', async () => {
+  const { api } = await renderForm();
+  api.setFault({ type: 'delay', delayMs: 60_000, requestPrefix: CREATE_LINE });
+
+  await pressControl('Send request');
+
+  expect(await screen.findByText('Tendline is still trying to send this.')).toBeOnTheScreen();
 });
 
 test('a suspended organization gets the fallback number and 911 in place of the form', async () => {

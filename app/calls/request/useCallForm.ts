@@ -1,8 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { useServices } from '@/context/ServicesContext';
+import { useIsOffline } from '@/hooks/useIsOffline';
 import { callFormSchema, type CallFormValues } from '@/lib/calls/callForm';
 
 import { useReplaceWithCallStatus } from '../useReplaceWithCallStatus';
@@ -10,9 +10,9 @@ import { useSendCallRequest } from './useSendCallRequest';
 
 /** The form of a call in either direction. Once the request is made, its status replaces the screen. */
 export function useCallForm({ reason = '', urgency = 'routine' }: Partial<CallFormValues>) {
-  const { connectivity } = useServices();
   const replaceWithCallStatus = useReplaceWithCallStatus();
-  const sender = useSendCallRequest();
+  // Nobody should fill in the form first, only to learn that it cannot be sent.
+  const sender = useSendCallRequest(useIsOffline() ? 'offline' : null);
   const { control, handleSubmit, formState } = useForm<CallFormValues>({
     resolver: zodResolver(callFormSchema),
     defaultValues: { reason, urgency },
@@ -22,14 +22,6 @@ export function useCallForm({ reason = '', urgency = 'routine' }: Partial<CallFo
   useEffect(() => {
     if (callRequestId) replaceWithCallStatus(callRequestId);
   }, [callRequestId, replaceWithCallStatus]);
-
-  // Nobody should fill in the form first, only to learn that it cannot be sent.
-  const reportOffline = useEffectEvent(sender.reportOffline);
-  useEffect(() => {
-    void connectivity.isConnected().then((isConnected) => {
-      if (!isConnected) reportOffline();
-    });
-  }, [connectivity]);
 
   return {
     control,

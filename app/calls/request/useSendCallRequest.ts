@@ -21,13 +21,13 @@ const SLOW_SEND_MS = 3_000;
 export type DeliveryFailure = 'offline' | 'not_sent' | 'unanswered' | 'unconfirmed';
 
 /** Sends a request once for each press. Nothing is queued: a request that failed is never sent later. */
-export function useSendCallRequest() {
+export function useSendCallRequest(initialFailure: DeliveryFailure | null = null) {
   const { connectivity, cryptography } = useServices();
   const { outbox, socket } = useSession();
   const creation = useCreateCallRequest();
   const idsByContent = useRef(new Map<string, string>());
   const hasUnconfirmedAttempt = useRef(false);
-  const [failure, setFailure] = useState<DeliveryFailure | null>(null);
+  const [failure, setFailure] = useState(initialFailure);
   const [isFlushing, setIsFlushing] = useState(false);
   const [isWaitDismissed, setIsWaitDismissed] = useState(false);
   const isSending = isFlushing || creation.isPending;
@@ -73,8 +73,7 @@ export function useSendCallRequest() {
     createdRequest: creation.data?.id === creation.variables?.id ? creation.data : undefined,
     error: hasErrorCode(creation.error, 'network_error') ? null : creation.error,
     failure: isUnanswered ? ('unanswered' as const) : failure,
-    reportOffline: () => setFailure('offline'),
-    dismissFailure() {
+    dismissFailure: () => {
       setFailure(null);
       setIsWaitDismissed(true);
     },

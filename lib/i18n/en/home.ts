@@ -31,5 +31,4 @@ export const home = {
   assignedVisits: 'Assigned visits',
   noAssignedVisits: 'You are caught up',
   noAssignedVisitsDetail: 'A visit stays here until you sign its note.',
-  noteToSign: 'note to sign',
 };

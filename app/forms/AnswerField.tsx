@@ -76,7 +76,7 @@ export const AnswerField = memo(function AnswerField({
     fieldProps: {
       label: field.label,
       isOptional: !field.required,
-      hint: field.helpText,
+      description: field.helpText,
       error: fieldState.error?.message,
       action: isClearable && (
         <TextButton

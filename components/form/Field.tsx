@@ -9,6 +9,8 @@ import { Text } from '../Text';
 export interface FieldProps {
   label: string;
   isOptional?: boolean;
+  /** Guidance to read before answering. Unlike `hint`, it is above the input and stays beside an error. */
+  description?: string;
   hint?: string;
   /** Shown in place of `hint`. */
   error?: string;
@@ -21,6 +23,7 @@ export interface FieldProps {
 export function Field({
   label,
   isOptional,
+  description,
   hint,
   error,
   action,
@@ -36,6 +39,11 @@ export function Field({
         </Text>
         {action ? <View style={styles.action}>{action}</View> : null}
       </Row>
+      {description ? (
+        <Text variant="caption" style={styles.description}>
+          {description}
+        </Text>
+      ) : null}
       {children}
       {error ? (
         <Text role="alert" aria-live="polite" variant="caption" color="critical">
@@ -49,6 +57,7 @@ export function Field({
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
+  description: { marginTop: -4, marginBottom: 2 },
   label: { flexGrow: 1, flexShrink: 1 },
   // The touch area overlaps the gaps, so that the input does not move when the action appears.
   action: { marginVertical: -12 },

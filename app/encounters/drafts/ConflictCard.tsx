@@ -8,6 +8,7 @@ import { Text } from '@/components/Text';
 import { useColors } from '@/hooks/useColors';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import type { FormTemplate, VitalReading } from '@/lib/api/types';
+import type { ConflictResolution } from '@/lib/drafts/mergeDraft';
 import type { NoteConflict } from '@/lib/drafts/noteDraft';
 import { formatAnswer } from '@/lib/forms/formatAnswer';
 import { translate } from '@/lib/i18n';
@@ -31,6 +32,9 @@ export function ConflictCard({ editor, conflict, template, readings }: ConflictC
     conflict.type === 'answer' ? template.fields.find(({ key }) => key === conflict.key) : undefined;
   const label = conflict.type === 'text' ? translate(`encounters.${conflict.key}`) : (field?.label ?? '');
   const localValue = conflict.type === 'text' ? content[conflict.key] : content.answers[conflict.key];
+  const isLongText = conflict.type === 'text' || field?.isMultiline;
+  const resolutions: ConflictResolution[] =
+    isLongText && localValue && conflict.remoteValue ? ['local', 'remote', 'both'] : ['local', 'remote'];
 
   function renderValue(author: string, value: Answer | undefined) {
     const text = field
@@ -52,22 +56,20 @@ export function ConflictCard({ editor, conflict, template, readings }: ConflictC
       {renderValue(translate('forms.conflicts.mine'), localValue)}
       {renderValue(translate('forms.conflicts.theirs'), conflict.remoteValue)}
       <Row isWrapping>
-        <Button
-          isCompact
-          variant="secondary"
-          label={translate('forms.conflicts.keepMine')}
-          accessibilityLabel={translate('forms.conflicts.keepMineFor', { label })}
-          onPress={() => editor.resolveConflict(conflict, 'local')}
-          style={styles.button}
-        />
-        <Button
-          isCompact
-          variant="secondary"
-          label={translate('forms.conflicts.useTheirs')}
-          accessibilityLabel={translate('forms.conflicts.useTheirsFor', { label })}
-          onPress={() => editor.resolveConflict(conflict, 'remote')}
-          style={styles.button}
-        />
+        {resolutions.map((resolution) => {
+          const action = translate(`forms.conflicts.resolutions.${resolution}`);
+          return (
+            <Button
+              key={resolution}
+              isCompact
+              variant="secondary"
+              label={action}
+              accessibilityLabel={translate('forms.conflicts.resolutionFor', { action, label })}
+              onPress={() => editor.resolveConflict(conflict, resolution)}
+              style={styles.button}
+            />
+          );
+        })}
       </Row>
     </Card>
   );

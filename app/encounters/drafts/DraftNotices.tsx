@@ -33,7 +33,7 @@ export function DraftNotices({ editor, template, readings }: DraftNoticesProps) 
           tone="critical"
           icon="alert-circle"
           title={translate('forms.drafts.saveFailed')}
-          detail={translate('errors.storage_error')}
+          detail={translate('forms.drafts.saveFailedDetail')}
           trailing={
             <TextButton
               label={translate('common.retry')}

@@ -1,3 +1,5 @@
+import { StyleSheet, View } from 'react-native';
+
 import { Tag } from '@/components/Tag';
 import { translate } from '@/lib/i18n';
 
@@ -13,6 +15,16 @@ const APPEARANCES = {
 /** Says "Saved" only while everything typed is on the device. */
 export function SaveStateTag({ editor }: { editor: DraftEditor }) {
   const status = useDraftSelector(editor, ({ getSaveStatus }) => getSaveStatus());
-  if (status === 'empty') return null;
-  return <Tag {...APPEARANCES[status]} label={translate(`forms.drafts.saveStates.${status}`)} />;
+  return (
+    <View style={styles.slot}>
+      {status !== 'empty' && (
+        <Tag {...APPEARANCES[status]} label={translate(`forms.drafts.saveStates.${status}`)} />
+      )}
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  // A constant width keeps a long name in the header from wrapping anew, and the form from moving, with each save.
+  slot: { minWidth: 82, alignItems: 'flex-end' },
+});

@@ -18,7 +18,7 @@ import { translate } from '@/lib/i18n';
 import { reportError } from '@/lib/reportError';
 import { useAppStore } from '@/store';
 
-import { removeDraft } from './draftRemoval';
+import { removeDraft } from './draftWrites';
 import { useStoredDraft } from './useNoteDraft';
 
 interface UnsentDraftNoticeProps {
@@ -51,7 +51,9 @@ function UnsentDraft({ draft, encounter, template }: UnsentDraftNoticeProps & { 
   ].filter(({ text }) => text);
 
   const discardDraft = useCallback(() => {
-    removeDraft(store, outbox, encounter.id).catch((error: unknown) => reportError('removeNoteDraft', error));
+    removeDraft({ store, outbox }, encounter.id).catch((error: unknown) =>
+      reportError('removeNoteDraft', error),
+    );
   }, [store, outbox, encounter.id]);
 
   const isObsolete = isUploaded || rows.length === 0;

@@ -1,16 +1,8 @@
 import { removeHiddenAnswers } from '@tendline/clinical-rules';
-import debounce from 'lodash/debounce';
-import isEmpty from 'lodash/isEmpty';
-import isEqual from 'lodash/isEqual';
 
 import type { Encounter, FormTemplate, PatientSummary, User } from '@/lib/api/types';
-import {
-  buildAutosaveEntry,
-  buildDiscardEntry,
-  buildSubmissionEntry,
-  isDraftUploaded,
-} from '@/lib/drafts/draftEntries';
-import { mergeDraft, resolveConflict } from '@/lib/drafts/mergeDraft';
+import { buildDiscardEntry, isDraftUploaded } from '@/lib/drafts/draftEntries';
+import { mergeDraft, resolveConflict, type ConflictResolution } from '@/lib/drafts/mergeDraft';
 import {
   applyChanges,
   getDraftBase,
@@ -19,17 +11,10 @@ import {
   type NoteContent,
   type NoteDraft,
 } from '@/lib/drafts/noteDraft';
-import type { Outbox } from '@/lib/outbox/types';
-import { reportError } from '@/lib/reportError';
-import { createTaskQueue } from '@/lib/storage/taskQueue';
-import type { UserStore } from '@/store';
-import { selectNoteDraft, setNoteDraft, storeNoteDraft } from '@/store/noteDraftsSlice';
+import { createSaveScheduler } from '@/lib/drafts/saveScheduler';
+import { selectNoteDraft, setNoteDraft } from '@/store/noteDraftsSlice';
 
-import { removeDraft, removeEntries } from './draftRemoval';
-
-const SAVE_DELAY_MS = 600;
-/** The most typing without a pause that a killed app can lose. */
-const MAX_SAVE_DELAY_MS = 4000;
+import { removeDraft, saveDraft, submitDraft, type DraftStores } from './draftWrites';
 
 export interface DraftTarget {
   encounterId: string;
@@ -40,15 +25,10 @@ export interface DraftTarget {
   isAmendment?: boolean;
 }
 
-interface EditorDependencies {
-  store: UserStore;
-  outbox: Outbox;
+interface EditorDependencies extends DraftStores {
   user: Pick<User, 'id' | 'role'>;
   createUuid: () => string;
 }
-
-/** `empty` until there is something to save. */
-export type SaveStatus = 'empty' | 'saving' | 'saved' | 'failed';
 
 export type DraftEditor = ReturnType<typeof createDraftEditor>;
 
@@ -59,19 +39,15 @@ export function createDraftEditor(
 ) {
   const { encounterId, patient, template } = target;
   const isClinician = user.role === 'clinician';
-  const enqueueTask = createTaskQueue();
+  const stores = { store, outbox };
   const listeners = new Set<() => void>();
-  const scheduleSave = debounce(() => void flush(), SAVE_DELAY_MS, { maxWait: MAX_SAVE_DELAY_MS });
+  const scheduler = createSaveScheduler(saveCurrentDraft, notifyListeners);
   let encounter = target.encounter;
   let serverContent = getNoteContent(encounter);
   let sectionKey: NoteDraft['sectionKey'];
   let submittedContent: NoteContent | undefined;
-  let hasUnsavedChanges = false;
-  let hasSaveFailed = false;
-  let runningSaveCount = 0;
 
   const getDraft = () => selectNoteDraft(store.getState(), encounterId);
-  const notifyListeners = () => listeners.forEach((listener) => listener());
   const isOwnDraft = () =>
     !encounter ||
     (encounter.status === 'draft' && encounter.createdBy === user.id && !encounter.callRequestId);
@@ -104,76 +80,31 @@ export function createDraftEditor(
     );
   }
 
+  function notifyListeners() {
+    listeners.forEach((listener) => listener());
+  }
+
   function updateDraft(draft: NoteDraft) {
-    hasUnsavedChanges = true;
+    scheduler.scheduleSave();
     store.dispatch(setNoteDraft({ ...draft, kind: getKind() }));
-    scheduleSave();
   }
 
-  async function storeStatus({ edit }: NoteDraft, status: NoteDraft['status']) {
+  async function saveCurrentDraft() {
     const draft = getDraft();
-    // The user can have typed on while the outbox was written.
-    if (draft?.edit === edit) await store.dispatch(storeNoteDraft({ ...draft, status }));
+    if (draft) await saveDraft(stores, draft, isClinician);
   }
 
-  async function writeDraft() {
-    const draft = getDraft();
-    if (!draft) return;
-    const isUnchanged = isEqual(draft.content, draft.base.content) && isEmpty(draft.unparsedTexts);
-    if (isUnchanged && draft.kind !== 'autosave') return deleteDraft();
-
-    const updatedAt = draft.status === 'changed' ? new Date().toISOString() : draft.updatedAt;
-    await store.dispatch(storeNoteDraft({ ...draft, updatedAt }));
-    // An upload would overwrite the other user's side of a conflict.
-    if (draft.status === 'submitted' || draft.conflicts.length > 0) return;
-    if (draft.kind === 'autosave' && draft.status === 'changed') {
-      await outbox.addEntry(buildAutosaveEntry(draft, isClinician));
-      await storeStatus(draft, 'queued');
-    }
-    // The draft has been changed or merged since, so a Retry of these would send outdated content.
-    await removeEntries(
-      outbox,
-      encounterId,
-      ({ write, state }) =>
-        state.status === 'rejected' && 'body' in write && !isEqual(write.body.edit, draft.edit),
-    );
-  }
-
-  async function saveChanges() {
-    scheduleSave.cancel();
-    // A stored draft can still lack its outbox entry, if the app was killed between the two writes.
-    if (!hasUnsavedChanges && getDraft()?.status !== 'changed') return;
-    hasUnsavedChanges = false;
-    runningSaveCount += 1;
-    try {
-      await writeDraft();
-      hasSaveFailed = false;
-    } catch (error) {
-      hasUnsavedChanges = true;
-      hasSaveFailed = true;
-      throw error;
-    } finally {
-      runningSaveCount -= 1;
-      notifyListeners();
-    }
+  /** `empty` until there is something to save. */
+  function getSaveStatus() {
+    return getDraft() ? scheduler.getStatus() : 'empty';
   }
 
   /** Saves now. It never rejects: a failure becomes the save status. */
   function flush(): Promise<void> {
-    return enqueueTask(saveChanges).catch((error: unknown) => reportError('saveNoteDraft', error));
-  }
-
-  function deleteDraft() {
-    scheduleSave.cancel();
-    hasUnsavedChanges = false;
-    hasSaveFailed = false;
-    return removeDraft(store, outbox, encounterId);
-  }
-
-  function getSaveStatus(): SaveStatus {
-    if (hasSaveFailed) return 'failed';
-    if (hasUnsavedChanges || runningSaveCount > 0) return 'saving';
-    return getDraft() ? 'saved' : 'empty';
+    // A stored draft can still lack its outbox entry, if the app was killed between the two writes.
+    const draft = getDraft();
+    if (draft?.kind === 'autosave' && draft.status === 'changed') scheduler.scheduleSave();
+    return scheduler.flush();
   }
 
   // The last result outlives the draft, which is removed before the submitted encounter may have been fetched.
@@ -221,8 +152,8 @@ export function createDraftEditor(
       if (draft && draft.sectionKey !== sectionKey) updateDraft({ ...draft, sectionKey });
     },
 
-    resolveConflict(conflict: NoteConflict, side: 'local' | 'remote') {
-      updateDraft(resolveConflict(getOrCreateDraft(), conflict, side));
+    resolveConflict(conflict: NoteConflict, resolution: ConflictResolution) {
+      updateDraft(resolveConflict(getOrCreateDraft(), conflict, resolution));
     },
 
     /** Merges the server's copy into the draft. */
@@ -243,20 +174,11 @@ export function createDraftEditor(
     /** Stores the draft, even without an answer, so that what follows in the outbox finds it on the server. */
     beginDraft(this: void): Promise<void> {
       if (!getDraft() && !encounter) updateDraft(getOrCreateDraft());
-      return enqueueTask(saveChanges);
+      return scheduler.runAfterSave();
     },
 
     /** Resolves once the submission is in the outbox. */
-    submitDraft: () =>
-      enqueueTask(async () => {
-        await saveChanges();
-        const draft = applyChanges(getOrCreateDraft(), {});
-        await store.dispatch(storeNoteDraft(draft));
-        await removeEntries(outbox, encounterId, ({ state }) => state.status === 'rejected');
-        await outbox.addEntry(buildSubmissionEntry(draft, new Date().toISOString()));
-        // The submission is stored, so a failure here must not make the user submit it again.
-        await storeStatus(draft, 'submitted').catch((error: unknown) => reportError('saveNoteDraft', error));
-      }),
+    submitDraft: () => scheduler.runAfterSave(() => submitDraft(stores, getOrCreateDraft())),
 
     /** The body of a signature. It names the revision that the draft was last merged with. */
     getSignRequest() {
@@ -266,13 +188,13 @@ export function createDraftEditor(
     },
 
     /** Forgets the draft on this device, after the note was signed. */
-    removeDraft: () => enqueueTask(deleteDraft),
+    removeDraft: () => scheduler.runInsteadOfSave(() => removeDraft(stores, encounterId)),
 
     /** Also removes the encounter from the server, if it is the user's own draft. */
     discardDraft: () =>
-      enqueueTask(async () => {
+      scheduler.runInsteadOfSave(async () => {
         if (getKind() === 'autosave') await outbox.addEntry(buildDiscardEntry(getOrCreateDraft()));
-        await deleteDraft();
+        await removeDraft(stores, encounterId);
       }),
   };
 }

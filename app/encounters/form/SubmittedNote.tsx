@@ -13,6 +13,7 @@ import { translate } from '@/lib/i18n';
 import { formatIdentity } from '@/lib/patients/formatPatient';
 
 import type { DraftTarget } from '../drafts/draftEditor';
+import { RequestClinicianButton } from './RequestClinicianButton';
 
 const BANNERS = {
   sending: { tone: 'neutral', icon: 'send' },
@@ -45,6 +46,7 @@ export function SubmittedNote({
         title={translate(`forms.submission.${status}.title`)}
         detail={translate(`forms.submission.${status}.detail`)}
       />
+      <RequestClinicianButton patientId={patient.id} />
       <AnswerSummary form={template} answers={answers} readings={readings} />
     </Screen>
   );

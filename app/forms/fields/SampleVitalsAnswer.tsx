@@ -45,7 +45,7 @@ export function SampleVitalsAnswer({
       fieldProps={{
         ...fieldProps,
         action: undefined,
-        hint: field.helpText ?? translate('forms.readings.sampleHint'),
+        hint: translate('forms.readings.sampleHint'),
       }}
       value={text}
       onChange={(nextValue) => changeText(typeof nextValue === 'string' ? nextValue : '')}

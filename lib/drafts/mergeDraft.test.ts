@@ -1,0 +1,122 @@
+import type { Answers } from '@tendline/clinical-rules';
+
+import type { Encounter } from '@/lib/api/types';
+import { buildPatient } from '@/test/builders';
+import { buildDraft } from '@/test/draftBuilders';
+import { buildEncounter } from '@/test/encounterBuilders';
+
+import { getUnsentContent, mergeDraft, resolveConflict } from './mergeDraft';
+import { getDraftBase, type NoteDraft } from './noteDraft';
+
+function buildRemote(answers: Answers, overrides: Partial<Encounter> = {}): Encounter {
+  return buildEncounter(buildPatient(), { answers, revision: 2, lastEditId: 'other-edit', ...overrides });
+}
+
+function merge(draft: NoteDraft, encounter: Encounter, isUploaded = false): NoteDraft {
+  return mergeDraft(draft, encounter, { isUploaded, createUuid: () => 'edit-2' });
+}
+
+test('combines changes to different fields', () => {
+  const merged = merge(buildDraft({ first: 'mine' }), buildRemote({ second: 'theirs' }));
+
+  expect(merged).toMatchObject({ content: { answers: { first: 'mine', second: 'theirs' } }, conflicts: [] });
+});
+
+test('continues from the merged revision with a new edit token', () => {
+  const merged = merge(buildDraft({ first: 'mine' }), buildRemote({ second: 'theirs' }));
+
+  expect(merged).toMatchObject({ base: { revision: 2 }, edit: { id: 'edit-2' }, status: 'changed' });
+});
+
+test('keeps both values of a field that both users changed', () => {
+  const merged = merge(buildDraft({ first: 'mine' }), buildRemote({ first: 'theirs' }));
+
+  expect(merged.content.answers).toEqual({ first: 'mine' });
+  expect(merged.conflicts).toEqual([{ type: 'answer', key: 'first', remoteValue: 'theirs' }]);
+});
+
+test('lists a conflict in the plan', () => {
+  const draft = buildDraft();
+
+  const merged = merge(
+    { ...draft, content: { ...draft.content, plan: 'mine' } },
+    buildRemote({}, { plan: 'theirs' }),
+  );
+
+  expect(merged.conflicts).toEqual([{ type: 'text', key: 'plan', remoteValue: 'theirs' }]);
+});
+
+test('keeps an undecided conflict through a later merge', () => {
+  const conflicted = merge(buildDraft({ first: 'mine' }), buildRemote({ first: 'theirs' }));
+
+  const merged = merge(conflicted, buildRemote({ first: 'theirs', second: 'more' }, { revision: 3 }));
+
+  expect(merged.conflicts).toEqual(conflicted.conflicts);
+});
+
+test('removes an answer that only the other user cleared', () => {
+  const base = getDraftBase(buildRemote({ first: 'old' }, { revision: 1 }));
+
+  expect(merge(buildDraft({ first: 'old' }, { base }), buildRemote({})).content.answers).toEqual({});
+});
+
+test('does not treat its own earlier autosave as a change', () => {
+  const draft = buildDraft({ first: 'longer text' });
+
+  const merged = merge(draft, buildRemote({ first: 'long' }, { lastEditId: draft.edit.id }));
+
+  expect(merged).toMatchObject({
+    content: draft.content,
+    edit: draft.edit,
+    base: { revision: 1 },
+    conflicts: [],
+  });
+});
+
+test("takes the other user's correction of an uploaded answer, and uploads nothing", () => {
+  const merged = merge(
+    buildDraft({ first: 'mine' }, { status: 'queued' }),
+    buildRemote({ first: 'theirs' }),
+    true,
+  );
+
+  expect(merged).toMatchObject({
+    content: { answers: { first: 'theirs' } },
+    conflicts: [],
+    status: 'queued',
+  });
+});
+
+test('ignores a cached copy that is not newer than the base', () => {
+  const draft = buildDraft({ first: 'mine' });
+
+  expect(merge(draft, buildRemote({}, { revision: 1 }))).toBe(draft);
+});
+
+test('merges a later version whatever its revision', () => {
+  const merged = merge(buildDraft(), buildRemote({ second: 'amended' }, { version: 2, revision: 1 }));
+
+  expect(merged.content.answers).toEqual({ second: 'amended' });
+});
+
+test.each([
+  ['local', 'mine'],
+  ['remote', 'theirs'],
+  ['both', 'theirs\n\nmine'],
+] as const)('resolves a conflict with %s', (resolution, expectedText) => {
+  const conflict = { type: 'answer', key: 'first', remoteValue: 'theirs' } as const;
+
+  const resolved = resolveConflict(
+    buildDraft({ first: 'mine' }, { conflicts: [conflict] }),
+    conflict,
+    resolution,
+  );
+
+  expect(resolved).toMatchObject({ content: { answers: { first: expectedText } }, conflicts: [] });
+});
+
+test('reports as unsent only what the note lacks', () => {
+  const draft = buildDraft({ first: 'sent ', second: 'unsent' });
+
+  expect(getUnsentContent(draft, buildRemote({ first: 'sent' })).answers).toEqual({ second: 'unsent' });
+});

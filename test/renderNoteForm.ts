@@ -1,0 +1,28 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import type { FormField } from '@tendline/clinical-rules';
+
+import { buildPatient } from './builders';
+import { buildTemplate } from './encounterBuilders';
+import { openScreen, renderApp } from './renderApp';
+import { buildContent } from './templateBuilders';
+
+export const PATIENT = buildPatient();
+export const ENCOUNTER_ID = 'encounter-1';
+
+/** Opens a new note on the template "Fall", whose sections are "What happened" and "Injury". */
+export async function renderNoteForm(fields: FormField[], options: Parameters<typeof renderApp>[0] = {}) {
+  const template = buildTemplate(buildContent(fields));
+  const environment = await renderApp({ patients: [PATIENT], templates: [template], ...options });
+  const params = { encounterId: ENCOUNTER_ID, patientId: PATIENT.id, templateId: template.id, isNew: true };
+  await openScreen('EncounterForm', params);
+  await screen.findByText(/^Section 1 of/);
+  return { ...environment, template };
+}
+
+export function typeAnswer(question: string, text: string): void {
+  fireEvent.changeText(screen.getByLabelText(question), text);
+}
+
+export function pickAnswer(question: string, option: string): void {
+  fireEvent.press(within(screen.getByLabelText(question)).getByRole('radio', { name: option }));
+}

@@ -20,8 +20,6 @@ alter table encounters
   add check (num_nonnulls(edit_id, edit_sequence, edit_base_revision) in (0, 3)),
   add check (discarded_at is null or (status = 'draft' and call_request_id is null));
 
-create index on encounters (org_id, created_at, id) where status = 'draft' and discarded_at is null;
-
 create trigger lock_discarded_encounter before update or delete on encounters
 for each row when (old.discarded_at is not null) execute function reject_change();
 

@@ -10,7 +10,7 @@ const { metafile } = await build({
   absWorkingDir: fileURLToPath(serverDirectory),
   entryPoints: ['src/main.ts'],
   outdir: 'dist/bin',
-  // A dynamic import becomes a file of its own, which is not parsed until it is used.
+  // A dynamic import becomes a file of its own, so that it and its packages load on first use.
   splitting: true,
   // Named, or the rules package would take the app's, which needs the app's packages.
   tsconfig: 'tsconfig.json',
@@ -21,11 +21,11 @@ const { metafile } = await build({
   sourcemap: true,
   sourcesContent: false,
   metafile: true,
-  // A native addon, which stays in node_modules.
-  external: ['@node-rs/argon2'],
-  // Bundled CommonJS packages call require() for Node's own modules. The alias avoids a clash with pdfkit's import.
+  // These stay in node_modules: argon2 is a native addon, and the others read data files beside their code.
+  external: ['@node-rs/argon2', 'fontkit', 'pdfkit'],
+  // Bundled CommonJS packages call require() for Node's own modules.
   banner: {
-    js: "import { createRequire as createBundleRequire } from 'node:module'; const require = createBundleRequire(import.meta.url);",
+    js: "import { createRequire } from 'node:module'; const require = createRequire(import.meta.url);",
   },
 });
 

@@ -12,13 +12,16 @@ const nextVersionId = sql<
   string | null
 >`(select id from encounters as next_version where next_version.previous_version_id = encounters.id)`;
 
-// Only unsigned encounters are triaged by it, so a chart's history costs no lookups. vital_flag is ordered by severity.
-const worstFlag = sql<VitalFlag | null>`case when encounters.signed_at is null then greatest(
-  (select max(flag) from vital_readings where encounter_id = encounters.id),
-  (
-    select max((select flag from vital_readings where id = (reading_id #>> '{}')::uuid and patient_id = encounters.patient_id))
-    from jsonb_array_elements(jsonb_path_query_array(encounters.answers, '$.*.readingId')) as reading_id
-  )
+// Built in a sub-select: under row-level security, a condition with a cast in it cannot use an index.
+const answeredReadingIds = sql`array(
+  select (reading_id #>> '{}')::uuid
+  from jsonb_array_elements(jsonb_path_query_array(encounters.answers, '$.*.readingId')) as reading_id
+)`;
+
+// Only unsigned encounters are triaged by it, so a chart's history costs no lookups. Flags sort by severity.
+const worstFlag = sql<VitalFlag | null>`case when encounters.signed_at is null then (
+  select max(flag) filter (where patient_id = encounters.patient_id) from vital_readings
+  where encounter_id = encounters.id or id = any(${answeredReadingIds})
 ) end`;
 
 function selectUserName<Name extends string | null>(idColumn: string) {

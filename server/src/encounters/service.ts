@@ -69,7 +69,8 @@ function isAwaitingSignature({ user }: RequestContext) {
 }
 
 function isOwnDraft({ user }: RequestContext) {
-  return sql<SqlBool>`encounters.status = 'draft' and ${user.id} in (created_by, updated_by)`;
+  // The first condition is implied by the second. It selects the index of unsigned encounters.
+  return sql<SqlBool>`signed_at is null and encounters.status = 'draft' and ${user.id} in (created_by, updated_by)`;
 }
 
 export async function listEncounters(

@@ -55,7 +55,6 @@ export class PageWriter {
     private readonly frame: PageFrame,
     info: PDFKit.DocumentInfo,
   ) {
-    // Without `font`, pdfkit loads Helvetica's metrics from a file that the production bundle lacks.
     this.pdf = new PDFDocument({
       size: 'LETTER',
       font: FONT_PATHS.regular,

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '@/context/ServicesContext';
 import { translate } from '@/lib/i18n';
@@ -38,7 +39,11 @@ export function PermissionDenied({ permission, isCompact = false, children }: Pe
   }
 
   if (isCompact) {
-    const settingsButton = <TextButton color="warning" label={settingsLabel} onPress={openSettings} />;
+    const settingsButton = (
+      <View style={styles.settingsButton}>
+        <TextButton color="warning" label={settingsLabel} onPress={openSettings} />
+      </View>
+    );
     return <Banner tone="warning" icon={icon} title={title} detail={message} trailing={settingsButton} />;
   }
   return (
@@ -48,3 +53,5 @@ export function PermissionDenied({ permission, isCompact = false, children }: Pe
     </StateCard>
   );
 }
+
+const styles = StyleSheet.create({ settingsButton: { marginLeft: 12 } });

@@ -10,7 +10,7 @@ export const device = {
       title: 'Bluetooth is off for Tendline',
       message: 'Allow it to read your cuff and oximeter. You can still type readings.',
     },
-    camera: { title: 'Camera access is off', message: 'Allow it to be seen. You can still be heard.' },
+    camera: { title: 'Camera access is off', message: 'Nobody can see you. You can still be heard.' },
     microphone: {
       title: 'Microphone access is off',
       message: 'Nobody can hear you without it. Allow it in Settings, then come back to join.',

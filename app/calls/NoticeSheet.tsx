@@ -26,7 +26,7 @@ export function NoticeSheet({ icon, tone, title, detail, onClose, children }: No
       <Row gap={12}>
         <IconTile icon={icon} tone={tone} size={44} isRound />
         <View style={styles.text}>
-          <Text role="heading" variant="heading">
+          <Text role="heading" variant="subheading">
             {title}
           </Text>
           <Text variant="caption">{detail}</Text>

@@ -48,7 +48,7 @@ test('on dead Wi-Fi, a search finds the saved patient and marks the list as old'
 
   await waitFor(() => expect(screen.queryByText('Alvarez, Rosa')).not.toBeOnTheScreen());
   expect(screen.getByText('Brennan, Harold')).toBeOnTheScreen();
-  expect(await screen.findByText(/^Slow connection, showing data from/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Connecting, showing data from/)).toBeOnTheScreen();
 });
 
 test('an open request is not shown from the device', async () => {
@@ -114,6 +114,16 @@ test('a view that the server audited is not reported when the connection drops',
 
   await waitFor(() => expect(api.sockets.sockets.sockets.size).toBe(1));
   expect(api.getRequests(AUDIT_LINE)).toEqual([]);
+});
+
+test('the banner leaves by itself when the connection returns', async () => {
+  const environment = await renderOfflineApp();
+  await openChart(ROSA.id);
+  await screen.findByText(OFFLINE_BANNER);
+
+  await goOnline(environment);
+
+  await waitFor(() => expect(screen.queryByText(OFFLINE_BANNER)).not.toBeOnTheScreen());
 });
 
 test('the patient form says that it needs a connection, and keeps its input', async () => {

@@ -6,6 +6,7 @@ import { AppState } from 'react-native';
 import { useQueueDirectory } from '@/app/calls/queries';
 import { useFacilities, useOrganization } from '@/app/organization/queries';
 import { usePatientFilter } from '@/app/patients/usePatientFilter';
+import { useServices } from '@/context/ServicesContext';
 import { useSession } from '@/context/SessionContext';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { startDownloadScheduler, type DownloadPass } from '@/lib/cache/downloadScheduler';
@@ -16,6 +17,7 @@ import { waitUntilIdle } from './waitUntilIdle';
 
 /** Keeps on the device what the user would need if the connection failed. Call it once for each session. */
 export function useBackgroundDownload(): void {
+  const { connectivity } = useServices();
   const { api, cache, outbox, socket } = useSession();
   const queryClient = useQueryClient();
   const user = useCurrentUser();
@@ -55,13 +57,30 @@ export function useBackgroundDownload(): void {
       scheduler.requestPatientPass(patientId);
 
     socket.on('connect', scheduler.requestFullPass).on('patient:changed', handlePatient);
+    const unsubscribe = connectivity.subscribe((isConnected) => {
+      if (isConnected) scheduler.requestFullPass();
+    });
     const appStateSubscription = AppState.addEventListener('change', (appState) => {
       if (appState === 'active') scheduler.requestFullPass();
     });
     return () => {
+      unsubscribe();
       appStateSubscription.remove();
       socket.off('connect', scheduler.requestFullPass).off('patient:changed', handlePatient);
       scheduler.stop();
     };
-  }, [socket, hasFacilities, scopeKey]);
+  }, [connectivity, socket, hasFacilities, scopeKey]);
+
+  // A socket can outlive a short outage, and then no reconnect refetches what failed during it.
+  useEffect(
+    () =>
+      connectivity.subscribe((isConnected) => {
+        if (isConnected)
+          void queryClient.refetchQueries(
+            { type: 'active', predicate: ({ state }) => state.error !== null },
+            { cancelRefetch: false },
+          );
+      }),
+    [connectivity, queryClient],
+  );
 }

@@ -79,7 +79,7 @@ test('dead Wi-Fi', async ({ organization, openApp }) => {
   await page.route(`${API_URL}/**`, () => undefined);
 
   await openChart(page, PATIENT_NAME);
-  await expect(page.getByRole('alert').filter({ hasText: 'Slow connection' })).toBeVisible();
+  await expect(page.getByRole('alert').filter({ hasText: 'Connecting' })).toBeVisible();
   await captureScreen(page, 'slow-chart');
 
   await pressButton(page, 'Request clinician');

@@ -19,7 +19,7 @@ export const common = {
   stale: {
     offline: 'Offline, showing data from %{time}',
     failed: 'Could not refresh, showing data from %{time}',
-    slow: 'Slow connection, showing data from %{time}',
+    slow: 'Connecting, showing data from %{time}',
   },
   dialFailed: 'This device cannot place calls. Dial %{phoneNumber} from a phone.',
   discard: {

@@ -43,7 +43,7 @@ test('opens offline, and says that the reading is not on the chart', async () =>
 
   await submitValue(SPO2, '82');
 
-  expect(await screen.findByText(/^Saved on this device for Rosa Alvarez at /)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Saved on this device at /)).toBeOnTheScreen();
 });
 
 test('opens when only the server’s newer thresholds make the reading critical', async () => {

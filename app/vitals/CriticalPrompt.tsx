@@ -41,8 +41,9 @@ export function CriticalPrompt({
     reading: formatLabelledVital(reading, unitSystem),
     severity: translate(`vitals.prompt.severities.${reading.flag}`),
   });
+  const name = formatFullName(patient);
   const detail = translate(`vitals.prompt.${getSaveState(promptedReading)}`, {
-    name: formatFullName(patient),
+    name,
     time: formatTime(reading.takenAt),
   });
   useEffect(() => playHaptic('warning'), []);
@@ -56,7 +57,7 @@ export function CriticalPrompt({
   return (
     <NoticeSheet icon="alert-triangle" tone="critical" title={title} detail={detail} onClose={onClose}>
       {isOnDeviceOnly(reading) && (
-        <Banner tone="warning" icon="cloud-off" title={translate('vitals.prompt.notOnChart')} />
+        <Banner tone="warning" icon="cloud-off" title={translate('vitals.prompt.notOnChart', { name })} />
       )}
       {!isSaved && (
         <Banner tone="critical" icon="alert-circle" title={translate('vitals.prompt.saveAgain')} />

@@ -40,11 +40,6 @@ export function SavedReadings({
   );
 }
 
-function describeLocation({ uploadStatus }: DisplayedReading): string | null {
-  if (uploadStatus === 'uploading') return null;
-  return translate(uploadStatus ? 'vitals.capture.locations.device' : 'vitals.capture.locations.chart');
-}
-
 function SavedReadingRow({ reading, escalation }: { reading: DisplayedReading; escalation: Escalation }) {
   const thresholds = useVitalThresholds();
   const title = formatLabelledVital(reading, useCurrentUser().unitSystem);
@@ -64,7 +59,7 @@ function SavedReadingRow({ reading, escalation }: { reading: DisplayedReading; e
           {joinDetails(
             formatTime(reading.takenAt),
             describeOxygen(reading.oxygenFlowLpm),
-            describeLocation(reading),
+            reading.uploadStatus ? null : translate('vitals.capture.onChart'),
           )}
         </Text>
       </View>

@@ -10,6 +10,7 @@ import { SegmentedControl } from '@/components/SegmentedControl';
 import { Text } from '@/components/Text';
 import { TextButton } from '@/components/TextButton';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useIsOffline } from '@/hooks/useIsOffline';
 import { useNow } from '@/hooks/useNow';
 import type { VitalReading } from '@/lib/api/types';
 import { translate } from '@/lib/i18n';
@@ -36,6 +37,7 @@ export function TrendCard({ latest, recentReadings }: TrendCardProps) {
   const [range, setRange] = useState<TrendRange>('week');
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const nowMs = useNow(AXIS_REFRESH_INTERVAL_MS);
+  const isOffline = useIsOffline();
   const historyQuery = useVitalHistory(patientId, type, range);
 
   const allReadings = useMemo(
@@ -51,6 +53,7 @@ export function TrendCard({ latest, recentReadings }: TrendCardProps) {
     () => allReadings.filter(({ takenAt }) => Date.parse(takenAt) >= getRangeStartMs(range, endMs)),
     [allReadings, range, endMs],
   );
+  const isIncomplete = historyQuery.isError && !coversRange(recentReadings, getRangeStartMs(range, endMs));
   const selected = readings.find(({ id }) => id === selectedId) ?? readings[0];
 
   return (
@@ -77,7 +80,8 @@ export function TrendCard({ latest, recentReadings }: TrendCardProps) {
           />
         </View>
       </Row>
-      {historyQuery.isError && !coversRange(recentReadings, getRangeStartMs(range, endMs)) && (
+      {isIncomplete && isOffline && <Text variant="caption">{translate('vitals.trend.offline')}</Text>}
+      {isIncomplete && !isOffline && (
         <Banner
           tone="warning"
           icon="alert-circle"

@@ -89,7 +89,6 @@ export function VitalTile({ reading, history, nowMs, isCompact, isSelected, onPr
 const useStyles = createStylesHook((colors) => ({
   tile: {
     flexGrow: 1,
-    justifyContent: 'space-between',
     paddingLeft: 10,
     paddingRight: 2,
     paddingVertical: 9,

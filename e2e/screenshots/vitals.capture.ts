@@ -27,11 +27,15 @@ test('taking a set of vitals', async ({ organization, openApp }) => {
   await captureScreen(page, 'vitals-capture-out-of-range');
 });
 
-test('a failed save', async ({ organization, openApp }) => {
+test('a full disk', async ({ organization, openApp }) => {
   const page = await openApp(organization.caregivers[0]);
   await openChart(page, PATIENT_NAME);
   await openVitalsCapture(page);
-  await page.route('**/vitals', (route) => route.abort());
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new DOMException('The storage is full', 'QuotaExceededError');
+    };
+  });
 
   await enterReading(page, { type: 'temp', value: '103.1' });
   await page.getByRole('button', { name: 'Save reading' }).click();

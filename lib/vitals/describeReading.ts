@@ -30,7 +30,7 @@ export function describeReadingContext({ takenAt, takenByName, oxygenFlowLpm }: 
   return joinDetails(formatDateTime(takenAt), takenByName, describeOxygen(oxygenFlowLpm));
 }
 
-/** "Pending" or "Not uploaded", or null for a reading that needs no mark. */
+/** "Pending" or "Not sent", or null for a reading that needs no mark. */
 export function describeUploadStatus({
   uploadStatus,
 }: Pick<DisplayedReading, 'uploadStatus'>): string | null {

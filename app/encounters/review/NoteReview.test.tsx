@@ -4,6 +4,7 @@ import { buildClinician, buildOrganization, buildPatient, buildReading } from '@
 import { buildSignature, buildTemplate } from '@/test/encounterBuilders';
 import { openScreen, pressControl, renderApp, restartApp } from '@/test/renderApp';
 import { renderNote, typeNoteText } from '@/test/renderNote';
+import { submitValue } from '@/test/renderVitals';
 
 async function writeConclusion() {
   await pressControl('Assessment and plan', 'tab');
@@ -85,8 +86,8 @@ test("does not sign before the patient's reading has uploaded", async () => {
   const { api, encounter } = await renderNote();
   api.setFault({ type: 'disconnect', requestPrefix: 'POST /vitals' });
   await openScreen('VitalsCapture', { patientId: encounter.patientId, type: 'spo2' });
-  await typeNoteText('Oxygen saturation', '96');
-  await pressControl('Save reading');
+  await screen.findByRole('button', { name: 'Save reading' });
+  await submitValue('Oxygen saturation', '96');
   await waitFor(() => expect(api.getRequests('POST /vitals')).not.toHaveLength(0));
   await pressControl('Back');
   await writeConclusion();

@@ -77,13 +77,13 @@ export function useSignNote(editor: DraftEditor, { encounterId, patient, templat
 /** A retry needs no stable ID: the server takes one amendment of `previous`, and refuses any other. */
 export function useAmendNote(editor: DraftEditor, previous: Encounter, template: FormTemplate) {
   const { api, outbox } = useSession();
-  const { createUuid } = useServices().cryptography;
+  const { cryptography } = useServices();
   const queryClient = useQueryClient();
   return useMutation({
     async mutationFn() {
       const { answers, assessment, plan } = editor.getSignRequest();
       const body = {
-        id: createUuid(),
+        id: cryptography.createUuid(),
         reason: editor.getContent().amendmentReason,
         answers,
         assessment,

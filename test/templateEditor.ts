@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { FormTemplate } from '@/lib/api/types';
 
@@ -34,7 +34,7 @@ export async function openTemplateEditor(draft = buildVersion(), options: Render
 /** `rowName` is a question, a section, an option, or a listed form with its status, as in "Fall, Draft". */
 export async function chooseRowAction(rowName: string, action: string): Promise<void> {
   await pressControl(`Actions for ${rowName}`);
-  fireEvent.press(within(await screen.findByLabelText(rowName.replace(/, \w+$/, ''))).getByText(action));
+  fireEvent.press(await screen.findByText(action));
 }
 
 export async function renameQuestion(label: string, newLabel: string): Promise<void> {

@@ -160,6 +160,17 @@ test('a save that meets another admin, and one without a connection', async ({
   await captureScreen(page, 'template-offline');
 });
 
+test('a form that cannot be loaded', async ({ openApp, organization }) => {
+  const page = await openApp(organization.admin);
+  await openTemplateList(page);
+  await goOffline(page);
+
+  await pressButton(page, /^Wound/);
+
+  await expect(page.getByRole('heading', { name: 'No connection' })).toBeVisible();
+  await captureScreen(page, 'template-unavailable');
+});
+
 test('a form at its limit', async ({ openApp, createApi, organization }) => {
   const api = await createApi(organization.admin);
   const { name } = await api.post('/templates', { body: buildLargeContent(300) });

@@ -1,6 +1,6 @@
 import { buildContent, buildField } from '@/test/templateBuilders';
 
-import { describeInvalidatedRules, getInvalidatedFields } from './dependentFields';
+import { describeInvalidatedRules, getInvalidatedFields, getRootField } from './dependentFields';
 
 const source = buildField('source', { type: 'choice', options: ['Head', 'Hip'] });
 const dependent = buildField('dependent', { showIf: { fieldKey: 'source', op: 'eq', value: 'Hip' } });
@@ -16,6 +16,16 @@ test.each([
 
 test('does not report a rule that was already invalid', () => {
   expect(getInvalidatedFields(buildContent([dependent, source]), buildContent([dependent]))).toEqual([]);
+});
+
+test('follows a chain of rules to its first field', () => {
+  const last = buildField('last', { showIf: { fieldKey: 'dependent', op: 'eq', value: true } });
+
+  expect(getRootField([source, dependent, last], 'last')).toBe(source);
+});
+
+test('does not follow a rule to a later field', () => {
+  expect(getRootField([dependent, source], 'dependent')).toBe(dependent);
 });
 
 test('names three fields and counts the rest', () => {

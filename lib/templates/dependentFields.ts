@@ -9,6 +9,13 @@ export function getDependentFields({ fields }: FormDefinition, fieldKey: string)
   return fields.filter(({ showIf }) => showIf?.fieldKey === fieldKey);
 }
 
+/** Follows the rules from the field with `fieldKey` back to the one that must be answered first. */
+export function getRootField(fields: FormField[], fieldKey: string | undefined): FormField | undefined {
+  const index = fields.findIndex(({ key }) => key === fieldKey);
+  const field = fields[index];
+  return field && (getRootField(fields.slice(0, index), field.showIf?.fieldKey) ?? field);
+}
+
 function getInvalidRuleKeys(form: FormDefinition): Set<string> {
   const fieldKeys = getTemplateProblems(form).flatMap((problem) =>
     problem.scope === 'field' && problem.code.startsWith('rule_') ? [problem.fieldKey] : [],

@@ -188,7 +188,7 @@ export const templates = {
   save: {
     action: 'Save draft',
     saved: 'Draft saved',
-    unsaved: 'Not saved',
+    unsaved: 'Version %{version} · Not saved',
     failedDetail: 'Your changes are still here.',
     mergedTitle: 'Someone else changed this form',
     mergedDetail: 'Their changes are now combined with yours. Check the form, then save again.',

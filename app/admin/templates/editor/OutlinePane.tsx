@@ -16,7 +16,6 @@ import { Text } from '@/components/Text';
 import { TextButton } from '@/components/TextButton';
 import { MIN_TOUCH_SIZE } from '@/constants/layout';
 import { useColors } from '@/hooks/useColors';
-import { joinDetails } from '@/lib/format/text';
 import { translate } from '@/lib/i18n';
 import { describeSize } from '@/lib/templates/describeForm';
 
@@ -111,10 +110,9 @@ export function OutlinePane({ editor, draft, previewButton }: EditorProps & { pr
       header={
         <ScreenHeader
           title={translate('templates.editorTitle')}
-          subtitle={joinDetails(
-            translate('templates.draftVersion', { version: draft.version }),
-            draft.hasUnsavedChanges && translate('templates.save.unsaved'),
-          )}
+          subtitle={translate(draft.hasUnsavedChanges ? 'templates.save.unsaved' : 'templates.draftVersion', {
+            version: draft.version,
+          })}
           trailing={previewButton}
         />
       }

@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { DiscardGuard } from '@/components/DiscardGuard';
 import { useIsTablet } from '@/hooks/useIsTablet';
 import type { FormTemplate } from '@/lib/api/types';
+import { getRootField } from '@/lib/templates/dependentFields';
 import { putSection } from '@/lib/templates/editSections';
 import type { TemplateContent } from '@/lib/templates/templateContent';
 
@@ -34,7 +35,8 @@ export function TemplateEditor({ source, onPublished }: TemplateEditorProps) {
   const [preview, setPreview] = useState<{ pane: Pane; content: TemplateContent }>();
 
   const previewForm = preview?.pane === pane ? preview.content : content;
-  const previewSectionKey = previewForm.fields.find(({ key }) => key === editor.activeKey)?.sectionKey;
+  // A conditional field is hidden until its source is answered, so the preview opens there.
+  const previewSectionKey = getRootField(previewForm.fields, editor.activeKey)?.sectionKey;
   const isNamed = content.name !== '';
   const closePane = () => editor.setPane(null);
 

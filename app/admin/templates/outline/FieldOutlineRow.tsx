@@ -23,18 +23,19 @@ export function FieldOutlineRow({ row, controls, isHighlighted }: FieldOutlineRo
   const isEditable = controls !== undefined && !isReordering;
   const content = (
     <>
+      {/* The second arrow takes the icon's width, so reordering wraps no text and shifts no row. */}
       {!isReordering && (
         <IconTile
           icon={FIELD_TYPE_ICONS[row.field.type]}
           tone={row.problems.length > 0 ? 'critical' : 'primary'}
         />
       )}
-      <FieldSummary row={row} isBrief={isReordering} />
+      <FieldSummary row={row} />
     </>
   );
   return (
     // While editing, the section's "Add question" row closes the card.
-    <CardSegment isFirst={row.isFirstInSection} isLast={row.isLastInSection && !isEditable}>
+    <CardSegment isFirst={row.isFirstInSection} isLast={row.isLastInSection && !controls}>
       <Row gap={0} style={[styles.row, isHighlighted && styles.highlighted]}>
         {isEditable ? (
           <Touchable onPress={() => controls.onEdit(row)} style={styles.content}>

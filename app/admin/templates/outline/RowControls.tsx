@@ -28,7 +28,7 @@ export function RowControls({ row, controls }: { row: FieldRow | SectionRow; con
     );
   }
   return (
-    <Row gap={4}>
+    <Row>
       <IconButton
         icon="arrow-up"
         label={translate('templates.reorder.up', { name })}

@@ -12,7 +12,7 @@ import type { OutlineControls } from './RowControls';
 
 export function SectionEnd({ row, controls }: { row: SectionEndRow; controls: OutlineControls | undefined }) {
   const colors = useColors();
-  if (controls && !controls.isReordering) {
+  if (controls) {
     return (
       <CardSegment isFirst={row.isEmpty} isLast>
         <Touchable

@@ -1,7 +1,7 @@
 import { startTransition, useEffect, useState } from 'react';
 
-/** More rows than the tallest tablet shows at once. */
-const BATCH_SIZE = 16;
+/** About one screen of a tablet. */
+const BATCH_SIZE = 12;
 
 /**
  * How many of `totalCount` rows to render. It starts at one batch and adds the others in the background,

@@ -15,6 +15,7 @@ import {
 import { findPatientId, openChart } from '../steps/patients';
 import { getCriticalPrompt } from '../steps/vitals';
 import { goOffline, goOnline } from '../support/network';
+import { setOrganizationStatus } from '../support/organizations';
 import { captureScreen, expect, test } from '../support/screenshots';
 
 const BODY_SITES = [
@@ -162,6 +163,15 @@ test.describe('a skin check', () => {
     await typeAnswer(page, 'Width', '2,5');
     await expect(page.getByText('Not saved', { exact: true })).toBeVisible();
     await captureScreen(page, 'form-save-failed');
+  });
+
+  test('while the organization is suspended', async ({ openApp, organization }) => {
+    const page = await openApp(organization.caregivers[0]);
+    await startSkinCheck(page);
+    await setOrganizationStatus(organization, 'suspended');
+    await typeAnswer(page, 'Width', '2,5');
+    await expect(page.getByText('2.5 cm')).toBeVisible();
+    await captureScreen(page, 'form-read-only');
   });
 
   test('changed on another device', async ({ openApp, organization, createApi }) => {

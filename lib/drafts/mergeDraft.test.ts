@@ -6,14 +6,14 @@ import { buildDraft } from '@/test/draftBuilders';
 import { buildEncounter } from '@/test/encounterBuilders';
 
 import { getUnsentContent, mergeDraft, resolveConflict } from './mergeDraft';
-import { getDraftBase, type NoteDraft } from './noteDraft';
+import { getDraftBase, updateBaseContent, type NoteDraft } from './noteDraft';
 
 function buildRemote(answers: Answers, overrides: Partial<Encounter> = {}): Encounter {
   return buildEncounter(buildPatient(), { answers, revision: 2, lastEditId: 'other-edit', ...overrides });
 }
 
-function merge(draft: NoteDraft, encounter: Encounter, isUploaded = false): NoteDraft {
-  return mergeDraft(draft, encounter, { isUploaded, createUuid: () => 'edit-2' });
+function merge(draft: NoteDraft, encounter: Encounter): NoteDraft {
+  return mergeDraft(draft, encounter, () => 'edit-2');
 }
 
 test('combines changes to different fields', () => {
@@ -74,11 +74,9 @@ test('does not treat its own earlier autosave as a change', () => {
 });
 
 test("takes the other user's correction of an uploaded answer, and uploads nothing", () => {
-  const merged = merge(
-    buildDraft({ first: 'mine' }, { status: 'queued' }),
-    buildRemote({ first: 'theirs' }),
-    true,
-  );
+  const draft = buildDraft({ first: 'mine' });
+
+  const merged = merge(updateBaseContent(draft, draft.content), buildRemote({ first: 'theirs' }));
 
   expect(merged).toMatchObject({
     content: { answers: { first: 'theirs' } },

@@ -9,6 +9,7 @@ import {
   getDraftBase,
   getNoteContent,
   NOTE_TEXT_NAMES,
+  updateBaseContent,
   type NoteConflict,
   type NoteContent,
   type NoteDraft,
@@ -41,11 +42,9 @@ function replaceAnswer(answers: Answers, key: string, answer: Answer | undefined
 }
 
 /** A three-way merge by field. Where both sides changed a field, the local value stays and a conflict is listed. */
-function mergeContent(
-  base: NoteContent,
-  { content: local, conflicts: openConflicts }: NoteDraft,
-  remote: NoteContent,
-) {
+function mergeContent(draft: NoteDraft, remote: NoteContent) {
+  const { content: local, conflicts: openConflicts } = draft;
+  const base = draft.base.content;
   const content = { ...local };
   const conflicts: NoteConflict[] = [];
 
@@ -74,25 +73,15 @@ function mergeContent(
   return { content, conflicts };
 }
 
-interface MergeOptions {
-  /** The server has acknowledged the draft's current content. */
-  isUploaded: boolean;
-  createUuid: () => string;
-}
-
 /** Returns `draft` itself unless someone else has changed `encounter` since the draft's base. */
-export function mergeDraft(
-  draft: NoteDraft,
-  encounter: Encounter,
-  { isUploaded, createUuid }: MergeOptions,
-): NoteDraft {
+export function mergeDraft(draft: NoteDraft, encounter: Encounter, createUuid: () => string): NoteDraft {
   const { version, revision } = draft.base;
   const isNewer = encounter.version === version ? encounter.revision > revision : encounter.version > version;
   if (!isNewer) return draft;
   const remote = getNoteContent(encounter);
-  if (encounter.lastEditId === draft.edit.id) return { ...draft, base: { ...draft.base, content: remote } };
+  if (encounter.lastEditId === draft.edit.id) return updateBaseContent(draft, remote);
 
-  const { content, conflicts } = mergeContent(isUploaded ? draft.content : draft.base.content, draft, remote);
+  const { content, conflicts } = mergeContent(draft, remote);
   return {
     ...draft,
     content,

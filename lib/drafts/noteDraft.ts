@@ -60,6 +60,11 @@ export function getDraftBase(encounter: Encounter | undefined): NoteDraft['base'
   };
 }
 
+/** Records that the server has `content`, so that a later merge does not take it for someone else's change. */
+export function updateBaseContent(draft: NoteDraft, content: Partial<NoteContent>): NoteDraft {
+  return { ...draft, base: { ...draft.base, content: { ...draft.base.content, ...content } } };
+}
+
 /** Marks `draft` as holding `changes` that the outbox has not been given. */
 export function applyChanges(draft: NoteDraft, changes: Partial<NoteContent>): NoteDraft {
   return {

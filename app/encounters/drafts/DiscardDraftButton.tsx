@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
+import { useIsReadOnly } from '@/app/organization/queries';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { ErrorBanner } from '@/components/ErrorBanner';
 import { TextButton } from '@/components/TextButton';
@@ -13,10 +14,11 @@ import { useDraftSelector } from './useNoteDraft';
 /** Discards the draft after a confirmation, and leaves the screen. Renders nothing if there is none to discard. */
 export function DiscardDraftButton({ editor }: { editor: DraftEditor }) {
   const navigation = useNavigation();
-  const canDiscard = useDraftSelector(editor, (current) => current.canDiscard());
+  const isReadOnly = useIsReadOnly();
+  const scope = useDraftSelector(editor, ({ getDiscardScope }) => getDiscardScope());
   const [isConfirming, setIsConfirming] = useState(false);
   const discard = useMutation({ mutationFn: editor.discardDraft });
-  if (!canDiscard) return null;
+  if (!scope || isReadOnly) return null;
 
   function discardAndLeave() {
     setIsConfirming(false);
@@ -27,7 +29,7 @@ export function DiscardDraftButton({ editor }: { editor: DraftEditor }) {
     <>
       <ErrorBanner error={discard.error} />
       <TextButton
-        label={translate('forms.drafts.discard')}
+        label={translate(`forms.drafts.discard.${scope}.label`)}
         color="critical"
         onPress={() => setIsConfirming(true)}
       />
@@ -35,10 +37,10 @@ export function DiscardDraftButton({ editor }: { editor: DraftEditor }) {
         <ConfirmDialog
           isDestructive
           icon="trash-2"
-          title={translate('forms.drafts.discardTitle')}
-          message={translate('forms.drafts.discardMessage')}
+          title={translate(`forms.drafts.discard.${scope}.title`)}
+          message={translate(`forms.drafts.discard.${scope}.message`)}
           confirmLabel={translate('forms.drafts.discardConfirm')}
-          cancelLabel={translate('forms.drafts.discardCancel')}
+          cancelLabel={translate(`forms.drafts.discard.${scope}.cancel`)}
           onConfirm={discardAndLeave}
           onCancel={() => setIsConfirming(false)}
         />

@@ -28,15 +28,19 @@ export function DraftRow({ draft, isNamingPatient, isReplacingScreen }: DraftRow
   const { encounterId, patient, templateId, templateName, updatedAt, status } = draft;
   const { icon, tone } = APPEARANCES[status];
   const time = formatDateTime(updatedAt);
+  const title = isNamingPatient ? formatListName(patient) : templateName;
+  const subtitle = isNamingPatient
+    ? joinDetails(templateName, time)
+    : translate('forms.drafts.edited', { time });
+  const statusLabel = translate(`forms.drafts.statuses.${status}`);
   const params = { encounterId, patientId: patient.id, templateId };
   return (
     <ListRow
       leading={<IconTile icon={icon} tone={tone} />}
-      title={isNamingPatient ? formatListName(patient) : templateName}
-      titleTag={<Tag tone={tone} label={translate(`forms.drafts.statuses.${status}`)} />}
-      subtitle={
-        isNamingPatient ? joinDetails(templateName, time) : translate('forms.drafts.edited', { time })
-      }
+      title={title}
+      titleTag={<Tag tone={tone} label={statusLabel} />}
+      subtitle={subtitle}
+      aria-label={joinDetails(title, statusLabel, subtitle)}
       trailing={false}
       onPress={() =>
         isReplacingScreen

@@ -157,6 +157,21 @@ test('queues no autosave after a submission whose status was never stored', asyn
   ]);
 });
 
+test("does not take its acknowledged autosave for someone else's change", async () => {
+  const { editor, outbox, saveAnswer } = await openEditor();
+  await saveAnswer('long');
+  editor.changeContent({ answers: { first: 'longer' } });
+  outbox.getEntries().forEach((entry) => editor.receiveAcknowledgement({ entry, reading: null }));
+
+  editor.receiveEncounter(buildStoredNote({ revision: 3, answers: { first: 'long', second: 'theirs' } }));
+  await editor.flush();
+
+  expect(editor.getDraft()).toMatchObject({
+    content: { answers: { first: 'longer', second: 'theirs' } },
+    conflicts: [],
+  });
+});
+
 test('uploads nothing while a conflict is undecided', async () => {
   const { editor, getWrites } = await openEditor({ encounter: buildStoredNote({}) });
   editor.changeContent({ answers: { first: 'mine' } });
@@ -199,5 +214,5 @@ test('replaces the unsent autosave when the draft is discarded', async () => {
 test('does not let a caregiver discard the note of a call', async () => {
   const { editor } = await openEditor({ encounter: buildStoredNote({ callRequestId: 'call-1' }) });
 
-  expect(editor.canDiscard()).toBe(false);
+  expect(editor.getDiscardScope()).toBeNull();
 });

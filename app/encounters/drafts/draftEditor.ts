@@ -7,11 +7,13 @@ import {
   applyChanges,
   getDraftBase,
   getNoteContent,
+  updateBaseContent,
   type NoteConflict,
   type NoteContent,
   type NoteDraft,
 } from '@/lib/drafts/noteDraft';
 import { createSaveScheduler } from '@/lib/drafts/saveScheduler';
+import type { Acknowledgement } from '@/lib/outbox/types';
 import { selectNoteDraft, setNoteDraft } from '@/store/noteDraftsSlice';
 
 import { removeDraft, saveDraft, submitDraft, type DraftStores } from './draftWrites';
@@ -59,25 +61,30 @@ export function createDraftEditor(
     return !isClinician || isOwnDraft() ? 'autosave' : 'signature';
   }
 
-  function getOrCreateDraft(): NoteDraft {
+  function createDraft(): NoteDraft {
     const now = new Date().toISOString();
-    return (
-      getDraft() ?? {
-        encounterId,
-        patient,
-        template,
-        createdAt: encounter?.createdAt ?? now,
-        updatedAt: now,
-        sectionKey,
-        content: serverContent,
-        unparsedTexts: {},
-        base: getDraftBase(encounter),
-        edit: { id: createUuid(), sequence: 1 },
-        conflicts: [],
-        kind: getKind(),
-        status: 'changed',
-      }
-    );
+    return {
+      encounterId,
+      patient,
+      template,
+      createdAt: encounter?.createdAt ?? now,
+      updatedAt: now,
+      sectionKey,
+      content: serverContent,
+      unparsedTexts: {},
+      base: getDraftBase(encounter),
+      edit: { id: createUuid(), sequence: 1 },
+      conflicts: [],
+      kind: getKind(),
+      status: 'changed',
+    };
+  }
+
+  function getOrCreateDraft(): NoteDraft {
+    const draft = getDraft();
+    if (!draft) return createDraft();
+    // Its acknowledgement can have arrived while no editor was open.
+    return isDraftUploaded(draft, outbox.getEntries()) ? updateBaseContent(draft, draft.content) : draft;
   }
 
   function notifyListeners() {
@@ -114,10 +121,10 @@ export function createDraftEditor(
     return submittedContent;
   }
 
-  // A note that documents a call cannot be discarded, but a clinician can drop what they have not signed.
-  function canDiscard(): boolean {
-    if (getKind() !== 'autosave' || !encounter) return getDraft() !== undefined;
-    return isOwnDraft();
+  /** A note that documents a call cannot be discarded, but a clinician can drop what they have not signed. */
+  function getDiscardScope(): 'note' | 'changes' | null {
+    if (getKind() !== 'autosave') return getDraft() ? 'changes' : null;
+    return (encounter ?? getDraft()) && isOwnDraft() ? 'note' : null;
   }
 
   return {
@@ -128,7 +135,7 @@ export function createDraftEditor(
     /** The user's text over the server's. */
     getContent: () => getDraft()?.content ?? serverContent,
     hasConflicts: () => Boolean(getDraft()?.conflicts.length),
-    canDiscard,
+    getDiscardScope,
     getSubmittedContent,
 
     subscribe(this: void, listener: () => void): () => void {
@@ -163,12 +170,18 @@ export function createDraftEditor(
       const draft = getDraft();
       // Once someone else has signed, the draft stays as it is, to show what the note lacks.
       if (draft && (target.isAmendment || !encounter.signedAt)) {
-        const isUploaded = isDraftUploaded(draft, outbox.getEntries());
-        const mergedDraft = mergeDraft(draft, encounter, { isUploaded, createUuid });
+        const mergedDraft = mergeDraft(getOrCreateDraft(), encounter, createUuid);
         if (mergedDraft.edit === draft.edit) store.dispatch(setNoteDraft(mergedDraft));
         else updateDraft(mergedDraft);
       }
       notifyListeners();
+    },
+
+    receiveAcknowledgement(this: void, { entry: { write } }: Acknowledgement) {
+      const draft = getDraft();
+      if (write.type !== 'encounter_draft' || write.body.edit.id !== draft?.edit.id) return;
+      const { revision, edit, ...content } = write.body;
+      store.dispatch(setNoteDraft(updateBaseContent(draft, content)));
     },
 
     /** Stores the draft, even without an answer, so that what follows in the outbox finds it on the server. */

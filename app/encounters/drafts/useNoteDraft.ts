@@ -27,6 +27,8 @@ export function useNoteDraft(target: DraftTarget): DraftEditor {
     if (encounter) editor.receiveEncounter(encounter);
   }, [editor, encounter]);
 
+  useEffect(() => outbox.subscribeToAcknowledgements(editor.receiveAcknowledgement), [outbox, editor]);
+
   // Saves without the delay whenever the user stops typing for good: the app may be killed next.
   useEffect(() => {
     const flush = () => void editor.flush();

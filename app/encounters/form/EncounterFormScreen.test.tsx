@@ -106,7 +106,7 @@ test("returns to the previous section on Android's back button", async () => {
   await pressControl('Next section');
   await screen.findByText('Section 2 of 2');
 
-  await act(async () => addListener.mock.lastCall?.[1]());
+  await act(async () => addListener.mock.lastCall?.[1]({ type: 'hardwareBackPress', timeStamp: 0 }));
 
   expect(screen.getByText('Section 1 of 2')).toBeOnTheScreen();
 });

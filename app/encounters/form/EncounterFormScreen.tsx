@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
 import type { ScreenProps } from '@/app/navigation/routes';
+import { useIsReadOnly } from '@/app/organization/queries';
 import { usePatientSummary } from '@/app/patients/queries';
 import { QueryBoundary } from '@/components/QueryBoundary';
 import { Screen } from '@/components/Screen';
@@ -15,11 +16,12 @@ import { formatIdentity } from '@/lib/patients/formatPatient';
 import { useAppStore } from '@/store';
 import { selectNoteDraft } from '@/store/noteDraftsSlice';
 
-import type { DraftTarget } from '../drafts/draftEditor';
-import { useDraftSelector, useNoteDraft } from '../drafts/useNoteDraft';
+import type { DraftEditor, DraftTarget } from '../drafts/draftEditor';
+import { useDraftContent, useDraftSelector, useNoteDraft } from '../drafts/useNoteDraft';
 import { useEncounter, useTemplate } from '../queries';
+import { ReadOnlyNote } from './ReadOnlyNote';
 import { SteppedNoteForm } from './SteppedNoteForm';
-import { SubmittedNote } from './SubmittedNote';
+import { SubmissionBanner } from './SubmissionBanner';
 
 /** Opens as soon as the device has what the form needs, whether or not the server has the encounter. */
 export function EncounterFormScreen({ route, navigation }: ScreenProps<'EncounterForm'>) {
@@ -68,7 +70,19 @@ function EncounterForm(target: DraftTarget) {
   const isRejected = useOutboxSelector(
     ({ entries }) => findRejection(entries, target.encounterId, 'encounter_submit') !== undefined,
   );
-  if (submittedContent && !isRejected)
-    return <SubmittedNote {...target} answers={submittedContent.answers} />;
+  const isReadOnly = useIsReadOnly();
+
+  if (submittedContent && !isRejected) {
+    return (
+      <ReadOnlyNote {...target} answers={submittedContent.answers}>
+        <SubmissionBanner encounterId={target.encounterId} />
+      </ReadOnlyNote>
+    );
+  }
+  if (isReadOnly) return <SuspendedNote {...target} editor={editor} />;
   return <SteppedNoteForm {...target} editor={editor} />;
+}
+
+function SuspendedNote({ editor, ...target }: DraftTarget & { editor: DraftEditor }) {
+  return <ReadOnlyNote {...target} answers={useDraftContent(editor).answers} />;
 }

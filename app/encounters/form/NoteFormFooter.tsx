@@ -6,7 +6,6 @@ import isEmpty from 'lodash/isEmpty';
 import { FormStepButtons } from '@/app/forms/FormStep';
 import { useWatchedAnswers } from '@/app/forms/useAnswersForm';
 import type { FormStepper } from '@/app/forms/useFormStepper';
-import { useIsReadOnly } from '@/app/organization/queries';
 import { Button } from '@/components/Button';
 import { ErrorBanner } from '@/components/ErrorBanner';
 import { Text } from '@/components/Text';
@@ -22,7 +21,6 @@ export function NoteFormFooter({ editor, stepper }: { editor: DraftEditor; stepp
   const { answersForm } = stepper;
   const navigation = useNavigation();
   const isClinician = useCurrentUser().role === 'clinician';
-  const isReadOnly = useIsReadOnly();
   const hasConflicts = useDraftSelector(editor, (current) => current.hasConflicts());
   const isBlank = (answers: Answers) => isEmpty(removeHiddenAnswers(answersForm.form.fields, answers));
   const isMissingAnswer = isBlank(useWatchedAnswers(answersForm, isBlank)) && !isClinician;
@@ -53,7 +51,7 @@ export function NoteFormFooter({ editor, stepper }: { editor: DraftEditor; stepp
       <FormStepButtons stepper={stepper}>
         <Button
           label={translate(isClinician ? 'forms.submission.continueToSign' : 'forms.submission.submit')}
-          isDisabled={isReadOnly || hasConflicts || isMissingAnswer}
+          isDisabled={hasConflicts || isMissingAnswer}
           isLoading={finish.isPending}
           onPress={() => finish.mutate()}
         />

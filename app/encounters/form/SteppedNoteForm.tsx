@@ -6,7 +6,6 @@ import { FormProgress, FormStep } from '@/app/forms/FormStep';
 import { NoteReadingsContext } from '@/app/forms/NoteReadingsContext';
 import { useFormStepper } from '@/app/forms/useFormStepper';
 import { useKnownReadings } from '@/app/forms/useKnownReadings';
-import { ReadOnlyBanner } from '@/app/organization/ReadOnlyBanner';
 import { Banner } from '@/components/Banner';
 import { PatientAlerts } from '@/components/PatientAlerts';
 import { Screen } from '@/components/Screen';
@@ -71,7 +70,6 @@ export function SteppedNoteForm({
     >
       <NoteReadingsContext value={noteReadings}>
         <FormStep stepper={stepper} scrollRef={scrollRef} patientId={patient.id} readings={readings}>
-          <ReadOnlyBanner />
           <RejectedSubmissionBanner encounterId={encounterId} fields={template.fields} />
           <DraftNotices editor={editor} template={template} readings={readings} />
           {isFirstStep && <PatientAlerts patient={patient} />}

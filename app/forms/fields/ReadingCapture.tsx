@@ -2,6 +2,7 @@ import type { VitalType } from '@tendline/clinical-rules';
 import { use, useEffect, useEffectEvent } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { usePatientChart } from '@/app/patients/queries';
 import { CriticalPrompt } from '@/app/vitals/CriticalPrompt';
 import { OxygenField } from '@/app/vitals/OxygenField';
 import { useEscalation } from '@/app/vitals/useEscalation';
@@ -42,6 +43,7 @@ export function ReadingCapture({
   const { onBeforeSave } = use(NoteReadingsContext);
   const capture = useVitalsCapture(patient, type, { onBeforeSave, onSaved });
   const escalation = useEscalation(patient.id);
+  const isHistoryUnknown = usePatientChart(patient.id).data === undefined;
   const hasUnsavedValue = capture.hasUnsavedValue(type);
 
   const reportUnsavedValue = useEffectEvent(onUnsavedChange);
@@ -60,7 +62,11 @@ export function ReadingCapture({
     <>
       {isOpen && (
         <>
-          <ValueCard capture={capture} previousReading={previousReading} />
+          <ValueCard
+            capture={capture}
+            previousReading={previousReading}
+            isHistoryUnknown={isHistoryUnknown}
+          />
           {type === 'spo2' && <OxygenField capture={capture} />}
           {capture.saveError && (
             <Banner

@@ -46,7 +46,10 @@ export async function startFaultProxy({ targetUrl, port, host }: FaultProxyOptio
   const webSockets = new Set<Socket>();
   const isServerDown = () => mode === '503' || mode === 'airplane';
   const closeWebSockets = () => webSockets.forEach((socket) => socket.destroy());
-  const proxy = createProxyMiddleware({ target: targetUrl });
+  const trackWebSocket = (socket: Socket) =>
+    webSockets.add(socket.on('close', () => webSockets.delete(socket)));
+  // Destroying the app's side of a WebSocket does not close the target's side, so both are tracked.
+  const proxy = createProxyMiddleware({ target: targetUrl, on: { open: trackWebSocket } });
 
   const app = express();
   // A browser hides an injected error from the app unless it has CORS headers.
@@ -65,7 +68,7 @@ export async function startFaultProxy({ targetUrl, port, host }: FaultProxyOptio
   const server = createServer(app).listen(port, host);
   server.on('upgrade', (request, socket: Socket, head) => {
     if (isServerDown()) return void socket.destroy();
-    webSockets.add(socket.on('close', () => webSockets.delete(socket)));
+    trackWebSocket(socket);
     proxy.upgrade(request, socket, head);
   });
   await once(server, 'listening');

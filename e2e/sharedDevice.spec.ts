@@ -3,7 +3,6 @@ import {
   createPatient,
   getIncomingCall,
   getJoinPrompt,
-  requestClinician,
   setAvailability,
 } from './steps/calls';
 import { getButton, pressButton } from './steps/controls';
@@ -83,16 +82,18 @@ test('rings two locked devices without the patient, and connects them after thei
   createApi,
 }) => {
   const { caregivers, clinicians, password } = organization;
-  await createPatient(await createApi(organization.admin), organization);
+  const caregiverApi = await createApi(caregivers[0]);
+  const patientId = await createPatient(caregiverApi, organization);
   const clinicianPage = await openSignedOutApp();
   await signInWithNewPin(clinicianPage, clinicians[0], password);
   await setAvailability(clinicianPage, 'Available');
   await lockApp(clinicianPage);
   await signInWithNewPin(page, caregivers[0], password);
-  await requestClinician(page);
-  await restartApp(page);
   await lockApp(page);
 
+  await caregiverApi.post('/call-requests', {
+    body: { patientId, urgency: 'urgent', reason: 'Short of breath' },
+  });
   await expect(getIncomingCall(clinicianPage)).toBeVisible();
   await expect(getIncomingCall(clinicianPage)).not.toContainText(/Alvarez|Short of breath|Penicillin/);
   await answerIncomingCall(clinicianPage, 'Accept');

@@ -90,6 +90,16 @@ test('shows the next user nothing of the previous one', async () => {
   expect(screen.queryByText(/Dana/, { includeHiddenElements: true })).toBeNull();
 });
 
+test('becomes read-only when an upload is refused for a suspension', async () => {
+  const { api } = await renderCapture({ type: 'hr' });
+  api.records.organization.status = 'suspended';
+  api.setFault({ type: 'error', status: 403, code: 'organization_suspended', requestPrefix: 'POST /vitals' });
+
+  await submitValue('Pulse', '72');
+
+  expect(await screen.findByText('Subscription inactive, contact your administrator')).toBeOnTheScreen();
+});
+
 describe('a sign-out with an unsent reading', () => {
   async function openSignOutDialog() {
     const { api } = await renderCapture({ type: 'hr' });

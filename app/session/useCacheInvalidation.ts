@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import { useSession } from '@/context/SessionContext';
+import { useOutboxSelector } from '@/hooks/useOutboxEntries';
 import { invalidateByKey, invalidateCallRequest, invalidatePatient } from '@/lib/api/queryClient';
 import { queryKeys } from '@/lib/api/queryKeys';
 import type { ServerEvents } from '@/lib/realtime/socket';
@@ -11,6 +12,12 @@ import type { ServerEvents } from '@/lib/realtime/socket';
 export function useCacheInvalidation(): void {
   const { socket } = useSession();
   const queryClient = useQueryClient();
+
+  // The uploader has an API client of its own, so the session's client never sees this refusal.
+  const isUploadSuspended = useOutboxSelector(({ failureCode }) => failureCode === 'organization_suspended');
+  useEffect(() => {
+    if (isUploadSuspended) invalidateByKey(queryClient, queryKeys.organization);
+  }, [isUploadSuspended, queryClient]);
 
   useEffect(() => {
     const invalidateAll = () => invalidateByKey(queryClient);

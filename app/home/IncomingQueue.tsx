@@ -1,7 +1,5 @@
 import { ActiveRequestCard } from '@/app/calls/ActiveRequestCard';
 import { useActiveCallRequests } from '@/app/calls/queries';
-import { ListSkeleton } from '@/components/ListSkeleton';
-import { QueryBoundary } from '@/components/QueryBoundary';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Text } from '@/components/Text';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
@@ -9,6 +7,7 @@ import { isIncomingRequest } from '@/lib/calls/callStage';
 import { translate } from '@/lib/i18n';
 
 import { EmptySection } from './EmptySection';
+import { RequestsBoundary } from './RequestsBoundary';
 
 export function IncomingQueue() {
   const { availability } = useCurrentUser();
@@ -29,7 +28,7 @@ export function IncomingQueue() {
           )
         }
       />
-      <QueryBoundary query={query} skeleton={<ListSkeleton rowCount={1} />}>
+      <RequestsBoundary query={query}>
         {() =>
           waitingCount === 0 ? (
             <EmptySection
@@ -43,7 +42,7 @@ export function IncomingQueue() {
             ))
           )
         }
-      </QueryBoundary>
+      </RequestsBoundary>
     </>
   );
 }

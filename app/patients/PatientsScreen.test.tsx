@@ -138,6 +138,12 @@ test.each([
   expect(screen.queryByRole('button', { name: 'Add' })).toBeNull();
 });
 
+test('says that the subscription of a suspended organization is inactive', async () => {
+  await renderList({ organization: buildOrganization({ status: 'suspended' }) });
+
+  expect(await screen.findByText('Subscription inactive, contact your administrator')).toBeOnTheScreen();
+});
+
 test('retries a failed load', async () => {
   const { api } = await renderList({
     prepare: ({ api }) => api.setFault({ type: 'disconnect', requestPrefix: 'GET /patients' }),

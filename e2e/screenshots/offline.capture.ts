@@ -94,3 +94,15 @@ test('offline start of a clinician', async ({ organization, openApp }) => {
   await restartOffline(page);
   await captureScreen(page, 'offline-home-clinician');
 });
+
+test.describe('a suspended organization', () => {
+  test.use({ organizationOptions: { demo: true, status: 'suspended' } });
+
+  test('offline patient list', async ({ organization, openApp }) => {
+    const page = await openApp(organization.caregivers[0]);
+    await restartOffline(page);
+    await openPatientsTab(page);
+    await expect(getPatientRow(page, PATIENT_NAME)).toBeVisible();
+    await captureScreen(page, 'offline-patients-suspended');
+  });
+});

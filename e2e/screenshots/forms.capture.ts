@@ -88,7 +88,8 @@ test('filling in a fall assessment', async ({ openApp, organization }) => {
   await expectDraftSaved(page);
   await captureScreen(page, 'form-multi');
 
-  await pickAnswer(page, 'Did they hit their head?', 'No');
+  await pickAnswer(page, 'Did they hit their head?', 'Not known');
+  await tickAnswer(page, 'Signs of a head injury', 'None seen');
   await pickAnswer(page, 'Do they take a blood thinner?', 'Yes');
   await pickAnswer(page, 'Alertness, compared with usual', 'As usual');
   await pressButton(page, 'Next section');
@@ -168,8 +169,10 @@ test.describe('a skin check', () => {
   test('while the organization is suspended', async ({ openApp, organization }) => {
     const page = await openApp(organization.caregivers[0]);
     await startSkinCheck(page);
-    await setOrganizationStatus(organization, 'suspended');
     await typeAnswer(page, 'Width', '2,5');
+    await setOrganizationStatus(organization, 'suspended');
+    // A return to the foreground fetches the organization again.
+    await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
     await expect(page.getByText('2.5 cm')).toBeVisible();
     await captureScreen(page, 'form-read-only');
   });

@@ -17,8 +17,10 @@ export function useNoteDraft(target: DraftTarget): DraftEditor {
   const store = useAppStore();
   const user = useCurrentUser();
   const { outbox } = useSession();
-  const { createUuid } = useServices().cryptography;
-  const [editor] = useState(() => createDraftEditor({ store, outbox, user, createUuid }, target));
+  const { cryptography } = useServices();
+  const [editor] = useState(() =>
+    createDraftEditor({ store, outbox, user, createUuid: () => cryptography.createUuid() }, target),
+  );
   const { encounter } = target;
   const isFocused = useIsFocused();
   const isLocked = useIsLocked();

@@ -26,19 +26,21 @@ export function buildNoteEntry(
   editSequence = 1,
 ): NewOutboxEntry {
   const createdAt = '2026-03-04T08:00:00Z';
-  const edit = { id: 'edit-1', sequence: editSequence };
+  const target = {
+    encounterId: 'encounter-1',
+    patientId: PATIENT.id,
+    templateId: 'template-1',
+    templateName: 'Fall assessment',
+    createdAt,
+  };
+  const body = { revision: 1, edit: { id: 'edit-1', sequence: editSequence }, answers: {} };
   return {
     patient: PATIENT,
-    replacementKey: 'encounter-1',
-    write: {
-      type,
-      encounterId: 'encounter-1',
-      patientId: PATIENT.id,
-      templateId: 'template-1',
-      templateName: 'Fall assessment',
-      createdAt,
-      body: { revision: 1, edit, answers: {}, submittedAt: createdAt },
-    },
+    replacementKey: target.encounterId,
+    write:
+      type === 'encounter_draft'
+        ? { ...target, type, body }
+        : { ...target, type, body: { ...body, submittedAt: createdAt } },
   };
 }
 

@@ -52,7 +52,7 @@ export const forms = {
     saveFailedDetail: 'The device’s storage is full or failing. Free some space, then retry.',
     autosaveRejected: 'Saved on this device, but not to the chart',
     submissionRejected: 'This note was not submitted',
-    submissionRejectedDetail: '%{reason} Your answers are kept. Check them and submit again.',
+    submissionRejectedDetail: '%{reason} Your answers are kept below.',
     rejectedAnswers: {
       one: 'The answer to %{labels} was not accepted.',
       other: 'The answers to %{labels} were not accepted.',

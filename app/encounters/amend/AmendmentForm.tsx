@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { useKnownReadings } from '@/app/forms/useKnownReadings';
 import { Banner } from '@/components/Banner';
-import { StaleDataBanner } from '@/components/QueryBoundary';
+import { StaleDataBanner } from '@/components/StaleDataBanner';
 import { TextButton } from '@/components/TextButton';
 import type { QueryState } from '@/lib/api/queryState';
 import type { Encounter, FormTemplate } from '@/lib/api/types';

@@ -51,8 +51,8 @@ export async function recordCachedView(
   const servedView = await selectViews(context, view)
     .where('patientId', '=', patient.id)
     .where('reportedAt', 'is', null)
-    .where('at', '>=', new Date(viewedAtMs - CLOCK_TOLERANCE_MS))
-    .where('at', '<=', new Date(viewedAtMs + REQUEST_WINDOW_MS))
+    .where('at', '>=', new Date(viewedAtMs - CLOCK_TOLERANCE_MS).toISOString())
+    .where('at', '<=', new Date(viewedAtMs + REQUEST_WINDOW_MS).toISOString())
     .executeTakeFirst();
   if (servedView) return;
 

@@ -9,6 +9,10 @@ const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.DATE, (text) => text);
 types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (text) => new Date(text).toISOString());
 
+// JIT compilation can take a second for a query that runs in milliseconds. A pooler would refuse the setting as a
+// start-up option. The pool awaits onConnect, although its declared return type is void.
+const SESSION_SETUP = { onConnect: (client: pg.ClientBase) => client.query('set jit = off') };
+
 export function createPool(databaseUrl: string, size: number, logger: Logger): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
@@ -18,6 +22,7 @@ export function createPool(databaseUrl: string, size: number, logger: Logger): p
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     types,
+    ...SESSION_SETUP,
   });
   // An `error` event without a listener ends the process. The pool emits it for idle clients only.
   pool.on('error', (error) => logger.warn({ error }, 'Idle database connection was removed'));

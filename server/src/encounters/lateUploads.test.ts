@@ -86,6 +86,15 @@ describe('from a device with a wrong clock', () => {
     expect(await caregiver.post('/vitals', { ...body, sentAt: getTimestamp(605) })).toEqual(reading);
   });
 
+  test('a reading is stored although the clock jumped by millennia before the upload', async () => {
+    const { caregiver, patient } = await createOrganizationWithPatient(server);
+    const takenAt = getTimestamp(-5);
+
+    expect(
+      await createReading(caregiver, { patientId: patient.id, takenAt, sentAt: '9999-01-01T00:00:00Z' }),
+    ).toMatchObject({ takenAt });
+  });
+
   test('a note gets its true times', async () => {
     const { caregiver, patient } = await createOrganizationWithPatient(server);
     const sentAt = getTimestamp(600);

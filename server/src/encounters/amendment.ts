@@ -8,17 +8,18 @@ import { recordEncounterChange } from './changes';
 import { loadEncounter, loadEncounterVersions, lockEncounter, type LockedEncounter } from './queries';
 import type { AmendEncounterRequest, Encounter } from './schemas';
 import { getEncounter } from './service';
-import { buildSignatureColumns, hasSameContent } from './signature';
+import { assertSigned, buildSignatureColumns, hasSameContent } from './signature';
 
 /** The columns that all versions of an encounter share. */
 function buildInheritedColumns(previous: LockedEncounter) {
-  const { firstVersionId, patientId, templateId, callRequestId } = previous;
+  const { firstVersionId, patientId, templateId, callRequestId, linkedReadingIds } = previous;
   const { createdBy, createdAt, submittedBy, submittedAt } = previous;
   return {
     firstVersionId,
     patientId,
     templateId,
     callRequestId,
+    linkedReadingIds,
     createdBy,
     createdAt,
     submittedBy,
@@ -54,12 +55,7 @@ export async function amendEncounter(
 ): Promise<Encounter> {
   const { id, reason, assessment, plan } = request;
   const previous = await lockEncounter(context, encounterId);
-  if (!previous.signedAt) {
-    throw new ConflictError(
-      'encounter_not_signed',
-      `encounter id=${encounterId} has status=${previous.status}`,
-    );
-  }
+  assertSigned(previous);
   await assertNotSuperseded(context, encounterId, id);
   const answers = await finalizeAnswers(context, previous, request.answers);
   if (hasSameContent(previous, request)) {

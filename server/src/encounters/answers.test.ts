@@ -55,6 +55,11 @@ async function submit(answers: Answers, patientId?: string) {
   });
 }
 
+async function editSubmitted(answers: Answers) {
+  const { id, revision } = (await submit(FALL)).body;
+  return clinician.send<Encounter>('PATCH', `/encounters/${id}`, { revision, answers });
+}
+
 async function sign(answers: Answers) {
   return clinician.send<Encounter>('POST', `${await createDraftPath(clinician)}/sign`, {
     revision: 1,
@@ -74,6 +79,7 @@ function referTo({ id, value }: VitalReading) {
 
 describe.each([
   ['a submit', submit],
+  ["a clinician's edit after the submit", editSubmitted],
   ['a signature', sign],
   ['an amendment', amend],
 ])('%s', (_description, send) => {
@@ -116,6 +122,12 @@ test('a draft may hold hidden answers, numbers out of range and readings that ar
 
 test('a draft refuses an answer of the wrong type', async () => {
   expect(await saveDraft({ hasFallen: 'yes' })).toMatchObject(buildFieldError('answers.hasFallen'));
+});
+
+test('more answers than a template can have fields are refused with one error', async () => {
+  const answers = Object.fromEntries(Array.from({ length: 301 }, (_, index) => [`field${index}`, true]));
+
+  expect(await saveDraft(answers)).toMatchObject(buildFieldError('answers'));
 });
 
 describe('a vitals answer', () => {

@@ -1,10 +1,8 @@
 import { afterAll, describe, expect, test } from 'vitest';
-import type { ApiClient } from '../../test/apiClient';
 import {
   createAmendment,
   createEncounter,
   createReading,
-  createSignedEncounter,
   createSubmittedEncounter,
   listAuditActions,
   NOTE,
@@ -14,15 +12,11 @@ import {
   createAcceptedCall,
   createCallOrganization,
   createConnectedCall,
-  createRingingCall,
   getCall,
   goOnDuty,
 } from '../../test/callBuilders';
-import { waitForBlockedStatement } from '../../test/databaseActivity';
 import { FORBIDDEN } from '../../test/expectedErrors';
 import { startTestServer } from '../../test/testServer';
-import { runInSession } from '../auth/sessions';
-import { createVital } from '../vitals/service';
 import type { Encounter } from './schemas';
 
 const server = await startTestServer();
@@ -141,6 +135,18 @@ describe("the requester's earlier note", () => {
     expect((await requestAndAccept()).encounterId === id).toBe(isLinkExpected);
   });
 
+  test.each([
+    [59, true],
+    [61, false],
+  ])("last saved %i minutes before the request is the call's note: %s", async (minutes, isLinkExpected) => {
+    const { caregiver, patient, run, requestAndAccept } = await createOrganizationOnDuty();
+    const { id } = await createEncounter(caregiver, patient.id);
+    const updatedAt = new Date(server.clock.now().getTime() - minutes * 60_000);
+    await run(({ db }) => db.updateTable('encounters').set({ updatedAt }).execute());
+
+    expect((await requestAndAccept()).encounterId === id).toBe(isLinkExpected);
+  });
+
   test('that was just submitted is preferred to an older draft', async () => {
     const { caregiver, patient, requestAndAccept } = await createOrganizationOnDuty();
     await createEncounter(caregiver, patient.id);
@@ -180,83 +186,5 @@ describe("the requester's earlier note", () => {
     await caregiver.post(`/encounters/${id}/discard`);
 
     expect((await requestAndAccept()).encounterId).not.toBe(id);
-  });
-});
-
-describe("an accepted call's note", () => {
-  async function acceptAndListReadings(clinician: ApiClient, callId: string) {
-    const { encounterId } = await actOnCall(clinician, callId, 'accept');
-    return (await clinician.get<Encounter>(`/encounters/${encounterId}`)).vitals;
-  }
-
-  test.each([
-    [0, 1],
-    [60, 1],
-    [61, 0],
-  ])('for a reading taken %i minutes before the request has %i readings', async (minutes, expectedCount) => {
-    const { call, caregiver, clinician, patient } = await createRingingCall(server);
-    const takenAt = new Date(Date.parse(call.createdAt) - minutes * 60_000).toISOString();
-    await createReading(caregiver, { patientId: patient.id, takenAt });
-
-    expect(await acceptAndListReadings(clinician, call.id)).toHaveLength(expectedCount);
-  });
-
-  test('gets a reading that is being saved at the moment of the accept', async () => {
-    const { call, caregiver, clinician, patient } = await createRingingCall(server);
-
-    const { pendingReadings } = await runInSession(server.context, caregiver.token, async (context) => {
-      await createVital(context, { patientId: patient.id, type: 'spo2', value: 82 });
-      const pendingReadings = acceptAndListReadings(clinician, call.id);
-      await waitForBlockedStatement(server);
-      return { pendingReadings };
-    });
-
-    expect(await pendingReadings).toMatchObject([{ value: 82 }]);
-  });
-
-  test("does not take a reading from a colleague's draft", async () => {
-    const { call, admin, clinician, patient } = await createRingingCall(server);
-    await createEncounter(admin, patient.id);
-    await createReading(admin, { patientId: patient.id });
-
-    expect(await acceptAndListReadings(clinician, call.id)).toEqual([]);
-  });
-
-  test("does not get another patient's reading", async () => {
-    const { call, caregiver, clinician, addPatient } = await createRingingCall(server);
-    await createReading(caregiver, { patientId: (await addPatient()).id });
-
-    expect(await acceptAndListReadings(clinician, call.id)).toEqual([]);
-  });
-});
-
-describe('the database refuses', () => {
-  const RESTRICT_VIOLATION = { code: '23001' };
-
-  test("to change a reading's value", async () => {
-    const { run } = await createRingingCall(server);
-
-    const update = run(({ db }) => db.updateTable('vitalReadings').set({ value: 99 }).execute());
-
-    await expect(update).rejects.toThrow('permission denied');
-  });
-
-  test('to take a reading out of its encounter', async () => {
-    const { caregiver, patient, run } = await createAcceptedCall(server);
-    await createReading(caregiver, { patientId: patient.id });
-
-    const update = run(({ db }) => db.updateTable('vitalReadings').set({ encounterId: null }).execute());
-
-    await expect(update).rejects.toMatchObject(RESTRICT_VIOLATION);
-  });
-
-  test('to add a reading to a signed encounter', async () => {
-    const { caregiver, clinician, patient, run } = await createRingingCall(server);
-    const { id: encounterId } = await createSignedEncounter(clinician, patient.id);
-    await createReading(caregiver, { patientId: patient.id });
-
-    const update = run(({ db }) => db.updateTable('vitalReadings').set({ encounterId }).execute());
-
-    await expect(update).rejects.toMatchObject(RESTRICT_VIOLATION);
   });
 });

@@ -42,7 +42,7 @@ async function hasSignedEncounter({ db }: OrganizationContext, call: AcceptedCal
   return encounter !== undefined;
 }
 
-/** The call's own unsigned encounter, else the requester's latest draft or recent submission. */
+/** The call's own unsigned encounter, else the requester's latest recent draft or submission. */
 async function findEncounterToAttach(context: OrganizationContext, call: AcceptedCall) {
   // After an earlier clinician signed and never joined, the requester's other notes are about something else.
   if (await hasSignedEncounter(context, call)) return undefined;
@@ -50,7 +50,7 @@ async function findEncounterToAttach(context: OrganizationContext, call: Accepte
   const { callRequestId, patientId, requesterId } = call;
   return context.db
     .selectFrom('encounters')
-    .select(['id', 'createdBy', 'clinicianId'])
+    .select('id')
     .where('patientId', '=', patientId)
     .where('signedAt', 'is', null)
     .where('discardedAt', 'is', null)
@@ -58,7 +58,7 @@ async function findEncounterToAttach(context: OrganizationContext, call: Accepte
       sql<SqlBool>`(
         call_request_id = ${callRequestId}
         or call_request_id is null and (
-          status = 'draft' and created_by = ${requesterId}
+          status = 'draft' and created_by = ${requesterId} and updated_at >= ${getLookbackStart(call)}
           or submitted_by = ${requesterId} and submitted_at >= ${getLookbackStart(call)}
         )
       )`,
@@ -91,14 +91,33 @@ async function insertCallEncounter(context: OrganizationContext, call: AcceptedC
   return id;
 }
 
-async function attachRecentReadings(context: OrganizationContext, call: AcceptedCall, encounterId: string) {
-  await context.db
+/**
+ * A reading is attached to one encounter only. One that another encounter has, such as a colleague's private
+ * draft, is linked instead, so that the clinician sees every reading that led to the call.
+ */
+async function addRecentReadings(
+  { db, clock }: OrganizationContext,
+  call: AcceptedCall,
+  encounterId: string,
+) {
+  const recentReadingIds = db
+    .selectFrom('vitalReadings')
+    .select('id')
+    .where('patientId', '=', call.patientId)
+    .where('takenAt', '>=', getLookbackStart(call))
+    .where('takenAt', '<=', clock.now().toISOString());
+  await db
     .updateTable('vitalReadings')
     .set({ encounterId })
-    .where('patientId', '=', call.patientId)
+    .where('id', 'in', recentReadingIds)
     .where('encounterId', 'is', null)
-    .where('takenAt', '>=', getLookbackStart(call))
-    .where('takenAt', '<=', context.clock.now().toISOString())
+    .execute();
+
+  const otherReadingIds = recentReadingIds.where('encounterId', 'is distinct from', encounterId);
+  await db
+    .updateTable('encounters')
+    .set({ linkedReadingIds: sql`array(${otherReadingIds})` })
+    .where('id', '=', encounterId)
     .execute();
 }
 
@@ -109,15 +128,14 @@ export async function attachEncounterToCall(context: OrganizationContext, call: 
   const encounter = await findEncounterToAttach(context, call);
 
   if (encounter) {
-    const createdBy = encounter.createdBy === encounter.clinicianId ? clinicianId : encounter.createdBy;
     await context.db
       .updateTable('encounters')
-      .set({ callRequestId, clinicianId, createdBy })
+      .set({ callRequestId, clinicianId })
       .where('id', '=', encounter.id)
       .execute();
   }
   const encounterId = encounter?.id ?? (await insertCallEncounter(context, call));
-  await attachRecentReadings(context, call, encounterId);
+  await addRecentReadings(context, call, encounterId);
 
   await insertAuditEvent(
     { ...context, user: { id: clinicianId } },

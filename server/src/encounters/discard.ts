@@ -2,10 +2,12 @@ import type { RequestContext } from '../context';
 import { ConflictError } from '../errors';
 import { recordEncounterChange } from './changes';
 import { lockEncounter, type LockedEncounter } from './queries';
+import { assertUnsigned } from './signature';
 
 // A draft that documents no call is visible only to its author, so the author needs no check.
-function assertDiscardable({ id, status, signedBy, callRequestId }: LockedEncounter): void {
-  if (signedBy) throw new ConflictError('encounter_signed', `encounter id=${id} is signed and immutable`);
+function assertDiscardable(encounter: LockedEncounter): void {
+  const { id, status, callRequestId } = encounter;
+  assertUnsigned(encounter);
   if (status !== 'draft') {
     throw new ConflictError('encounter_submitted', `encounter id=${id} has status=${status}, not draft`);
   }

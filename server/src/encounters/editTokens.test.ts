@@ -100,6 +100,20 @@ test('an autosave that arrives after its submit changes nothing', async () => {
   });
 });
 
+test('a late submit does not undo a later change', async () => {
+  const run = startEditRun(caregiver, await createDraftId());
+  await run.save(3, 'No chest pain');
+
+  expect(await run.submit(2, 'Chest pain')).toMatchObject(REVISION_CONFLICT);
+});
+
+test('a late signature does not undo a later change', async () => {
+  const run = startEditRun(clinician, await createDraftId(clinician));
+  await run.save(3, 'No chest pain');
+
+  expect(await run.sign(2, 'Chest pain')).toMatchObject(REVISION_CONFLICT);
+});
+
 test('a signature continues the run', async () => {
   const run = startEditRun(clinician, await createDraftId(clinician));
   await run.save(1, 'Cough');

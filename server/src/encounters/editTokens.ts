@@ -1,4 +1,5 @@
 import { assertRevision } from '../database/revision';
+import { ConflictError } from '../errors';
 import type { LockedEncounter } from './queries';
 import type { EditToken } from './schemas';
 
@@ -24,9 +25,16 @@ export function isDuplicateChange(encounter: LockedEncounter, change: Change): b
   return run !== null && change.edit !== undefined && change.edit.sequence <= run.sequence;
 }
 
-/** Accepts the current revision, or an earlier one if every change since was made under the same token. */
+/**
+ * Accepts the current revision, or an earlier one if every change since was made under the same token. Refuses a
+ * change that a later one of its own run has overtaken.
+ */
 export function assertNoInterveningChange(encounter: LockedEncounter, change: Change): void {
   const run = findStoredRun(encounter, change);
+  if (run && change.edit && change.edit.sequence < run.sequence) {
+    const message = `edit.sequence=${change.edit.sequence} precedes the stored sequence=${run.sequence}`;
+    throw new ConflictError('revision_conflict', message);
+  }
   if (run && run.baseRevision <= change.revision && change.revision <= encounter.revision) return;
   assertRevision(encounter, change.revision);
 }

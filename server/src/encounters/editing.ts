@@ -1,3 +1,4 @@
+import type { Answers } from '@tendline/clinical-rules';
 import type { Updateable } from 'kysely';
 import type { AuditAction } from '../audit/actions';
 import type { RequestContext } from '../context';
@@ -17,11 +18,11 @@ import type {
   UpdateEncounterRequest,
 } from './schemas';
 import { getEncounter } from './service';
-import { buildSignatureColumns, hasSameContent } from './signature';
+import { assertUnsigned, buildSignatureColumns, hasSameContent } from './signature';
 
 function assertEditable({ user }: RequestContext, encounter: LockedEncounter, change: Change): void {
-  const { id, status, signedBy, clinicianId } = encounter;
-  if (signedBy) throw new ConflictError('encounter_signed', `encounter id=${id} is signed and immutable`);
+  const { id, status, clinicianId } = encounter;
+  assertUnsigned(encounter);
   if (user.role !== 'clinician' && status !== 'draft') {
     throw new ConflictError(
       'encounter_submitted',
@@ -55,6 +56,17 @@ function buildReviewColumns({ user }: RequestContext) {
   return { status: 'in_review', reviewerId: user.id } as const;
 }
 
+/** A submitted encounter stays complete, and free of hidden answers, when a clinician edits it. */
+async function getAnswersToSave(
+  context: RequestContext,
+  encounter: LockedEncounter,
+  answers: Answers,
+): Promise<Answers> {
+  if (encounter.status !== 'draft') return finalizeAnswers(context, encounter, answers);
+  assertDraftAnswers(encounter.fields, answers);
+  return answers;
+}
+
 export async function updateEncounter(
   context: RequestContext,
   encounterId: string,
@@ -67,13 +79,12 @@ export async function updateEncounter(
   }
   if (isDuplicateChange(encounter, change)) return getEncounter(context, encounterId);
   assertEditable(context, encounter, change);
-  if (answers) assertDraftAnswers(encounter.fields, answers);
 
   return saveColumns(context, encounter, 'encounter.update', {
     ...buildChangeColumns(encounter, change),
     ...(encounter.status === 'submitted' && buildReviewColumns(context)),
     ...texts,
-    answers: JSON.stringify(answers ?? encounter.answers),
+    answers: JSON.stringify(await getAnswersToSave(context, encounter, answers ?? encounter.answers)),
   });
 }
 

@@ -12,8 +12,10 @@ const nextVersionId = sql<
   string | null
 >`(select id from encounters as next_version where next_version.previous_version_id = encounters.id)`;
 
-// Built in a sub-select: under row-level security, a condition with a cast in it cannot use an index.
-const answeredReadingIds = sql`array(
+// Built in a sub-select: under row-level security, a condition with a cast or a function in it cannot use an index.
+const referencedReadingIds = sql`array(
+  select unnest(encounters.linked_reading_ids)
+  union all
   select (reading_id #>> '{}')::uuid
   from jsonb_array_elements(jsonb_path_query_array(encounters.answers, '$.*.readingId')) as reading_id
 )`;
@@ -21,7 +23,7 @@ const answeredReadingIds = sql`array(
 // Only unsigned encounters are triaged by it, so a chart's history costs no lookups. Flags sort by severity.
 const worstFlag = sql<VitalFlag | null>`case when encounters.signed_at is null then (
   select max(flag) filter (where patient_id = encounters.patient_id) from vital_readings
-  where encounter_id = encounters.id or id = any(${answeredReadingIds})
+  where encounter_id = encounters.id or id = any(${referencedReadingIds})
 ) end`;
 
 function selectUserName<Name extends string | null>(idColumn: string) {
@@ -68,14 +70,14 @@ function selectEncounterRows(context: RequestContext) {
   return selectSummaryColumns(context)
     .select(['formTemplates.version as templateVersion', 'fields', 'answers', 'plan', 'encounters.revision'])
     .select(['firstVersionId', 'previousVersionId', 'amendmentReason', 'editId as lastEditId'])
-    .select(['clinicianId', nextVersionId.as('nextVersionId')]);
+    .select(['clinicianId', 'linkedReadingIds', nextVersionId.as('nextVersionId')]);
 }
 
 type EncounterRow = Awaited<ReturnType<ReturnType<typeof selectEncounterRows>['executeTakeFirstOrThrow']>>;
 
 async function loadWithReadings(context: RequestContext, row: EncounterRow): Promise<Encounter> {
-  const { fields, ...encounter } = row;
-  const readingIds = getReadingIds(removeHiddenAnswers(fields, encounter.answers));
+  const { fields, linkedReadingIds, ...encounter } = row;
+  const readingIds = [...linkedReadingIds, ...getReadingIds(removeHiddenAnswers(fields, encounter.answers))];
   const readings = await selectVitalReadings(context)
     .where(sql<SqlBool>`(encounter_id = ${encounter.firstVersionId} or id = any(${readingIds}))`)
     .orderBy('takenAt', 'desc')

@@ -20,11 +20,24 @@ const vitalAnswerSchema = z
   .object({ readingId: idSchema, value: z.number().describe("The reading's stored, metric value") })
   .meta({ id: 'VitalAnswer' });
 
+const answerSchema = z.union([
+  answerTextSchema,
+  z.number(),
+  z.boolean(),
+  z.array(answerTextSchema).max(INPUT_LIMITS.fieldOptionCount),
+  vitalAnswerSchema,
+]);
+
+// Runs before the answers are parsed, which takes seconds for as many keys as fit in a body.
+function checkAnswerCount(answers: unknown, refinement: z.RefinementCtx): unknown {
+  if (Object.keys(answers ?? {}).length > INPUT_LIMITS.templateFieldCount) {
+    refinement.addIssue(`Must be an object with at most ${INPUT_LIMITS.templateFieldCount} answers`);
+  }
+  return answers;
+}
+
 const answersSchema = z
-  .record(
-    z.string(),
-    z.union([answerTextSchema, z.number(), z.boolean(), z.array(answerTextSchema), vitalAnswerSchema]),
-  )
+  .preprocess(checkAnswerCount, z.record(z.string(), answerSchema))
   .meta({ id: 'Answers' });
 
 const editTokenSchema = z
@@ -77,7 +90,9 @@ export const encounterSchema = z
     lastEditId: idSchema.nullable().describe('The edit token ID of the last change'),
     vitals: z
       .array(vitalReadingSchema)
-      .describe('The attached readings and those that visible answers refer to, newest first'),
+      .describe(
+        'The attached readings, those that led to its call, and those of visible answers, newest first',
+      ),
   })
   .meta({ id: 'Encounter' });
 

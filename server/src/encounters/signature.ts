@@ -1,7 +1,18 @@
 import { isDeepStrictEqual } from 'node:util';
 import { removeHiddenAnswers, type Answers } from '@tendline/clinical-rules';
 import type { RequestContext } from '../context';
+import { ConflictError } from '../errors';
 import type { LockedEncounter } from './queries';
+
+type SignatureState = Pick<LockedEncounter, 'id' | 'status' | 'signedAt'>;
+
+export function assertSigned({ id, status, signedAt }: SignatureState): void {
+  if (!signedAt) throw new ConflictError('encounter_not_signed', `encounter id=${id} has status=${status}`);
+}
+
+export function assertUnsigned({ id, signedAt }: SignatureState): void {
+  if (signedAt) throw new ConflictError('encounter_signed', `encounter id=${id} is signed and immutable`);
+}
 
 export function buildSignatureColumns({ user, clock }: RequestContext) {
   const signedAt = clock.now();

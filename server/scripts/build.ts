@@ -8,10 +8,8 @@ const outputDirectory = new URL('dist/', serverDirectory);
 await rm(outputDirectory, { recursive: true, force: true });
 const { metafile } = await build({
   absWorkingDir: fileURLToPath(serverDirectory),
-  entryPoints: ['src/main.ts'],
+  entryPoints: { main: 'src/main.ts', renderMain: 'src/encounters/pdf/renderMain.ts' },
   outdir: 'dist/bin',
-  // A dynamic import becomes a file of its own, so that it and its packages load on first use.
-  splitting: true,
   // Named, or the rules package would take the app's, which needs the app's packages.
   tsconfig: 'tsconfig.json',
   bundle: true,

@@ -1,21 +1,17 @@
 import { insertAuditEvent } from '../audit/service';
 import type { RequestContext } from '../context';
-import { ConflictError } from '../errors';
 import { getTemplate } from '../templates/service';
 import type { EncounterDocument } from './pdf/encounterDocument';
+import { renderInChildProcess } from './pdf/renderInChildProcess';
 import { loadEncounter, loadEncounterVersions } from './queries';
+import { assertSigned } from './signature';
 
-async function loadEncounterDocument(
+export async function loadEncounterDocument(
   context: RequestContext,
   encounterId: string,
 ): Promise<EncounterDocument> {
   const encounter = await loadEncounter(context, encounterId);
-  if (!encounter.signedAt) {
-    throw new ConflictError(
-      'encounter_not_signed',
-      `encounter id=${encounterId} has status=${encounter.status}`,
-    );
-  }
+  assertSigned(encounter);
   const { organizationName, ...facility } = await context.db
     .selectFrom('facilities')
     .innerJoin('organizations', 'organizations.id', 'facilities.orgId')
@@ -41,10 +37,5 @@ export async function exportEncounter(
   const document = await loadEncounterDocument(context, encounterId);
   const { patientId } = document.encounter;
   await insertAuditEvent(context, { action: 'encounter.export', entityId: encounterId, patientId });
-
-  return async () => {
-    // Imported on first use, so that pdfkit and the fonts cost neither start-up time nor memory before.
-    const { renderEncounterPdf } = await import('./pdf/renderEncounterPdf');
-    return renderEncounterPdf(document);
-  };
+  return () => renderInChildProcess(document);
 }

@@ -1,5 +1,4 @@
 import { buffer } from 'node:stream/consumers';
-import { setImmediate } from 'node:timers/promises';
 import PDFDocument from 'pdfkit';
 import { convertToPrintableText, FONT_PATHS } from './fonts';
 
@@ -81,21 +80,16 @@ export class PageWriter {
   }
 
   /** `repeatedRow`, such as a table's header, is written first if `row` begins a new page. */
-  async writeRow(
-    row: Row,
-    { hasRule = false, repeatedRow }: { hasRule?: boolean; repeatedRow?: Row } = {},
-  ): Promise<void> {
+  writeRow(row: Row, { hasRule = false, repeatedRow }: { hasRule?: boolean; repeatedRow?: Row } = {}): void {
     const leadingCellsHeight = this.measureRow(row.slice(0, -1));
     const unbrokenHeight = Math.max(leadingCellsHeight, Math.min(this.measureRow(row), UNBROKEN_ROW_HEIGHT));
     const isOnNewPage = this.reserveHeight(unbrokenHeight + 2 * ROW_PADDING);
-    if (isOnNewPage && repeatedRow) await this.writeRow(repeatedRow, { hasRule });
+    if (isOnNewPage && repeatedRow) this.writeRow(repeatedRow, { hasRule });
 
     this.pdf.y += ROW_PADDING;
     this.drawRow(row);
     this.pdf.y += ROW_PADDING;
     if (hasRule) this.drawRule(0.25, '#999999');
-    // A long document must not hold up the calls that this process routes.
-    await setImmediate();
   }
 
   finish(): Promise<Buffer> {

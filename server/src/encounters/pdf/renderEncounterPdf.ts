@@ -85,33 +85,33 @@ function buildPageFrame(document: EncounterDocument): PageFrame {
   };
 }
 
-async function writeOverview(writer: PageWriter, { encounter, facility }: EncounterDocument): Promise<void> {
+function writeOverview(writer: PageWriter, { encounter, facility }: EncounterDocument): void {
   const { templateName, createdByName, createdAt, submittedByName, submittedAt, reason } = encounter;
   const author = `${submittedByName ?? createdByName} · ${formatTime(submittedAt ?? createdAt, facility.timezone)}`;
 
-  await writer.writeRow(
+  writer.writeRow(
     buildParagraph(encounter.version > 1 ? `${templateName} (amended)` : templateName, 'title'),
   );
-  await writer.writeRow(buildLabelledRow(submittedAt ? 'Submitted by' : 'Started by', author));
-  await writer.writeRow(buildLabelledRow('Signed by', formatSignature(encounter, facility.timezone)));
-  if (reason) await writer.writeRow(buildLabelledRow('Reason for call', reason));
+  writer.writeRow(buildLabelledRow(submittedAt ? 'Submitted by' : 'Started by', author));
+  writer.writeRow(buildLabelledRow('Signed by', formatSignature(encounter, facility.timezone)));
+  if (reason) writer.writeRow(buildLabelledRow('Reason for call', reason));
 }
 
-async function writePatient(writer: PageWriter, { patient }: Encounter): Promise<void> {
+function writePatient(writer: PageWriter, { patient }: Encounter): void {
   const location = [patient.unit, patient.room && `Room ${patient.room}`].filter(Boolean).join(', ');
 
   // These are not part of the signed note, and may have changed since.
   writer.writeHeading('Chart at the time of printing');
-  await writer.writeRow(buildLabelledRow('Code status', formatCodeStatus(patient), 'strong'));
-  await writer.writeRow(buildLabelledRow('Allergies', formatAllergies(patient), 'strong'));
+  writer.writeRow(buildLabelledRow('Code status', formatCodeStatus(patient), 'strong'));
+  writer.writeRow(buildLabelledRow('Allergies', formatAllergies(patient), 'strong'));
   if (patient.precautions.length > 0) {
-    await writer.writeRow(buildLabelledRow('Precautions', patient.precautions.join('; ')));
+    writer.writeRow(buildLabelledRow('Precautions', patient.precautions.join('; ')));
   }
-  await writer.writeRow(buildLabelledRow('Sex', SEX_LABELS[patient.sex]));
-  if (location) await writer.writeRow(buildLabelledRow('Location', location));
+  writer.writeRow(buildLabelledRow('Sex', SEX_LABELS[patient.sex]));
+  if (location) writer.writeRow(buildLabelledRow('Location', location));
 }
 
-async function writeAnswers(writer: PageWriter, { encounter, form }: EncounterDocument): Promise<void> {
+function writeAnswers(writer: PageWriter, { encounter, form }: EncounterDocument): void {
   // The note of a call may have no answer at all.
   if (Object.keys(encounter.answers).length === 0) return;
 
@@ -126,7 +126,7 @@ async function writeAnswers(writer: PageWriter, { encounter, form }: EncounterDo
         answer ? 'body' : 'label',
         QUESTION_WIDTH,
       );
-      await writer.writeRow(row, { hasRule: true });
+      writer.writeRow(row, { hasRule: true });
     }
   }
 }
@@ -139,12 +139,12 @@ function buildReadingRow(texts: string[], getStyle: (columnIndex: number) => Cel
   }));
 }
 
-async function writeReadings(writer: PageWriter, { encounter, facility }: EncounterDocument): Promise<void> {
+function writeReadings(writer: PageWriter, { encounter, facility }: EncounterDocument): void {
   if (encounter.vitals.length === 0) return;
   const headerRow = buildReadingRow(['Reading', 'Value', 'Flag', 'Taken', 'By'], () => 'caption');
 
   writer.writeHeading('Readings');
-  await writer.writeRow(headerRow, { hasRule: true });
+  writer.writeRow(headerRow, { hasRule: true });
   for (const reading of encounter.vitals.toReversed()) {
     const { type, flag, takenAt, takenByName } = reading;
     const measurementTexts = [VITAL_LABELS[type], formatReading(reading), FLAG_LABELS[flag]];
@@ -152,21 +152,21 @@ async function writeReadings(writer: PageWriter, { encounter, facility }: Encoun
       [...measurementTexts, formatTime(takenAt, facility.timezone), takenByName],
       (index) => (flag !== 'normal' && index < measurementTexts.length ? 'strong' : 'body'),
     );
-    await writer.writeRow(row, { hasRule: true, repeatedRow: headerRow });
+    writer.writeRow(row, { hasRule: true, repeatedRow: headerRow });
   }
 }
 
-async function writeAssessmentAndPlan(writer: PageWriter, encounter: Encounter): Promise<void> {
+function writeAssessmentAndPlan(writer: PageWriter, encounter: Encounter): void {
   writer.writeHeading('Assessment');
-  await writer.writeRow(buildParagraph(encounter.assessment ?? ''));
+  writer.writeRow(buildParagraph(encounter.assessment ?? ''));
   writer.writeHeading('Plan');
-  await writer.writeRow(buildParagraph(encounter.plan ?? ''));
+  writer.writeRow(buildParagraph(encounter.plan ?? ''));
 }
 
-async function writeSignature(writer: PageWriter, { encounter, facility }: EncounterDocument): Promise<void> {
+function writeSignature(writer: PageWriter, { encounter, facility }: EncounterDocument): void {
   writer.writeHeading('Signature');
   const signature = formatSignature(encounter, facility.timezone);
-  await writer.writeRow(buildParagraph(`Electronically signed by ${signature}`, 'strong'));
+  writer.writeRow(buildParagraph(`Electronically signed by ${signature}`, 'strong'));
 }
 
 function getChangedLabels(form: FormDefinition, previous: Encounter, next: Encounter): string[] {
@@ -180,10 +180,7 @@ function getChangedLabels(form: FormDefinition, previous: Encounter, next: Encou
   ];
 }
 
-async function writeHistory(
-  writer: PageWriter,
-  { encounter, versions, form, facility }: EncounterDocument,
-): Promise<void> {
+function writeHistory(writer: PageWriter, { encounter, versions, form, facility }: EncounterDocument): void {
   if (versions.length === 1) return;
 
   writer.writeHeading('Amendment history');
@@ -193,27 +190,27 @@ async function writeHistory(
     if (version.amendmentReason) lines.push(`Reason: ${version.amendmentReason}`);
     if (previous) lines.push(`Changed: ${getChangedLabels(form, previous, version).join('; ')}`);
     const label = `Version ${version.version}${version.id === encounter.id ? ' (this copy)' : ''}`;
-    await writer.writeRow(buildLabelledRow(label, lines.join('\n'), 'body', 120), { hasRule: true });
+    writer.writeRow(buildLabelledRow(label, lines.join('\n'), 'body', 120), { hasRule: true });
   }
 }
 
-export async function renderEncounterPdf(document: EncounterDocument): Promise<Buffer> {
+export function renderEncounterPdf(document: EncounterDocument): Promise<Buffer> {
   // Viewers and mail programs show the metadata, so it names no patient.
   const info = { Title: 'Encounter note', Creator: 'Tendline', CreationDate: new Date(document.printedAt) };
   const writer = new PageWriter(buildPageFrame(document), info);
 
-  await writeOverview(writer, document);
-  await writePatient(writer, document.encounter);
+  writeOverview(writer, document);
+  writePatient(writer, document.encounter);
   // Before the answers, because a receiving hospital reads them first.
-  await writeAssessmentAndPlan(writer, document.encounter);
-  await writeAnswers(writer, document);
-  await writeReadings(writer, document);
-  await writeSignature(writer, document);
-  await writeHistory(writer, document);
+  writeAssessmentAndPlan(writer, document.encounter);
+  writeAnswers(writer, document);
+  writeReadings(writer, document);
+  writeSignature(writer, document);
+  writeHistory(writer, document);
   if (writer.hasCodePoints) {
     const notice =
       'A code in square brackets that starts with U+ is the Unicode number of a character that cannot be printed here. The electronic record has the original text.';
-    await writer.writeRow(buildParagraph(notice, 'caption'));
+    writer.writeRow(buildParagraph(notice, 'caption'));
   }
   return writer.finish();
 }

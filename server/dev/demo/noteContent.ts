@@ -111,6 +111,7 @@ export const NOTES: DemoNote[] = [
       injurySites: ['Hip'],
       hipSigns: ['Groin pain'],
       headStrike: 'No',
+      headSigns: ['None seen'],
       bloodThinner: 'No',
       alertness: 'As usual',
       painScore: 6,

@@ -1,3 +1,4 @@
+import { INPUT_LIMITS } from '@tendline/clinical-rules';
 import {
   ALERTNESS_FIELD,
   buildVitalField,
@@ -53,7 +54,6 @@ export const breathingTrouble: StarterForm = {
           min: 50,
           max: 100,
           unit: '%',
-          showIf: { fieldKey: 'spo2', op: 'lt', value: 92 },
         },
         buildVitalField('resp'),
         buildVitalField('hr'),
@@ -92,13 +92,19 @@ export const breathingTrouble: StarterForm = {
             'Others on the unit are ill',
           ],
         },
+        {
+          key: 'knownConditions',
+          label: 'Known conditions',
+          type: 'multi',
+          options: ['COPD', 'Asthma', 'Heart failure', 'Trouble swallowing', 'Past blood clot'],
+        },
         { key: 'usesOxygen', label: 'Do they usually use oxygen?', type: 'yesno' },
         {
           key: 'usualOxygenFlow',
           label: 'Usual flow',
           type: 'number',
           min: 0,
-          max: 80,
+          max: INPUT_LIMITS.maxOxygenFlowLpm,
           unit: 'L/min',
           showIf: buildYesRule('usesOxygen'),
         },
@@ -113,6 +119,15 @@ export const breathingTrouble: StarterForm = {
           label: 'What has been done so far?',
           type: 'multi',
           options: ['Sat upright', 'Oxygen started or raised', 'Inhaler or nebulizer', 'Suctioned'],
+        },
+        {
+          key: 'currentOxygenFlow',
+          label: 'Oxygen flow now',
+          type: 'number',
+          min: 0,
+          max: INPUT_LIMITS.maxOxygenFlowLpm,
+          unit: 'L/min',
+          showIf: { fieldKey: 'careGiven', op: 'includes', value: 'Oxygen started or raised' },
         },
         {
           key: 'responseToCare',

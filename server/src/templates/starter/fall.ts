@@ -60,6 +60,8 @@ export const fall: StarterForm = {
         {
           key: 'injurySites',
           label: 'Injury site',
+          helpText:
+            'Check before moving them, and count pain as an injury. With neck or back pain, keep them still.',
           type: 'multi',
           required: true,
           options: [
@@ -79,12 +81,20 @@ export const fall: StarterForm = {
           label: 'Signs at the hip',
           helpText: 'If you see any, do not move the patient. Request a clinician now.',
           type: 'multi',
-          options: ['Leg looks shorter', 'Leg is turned out', 'Cannot lift the leg', 'Groin pain'],
-          showIf: { fieldKey: 'injurySites', op: 'includes', value: 'Hip' },
+          options: [
+            'Leg looks shorter',
+            'Leg is turned out',
+            'Cannot lift the leg',
+            'Groin pain',
+            'None seen',
+          ],
+          // A hip fracture often leaves no mark, so this does not depend on the injury site.
+          showIf: buildYesRule('hasFallen'),
         },
         {
           key: 'headStrike',
           label: 'Did they hit their head?',
+          helpText: 'If nobody saw the fall and they cannot tell you reliably, answer Not known.',
           type: 'choice',
           required: true,
           options: ['Yes', 'No', 'Not known'],
@@ -106,12 +116,14 @@ export const fall: StarterForm = {
             'Seizure',
             'None seen',
           ],
-          showIf: { fieldKey: 'headStrike', op: 'neq', value: 'No' },
+          // A brain bleed needs no blow that anybody saw, and a stroke or a seizure can cause the fall.
+          showIf: buildYesRule('hasFallen'),
         },
         {
           key: 'bloodThinner',
           label: 'Do they take a blood thinner?',
-          helpText: 'Such as warfarin, apixaban, rivaroxaban, clopidogrel or aspirin.',
+          helpText:
+            'Such as warfarin, apixaban, rivaroxaban, dabigatran, enoxaparin, clopidogrel or aspirin. If so, report a possible head strike now.',
           type: 'choice',
           required: true,
           options: ['Yes', 'No', 'Not known'],
@@ -128,6 +140,8 @@ export const fall: StarterForm = {
         buildVitalField('bp'),
         buildVitalField('hr'),
         buildVitalField('spo2'),
+        buildVitalField('resp'),
+        buildVitalField('temp'),
         buildVitalField('glucose'),
       ],
     },
@@ -141,6 +155,7 @@ export const fall: StarterForm = {
           type: 'multi',
           options: [
             'Dizziness',
+            'Blood pressure drops on standing',
             'Rushing to the toilet',
             'New medication',
             'No walker or cane',
@@ -161,6 +176,12 @@ export const fall: StarterForm = {
             'Neuro checks started',
             'Pain medication',
           ],
+        },
+        {
+          key: 'prevention',
+          label: 'What is now in place to prevent another fall?',
+          type: 'text',
+          isMultiline: true,
         },
         NOTIFIED_FIELD,
         OTHER_DETAILS_FIELD,

@@ -12,8 +12,6 @@ import { ListSkeleton } from './ListSkeleton';
 import { StaleDataBanner } from './StaleDataBanner';
 import { StateCard } from './StateCard';
 
-export { StaleDataBanner, type QueryState };
-
 // Long enough to read a saved copy from the device, so that no error flashes before it.
 const RESTORE_TIMEOUT_MS = 400;
 

@@ -15,13 +15,17 @@ export function ChartBoundary({ patientId }: { patientId: string }) {
   const summaryQuery = usePatientSummary(patientId);
   const isUnavailable = useIsUnavailable(query);
   const isSlow = useIsSustained(query.data === undefined, SLOW_REQUEST_MS);
-  useCachedViewAudit({ action: 'chart.view', entityId: patientId, patient: query.data?.patient }, query);
+  const summary = isUnavailable || isSlow ? summaryQuery.data : undefined;
+  useCachedViewAudit(
+    { action: 'chart.view', entityId: patientId, patient: query.data?.patient ?? summary },
+    query,
+  );
 
-  if ((isUnavailable || isSlow) && summaryQuery.data) {
+  if (summary) {
     return (
       <>
         <StaleDataBanner query={summaryQuery} />
-        <SummaryChart patient={summaryQuery.data} isLoading={!isUnavailable} />
+        <SummaryChart patient={summary} isLoading={!isUnavailable} />
       </>
     );
   }

@@ -11,6 +11,7 @@ import {
   renderOfflineApp,
   ROSA,
 } from '@/test/renderOffline';
+import { fillRequiredFields, findChart, renderEditForm, typeText } from '@/test/renderPatientForm';
 import { submitValue } from '@/test/renderVitals';
 
 const OFFLINE_BANNER = /^Offline, showing data from \d/;
@@ -26,7 +27,17 @@ const UNSAVED = buildPatient({
 
 async function openChart(patientId: string) {
   await openScreen('PatientChart', { patientId });
-  await screen.findByRole('tab', { name: 'Profile' });
+  await findChart();
+}
+
+/** The server's five recent patients would include `UNSAVED` without the others. */
+async function openUnsavedChartOffline() {
+  const environment = await renderOfflineApp({
+    patients: [UNSAVED, ...Array.from({ length: 5 }, () => buildPatient())],
+  });
+  await openScreen('PatientChart', { patientId: UNSAVED.id });
+  await screen.findByText('This chart is not on this device');
+  return environment;
 }
 
 test('a tablet says once how old its list and its chart are', async () => {
@@ -58,9 +69,7 @@ test('an open request is not shown from the device', async () => {
 });
 
 test('a patient without a saved chart can have vitals taken, which the banner counts', async () => {
-  await renderOfflineApp({ patients: [UNSAVED, ...Array.from({ length: 5 }, () => buildPatient())] });
-  await openScreen('PatientChart', { patientId: UNSAVED.id });
-  await screen.findByText('This chart is not on this device');
+  await openUnsavedChartOffline();
   await pressControl('Take vitals');
   await screen.findByRole('button', { name: 'Save reading' });
 
@@ -99,6 +108,17 @@ test('a chart viewed offline is audited once, with the time of the view', async 
   expect(bodies.every(({ at }) => at <= viewedBy)).toBe(true);
 });
 
+test('the view of a patient without a saved chart is audited', async () => {
+  const environment = await openUnsavedChartOffline();
+  await pressControl('Back');
+
+  await goOnline(environment);
+
+  await waitFor(() =>
+    expect(environment.api.getRequests(AUDIT_LINE).at(-1)?.body).toMatchObject({ entityId: UNSAVED.id }),
+  );
+});
+
 test('a view that the server audited is not reported when the connection drops', async () => {
   const environment = await renderDownloadedApp();
   const { api } = environment;
@@ -135,4 +155,44 @@ test('the patient form says that it needs a connection, and keeps its input', as
 
   expect(screen.getByText('Saving a patient needs a connection')).toBeOnTheScreen();
   expect(screen.getByLabelText('First name')).toHaveDisplayValue('Edith');
+});
+
+test('a patient who was added just before the connection failed is in the list', async () => {
+  const environment = await renderDownloadedApp();
+  await openScreen('PatientForm', {});
+  await fillRequiredFields();
+  await pressControl('Save patient');
+  await findChart();
+
+  await goOffline(environment);
+  await restartApp(environment.services);
+  await pressControl('Patients', 'tab');
+
+  await screen.findByText('Brennan, Harold');
+  expect(screen.getByText('Chen, Mei')).toBeOnTheScreen();
+});
+
+test('the chart shows an edit that was saved just before the connection failed', async () => {
+  const { api } = await renderEditForm({ room: '12' });
+  await typeText('Room', '407');
+  api.setFault({ type: 'disconnect', requestPrefix: 'GET' });
+
+  await pressControl('Save patient');
+
+  await pressControl('Profile', 'tab');
+  expect(await screen.findByText(/407/)).toBeOnTheScreen();
+});
+
+test('a patient whose chart the server has refused is gone from the saved list', async () => {
+  const environment = await renderDownloadedApp();
+  environment.api.records.patients = [HAROLD];
+  await openScreen('PatientChart', { patientId: ROSA.id });
+  await screen.findByText('Could not load this');
+
+  await goOffline(environment);
+  await restartApp(environment.services);
+  await pressControl('Patients', 'tab');
+
+  await screen.findByText('Brennan, Harold');
+  expect(screen.queryByText('Alvarez, Rosa')).not.toBeOnTheScreen();
 });

@@ -1,9 +1,10 @@
+import { waitFor } from '@testing-library/react-native';
 import range from 'lodash/range';
 
 import { getEncounterKey, getPublishedTemplatesOptions } from '@/app/encounters/queries';
 import type { Chart } from '@/lib/api/types';
 import { CACHE_LIMITS, cacheKeys } from '@/lib/cache/cachePolicy';
-import { getSavedChartIds } from '@/lib/cache/downloadCharts';
+import { getSavedChartIds } from '@/lib/cache/patientEntries';
 import { getSavedPatients, readSavedPatientLists } from '@/lib/cache/savedPatients';
 import { buildPatient, buildReading } from '@/test/builders';
 import { silenceErrorReports } from '@/test/cacheFixture';
@@ -88,6 +89,27 @@ test('removes every copy of a patient whom the server no longer shows', async ()
 
   const entries = await Promise.all(cache.getEntries([]).map(({ key }) => cache.readEntry(key)));
   expect(JSON.stringify(entries)).not.toContain(patient.id);
+});
+
+test('drops the notes in memory of a patient whom the server no longer shows', async () => {
+  const { api, context, draft, runPass } = await createDownloadedFixture();
+  Object.assign(api.records, { patients: [], encounters: [] });
+
+  await runPass();
+
+  expect(context.queryClient.getQueryData(getEncounterKey(draft.id))).toBeUndefined();
+});
+
+test('a slow download does not replace the chart that a screen loaded meanwhile', async () => {
+  const { api, cache, runPass } = await createDownloadFixture({ patients: [patient] });
+  api.setFault({ type: 'delay', delayMs: 300, requestPrefix: 'POST /chart-downloads' });
+  const pass = runPass();
+  await waitFor(() => expect(api.getRequests('POST /chart-downloads')).toHaveLength(1), { interval: 5 });
+
+  await cache.writeEntry(cacheKeys.chart(patient.id), 'newer chart', { updatedAt: Date.now() });
+  await pass;
+
+  expect(await cache.readEntry(cacheKeys.chart(patient.id))).toMatchObject({ data: 'newer chart' });
 });
 
 test("removes the list of a facility that is no longer the user's", async () => {

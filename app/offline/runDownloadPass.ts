@@ -10,18 +10,15 @@ import { getRecentPatientsOptions } from '@/app/patients/queries';
 import { queryKeys } from '@/lib/api/queryKeys';
 import type { PatientSummary } from '@/lib/api/types';
 import { cacheKeys } from '@/lib/cache/cachePolicy';
-import {
-  downloadCharts,
-  getOpenedChartIds,
-  getSavedChartIds,
-  removePatients,
-} from '@/lib/cache/downloadCharts';
+import { downloadCharts } from '@/lib/cache/downloadCharts';
 import type { DownloadContext } from '@/lib/cache/downloadContext';
 import { downloadPatientLists } from '@/lib/cache/downloadPatientLists';
 import type { DownloadPass } from '@/lib/cache/downloadScheduler';
+import { getOpenedChartIds, getSavedChartIds } from '@/lib/cache/patientEntries';
 import { getSavedPatients } from '@/lib/cache/savedPatients';
 import { selectChartPatientIds, type WorkLocation } from '@/lib/cache/selectCharts';
 
+import { removePatients } from './patientCopies';
 import { getSavedPatientListsOptions } from './queries';
 
 const REFERENCE_DATA_AGE_MS = 60_000;
@@ -64,7 +61,7 @@ async function refreshPatientLists(context: PassContext): Promise<PatientSummary
   queryClient.setQueryData(listsOptions.queryKey, lists);
 
   const patients = getSavedPatients(lists);
-  await forgetPatients(context, difference(getIds(getSavedPatients(previousLists)), getIds(patients)));
+  await revokePatients(context, difference(getIds(getSavedPatients(previousLists)), getIds(patients)));
   return patients;
 }
 
@@ -81,16 +78,14 @@ async function refreshCharts(context: PassContext, patients: PatientSummary[], p
   const dueIds = patientIds.filter(
     (id) => pass.isFull || pass.changedPatientIds.has(id) || !savedIds.includes(id),
   );
-  await forgetPatients(context, await downloadCharts(context, dueIds));
+  await revokePatients(context, await downloadCharts(context, dueIds));
 }
 
-/** For patients whom the server no longer shows to the user. */
-async function forgetPatients({ cache, queryClient }: PassContext, patientIds: string[]): Promise<void> {
-  await removePatients(cache, patientIds);
+/** For patients whom the server no longer shows to the user. An open chart refetches, and is refused. */
+async function revokePatients(context: PassContext, patientIds: string[]): Promise<void> {
+  await removePatients(context, patientIds);
   for (const patientId of patientIds) {
-    const queryKey = queryKeys.patient(patientId);
-    queryClient.removeQueries({ queryKey, type: 'inactive' });
-    void queryClient.invalidateQueries({ queryKey });
+    void context.queryClient.invalidateQueries({ queryKey: queryKeys.patient(patientId) });
   }
 }
 

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import range from 'lodash/range';
 import sum from 'lodash/sum';
 
-import { getSavedChartIds } from '@/lib/cache/downloadCharts';
+import { getSavedChartIds } from '@/lib/cache/patientEntries';
 import { openOutbox } from '@/lib/outbox/outbox';
 import { openUserStorage } from '@/lib/storage/userStorage';
 import { buildPatient, buildReading } from '@/test/builders';

@@ -8,6 +8,7 @@ import {
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
+import { removePatients, storePatient } from '@/app/offline/patientCopies';
 import { useSavedPatientLists } from '@/app/offline/queries';
 import { useReadingOverlay } from '@/app/vitals/useLocalReadings';
 import { useSession } from '@/context/SessionContext';
@@ -80,14 +81,24 @@ export function useRecentPatients() {
 
 /** Includes the readings that wait in the outbox. */
 export function usePatientChart(patientId: string) {
-  const { api } = useSession();
+  const { api, cache } = useSession();
   return useQuery({
     queryKey: cacheKeys.chart(patientId),
-    queryFn: async ({ client }) => {
-      const chart = await api.get('/patients/{id}/chart', { path: { id: patientId } });
-      // The server derives the recent patients from chart views.
-      void client.invalidateQueries({ queryKey: cacheKeys.recentPatients });
-      return chart;
+    queryFn: async ({ client: queryClient }) => {
+      // The server derives the recent patients from chart views, among the patients that it still shows.
+      const refetchRecentPatients = () =>
+        queryClient.invalidateQueries({ queryKey: cacheKeys.recentPatients });
+      try {
+        const chart = await api.get('/patients/{id}/chart', { path: { id: patientId } });
+        void refetchRecentPatients();
+        return chart;
+      } catch (error) {
+        if (hasErrorCode(error, 'not_found')) {
+          void refetchRecentPatients();
+          void removePatients({ cache, queryClient }, [patientId]);
+        }
+        throw error;
+      }
     },
     select: useReadingOverlay(patientId),
   });
@@ -112,7 +123,7 @@ export type SaveRequest =
 type SaveResult = { status: 'saved' | 'conflict'; patient: Patient };
 
 export function useSavePatient() {
-  const { api } = useSession();
+  const { api, cache } = useSession();
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: async ({ type, patientId, body }: SaveRequest): Promise<SaveResult> => {
@@ -127,7 +138,10 @@ export function useSavePatient() {
         return { status: 'conflict', patient: await api.get('/patients/{id}', { path }) };
       }
     },
-    onSuccess: ({ patient }) => invalidatePatient(queryClient, patient.id),
+    onSuccess: ({ patient }, { type }) => {
+      void storePatient({ cache, queryClient }, patient, type === 'create');
+      invalidatePatient(queryClient, patient.id);
+    },
   });
 }
 

@@ -52,3 +52,8 @@ export function hasExpired({ key, updatedAt }: { key: QueryKey; updatedAt: numbe
   const isPatientData = PATIENT_DATA_PREFIXES.some((prefix) => hasKeyPrefix(key, prefix));
   return isPatientData && nowMs - updatedAt > CACHE_LIMITS.patientDataAgeMs;
 }
+
+/** A time in the future is from before the clock was set back, so it is not the newer one. */
+export function isNewer(updatedAt: number, otherUpdatedAt: number): boolean {
+  return updatedAt > otherUpdatedAt && updatedAt <= Date.now();
+}

@@ -4,9 +4,12 @@ import { hasErrorCode } from '@/lib/api/ApiError';
 
 import { CACHE_LIMITS, cacheKeys } from './cachePolicy';
 import type { DownloadContext } from './downloadContext';
-import { buildSavedPatient, type SavedPatient, type SavedPatientLists } from './savedPatients';
-
-type SavedList = SavedPatientLists[number];
+import {
+  buildSavedPatient,
+  type SavedPatient,
+  type SavedPatientList,
+  type SavedPatientLists,
+} from './savedPatients';
 
 /** Brings the saved lists up to date and returns them. Past a limit, the earlier of `facilityIds` are kept. */
 export async function downloadPatientLists(
@@ -40,10 +43,10 @@ export async function downloadPatientLists(
 interface ListRequest {
   facilityId: string;
   maxCount: number;
-  savedList: SavedList | undefined;
+  savedList: SavedPatientList | undefined;
 }
 
-async function downloadList(context: DownloadContext, request: ListRequest): Promise<SavedList> {
+async function downloadList(context: DownloadContext, request: ListRequest): Promise<SavedPatientList> {
   const { api, cache, waitUntilIdle } = context;
   const { facilityId, maxCount, savedList } = request;
   const key = cacheKeys.facilityPatients(facilityId);
@@ -55,7 +58,7 @@ async function downloadList(context: DownloadContext, request: ListRequest): Pro
   // A list that was cut short stays valid only for the same `maxCount`.
   const truncatedVersion = `${version}/${maxCount}`;
 
-  const savedVersion = cache.getEntries(key)[0]?.version;
+  const savedVersion = cache.getEntry(key)?.version;
   const isUnchanged = savedVersion === version || savedVersion === truncatedVersion;
   if (savedList && isUnchanged && savedList.data.patients.length <= maxCount) {
     await cache.confirmEntry(key, { version: savedVersion, updatedAt });

@@ -54,6 +54,16 @@ test('a response replaces the saved data, in memory and on disk', async () => {
   expect(await cache.readEntry(queryKey)).toMatchObject({ data: 'current' });
 });
 
+test('shows a download that is newer than the data in memory', async () => {
+  const { cache, queryClient } = await createClient();
+  queryClient.setQueryData(queryKey, 'opened earlier', { updatedAt: SAVED_AT + 1 });
+  await cache.writeEntry(queryKey, 'downloaded later', { updatedAt: SAVED_AT + 2 });
+
+  void queryClient.prefetchQuery({ queryKey, queryFn: () => new Promise(jest.fn()) });
+
+  await waitFor(() => expect(queryClient.getQueryData(queryKey)).toBe('downloaded later'));
+});
+
 test('forgets a chart that the server no longer shows', async () => {
   const { cache, queryClient, runQuery } = await createClient();
   await runQuery({ queryKey, queryFn: () => 'current' });

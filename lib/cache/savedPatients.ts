@@ -1,7 +1,7 @@
 import { getSearchTerms, getSearchWords, getSortName, matchesSearchWords } from '@tendline/clinical-rules';
 import sortBy from 'lodash/sortBy';
 
-import type { PatientListItem } from '@/lib/api/types';
+import type { PatientListItem, PatientSummary } from '@/lib/api/types';
 
 import { cacheKeys } from './cachePolicy';
 import type { CachedData, UserCache } from './userCache';
@@ -19,8 +19,10 @@ export interface FacilityPatients {
   patients: SavedPatient[];
 }
 
+export type SavedPatientList = CachedData<FacilityPatients>;
+
 /** The patient lists on the device, one for each facility. */
-export type SavedPatientLists = CachedData<FacilityPatients>[];
+export type SavedPatientLists = SavedPatientList[];
 
 export interface PatientSearch {
   search: string;
@@ -73,4 +75,28 @@ export function findSavedPatient(
     if (match) return { data: match.patient, updatedAt };
   }
   return null;
+}
+
+function replacePatients(list: SavedPatientList, patients: SavedPatient[]): SavedPatientList {
+  return { ...list, data: { ...list.data, patients } };
+}
+
+/** A list without any of `patientIds` keeps its identity. */
+export function removeSavedPatients(lists: SavedPatientLists, patientIds: string[]): SavedPatientLists {
+  const removedIds = new Set(patientIds);
+  return lists.map((list) => {
+    const patients = list.data.patients.filter(({ patient }) => !removedIds.has(patient.id));
+    return patients.length === list.data.patients.length ? list : replacePatients(list, patients);
+  });
+}
+
+/** Adds or replaces the patient's row, in the list of their facility. Other lists keep their identity. */
+export function upsertSavedPatient(lists: SavedPatientLists, patient: PatientSummary): SavedPatientLists {
+  const alertReading = findSavedPatient(lists, patient.id)?.data.alertReading ?? null;
+  const savedPatient = buildSavedPatient({ ...patient, alertReading });
+  return removeSavedPatients(lists, [patient.id]).map((list) =>
+    list.data.facilityId === patient.facilityId
+      ? replacePatients(list, sortBy([...list.data.patients, savedPatient], 'sortName'))
+      : list,
+  );
 }

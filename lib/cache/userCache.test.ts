@@ -62,6 +62,23 @@ test('drops the version when a screen loads other data', async () => {
   expect(cache.getEntries(KEY)[0]?.version).toBeUndefined();
 });
 
+test('keeps its data when a response from before it arrives late', async () => {
+  const { cache } = await createFilledCache();
+
+  await cache.writeEntry(KEY, 'older chart', { updatedAt: NOW.updatedAt - 1, version: 'v0' });
+
+  expect(await cache.readEntry(KEY)).toEqual({ data: 'chart', ...NOW });
+});
+
+test('replaces its data after the clock was set back', async () => {
+  const { cache } = await createFilledCache();
+  jest.spyOn(Date, 'now').mockReturnValue(NOW.updatedAt - 3_600_000);
+
+  await cache.writeEntry(KEY, 'newer chart', { updatedAt: Date.now() });
+
+  expect(await cache.readEntry(KEY)).toMatchObject({ data: 'newer chart' });
+});
+
 test('removes patient data past the age limit', async () => {
   const { cache, services } = await createCacheFixture();
 

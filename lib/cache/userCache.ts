@@ -6,7 +6,7 @@ import { createTaskQueue } from '@/lib/storage/taskQueue';
 
 import { openCacheFiles, removeCacheFiles, type CacheFiles, type CacheServices } from './cacheFiles';
 import { loadIndex, saveIndex, type CacheEntry, type CacheIndex } from './cacheIndex';
-import { CACHE_LIMITS, hasExpired, hasKeyPrefix } from './cachePolicy';
+import { CACHE_LIMITS, hasExpired, hasKeyPrefix, isNewer } from './cachePolicy';
 
 export interface CachedData<Data> {
   data: Data;
@@ -18,8 +18,11 @@ type EntryDetails = Pick<CacheEntry, 'updatedAt' | 'version' | 'usedAt'>;
 /** Copies of server data, one encrypted file each. No method rejects: a failure only makes a copy missing or older. */
 export interface UserCache {
   /** Reads no file. */
+  getEntry(key: QueryKey): CacheEntry | undefined;
+  /** Reads no file. */
   getEntries(prefix: QueryKey): CacheEntry[];
   readEntry<Data>(key: QueryKey): Promise<CachedData<Data> | null>;
+  /** Does nothing if the stored data is newer. */
   writeEntry(key: QueryKey, data: unknown, details: EntryDetails): Promise<void>;
   /** Records that the server still had the data of `version` at `updatedAt`. */
   confirmEntry(key: QueryKey, details: Omit<EntryDetails, 'usedAt'>): Promise<void>;
@@ -27,6 +30,7 @@ export interface UserCache {
 }
 
 const UNAVAILABLE_CACHE: UserCache = {
+  getEntry: () => undefined,
   getEntries: () => [],
   readEntry: () => Promise.resolve(null),
   writeEntry: () => Promise.resolve(),
@@ -74,6 +78,11 @@ function createUserCache(
     [...index.values()].filter(({ key }) => hasKeyPrefix(key, prefix));
   const reportFailure = (error: unknown) => reportError('changeUserCache', error);
 
+  function getEntry(key: QueryKey): CacheEntry | undefined {
+    const entry = index.get(hashKey(key));
+    return entry && isReadable(entry) ? entry : undefined;
+  }
+
   /** A burst of changes saves the index once, after the last of them. */
   function enqueueChange(change: () => Promise<void> | void): Promise<void> {
     queuedChangeCount += 1;
@@ -115,11 +124,12 @@ function createUserCache(
   }
 
   return {
+    getEntry,
     getEntries: (prefix) => findEntries(prefix).filter(isReadable),
 
     async readEntry<Data>(key: QueryKey) {
-      const entry = index.get(hashKey(key));
-      if (!entry || !isReadable(entry)) return null;
+      const entry = getEntry(key);
+      if (!entry) return null;
       const { updatedAt } = entry;
       const data = await readFile<Data>(entry);
       return data === null ? null : { data, updatedAt };
@@ -128,6 +138,7 @@ function createUserCache(
     writeEntry: (key, data, details) =>
       enqueueChange(async () => {
         const previous = index.get(hashKey(key));
+        if (previous && isNewer(previous.updatedAt, details.updatedAt)) return;
         const fileName = previous?.fileName ?? cryptography.createUuid();
         const version = details.version ?? (await getRetainedVersion(previous, data));
         await cacheFiles.writeJson(fileName, data);

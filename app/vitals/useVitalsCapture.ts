@@ -27,6 +27,8 @@ export interface PromptedReading {
 }
 
 interface CaptureOptions {
+  /** The draft that the reading belongs to, if the user has several for the patient. */
+  draftId?: string;
   /** Runs before the reading enters the outbox, for a write that must precede it. A rejection fails the save. */
   onBeforeSave?: () => Promise<void>;
   /** Runs once the reading is stored on the device. */
@@ -39,7 +41,7 @@ export type VitalsCapture = ReturnType<typeof useVitalsCapture>;
 export function useVitalsCapture(
   patient: PatientSummary,
   initialType: VitalType,
-  { onBeforeSave, onSaved }: CaptureOptions = {},
+  { draftId, onBeforeSave, onSaved }: CaptureOptions = {},
 ) {
   const { cryptography } = useServices();
   const { outbox } = useSession();
@@ -80,7 +82,7 @@ export function useVitalsCapture(
 
     const takenAt = failedSave?.takenAt ?? new Date().toISOString();
     const id = cryptography.createUuid();
-    const body = { ...content, id, takenAt, patientId: patient.id, method: 'manual' as const };
+    const body = { ...content, id, takenAt, patientId: patient.id, draftId, method: 'manual' as const };
     const reading = buildLocalReading(body, context);
     Keyboard.dismiss();
     setSavingType(type);

@@ -6,11 +6,12 @@ export const LOOKBACK_MS = 3_600_000;
 
 /**
  * The encounter that a new reading belongs to: that of the call during which it was taken, else the user's own
- * newest draft. `takenAt` decides, because a reading may be uploaded hours later.
+ * draft, which is `draftId` or the newest. `takenAt` decides, because a reading may be uploaded hours later.
  */
 export function selectOpenEncounterId(
   { user }: RequestContext,
   { patientId, takenAt }: { patientId: string; takenAt: string },
+  draftId: string | undefined,
 ): RawBuilder<string | null> {
   const latestStart = new Date(Date.parse(takenAt) + LOOKBACK_MS);
   // The lock waits for a signature or a discard in progress, so that no reading is added to a closed note.
@@ -24,7 +25,8 @@ export function selectOpenEncounterId(
         related_call.id is not null
         or (encounters.status = 'draft' and encounters.created_by = ${user.id} and encounters.created_at <= ${latestStart})
       )
-    order by related_call.id is null, encounters.created_at desc limit 1
+    order by related_call.id is null, encounters.id is distinct from ${draftId ?? null}, encounters.created_at desc
+    limit 1
     for share of encounters
   )`;
 }

@@ -37,6 +37,7 @@ export const createVitalSchema = z
   .object({
     id: idSchema.optional(),
     patientId: idSchema,
+    draftId: idSchema.optional().describe("Chooses among the user's drafts. The default is the newest"),
     type: vitalTypeSchema,
     value: z.number(),
     value2: z.number().nullish(),

@@ -120,6 +120,21 @@ test("attaches a reading to its author's draft", async () => {
   expect(await caregiver.get(`/encounters/${draft.id}`)).toMatchObject({ vitals: [reading] });
 });
 
+test('attaches a reading to the older of two drafts that draftId names', async () => {
+  const { caregiver, patientId } = await setUpPatient();
+  const { id: draftId } = await createEncounter(caregiver, patientId);
+  await createEncounter(caregiver, patientId);
+
+  expect(await createReading(caregiver, { patientId, draftId })).toMatchObject({ encounterId: draftId });
+});
+
+test("ignores a draftId that names a colleague's draft", async () => {
+  const { caregiver, clinician, patientId } = await setUpPatient();
+  const { id: draftId } = await createEncounter(clinician, patientId);
+
+  expect(await createReading(caregiver, { patientId, draftId })).toMatchObject({ encounterId: null });
+});
+
 test("does not attach a reading to a colleague's draft", async () => {
   const { caregiver, clinician, patientId } = await setUpPatient();
   await createEncounter(clinician, patientId);

@@ -19,7 +19,11 @@ export async function createVital(
 
   const insertedRow = await context.db
     .insertInto('vitalReadings')
-    .values({ ...reading, encounterId: selectOpenEncounterId(context, reading), requestHash })
+    .values({
+      ...reading,
+      encounterId: selectOpenEncounterId(context, reading, request.draftId),
+      requestHash,
+    })
     .onConflict((conflict) => conflict.doNothing())
     .returning('encounterId')
     .executeTakeFirst();

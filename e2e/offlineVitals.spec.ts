@@ -107,3 +107,27 @@ test('stores the true time of a reading from a device that is three hours slow',
   const [reading] = await fetchReadings(await createApi(caregiver));
   expect(Math.abs(Date.now() - Date.parse(reading?.takenAt ?? ''))).toBeLessThan(60_000);
 });
+
+test('shows a pending reading as the latest after an offline start on a device that is three hours slow', async ({
+  organization,
+  openSignedOutApp,
+}) => {
+  const page = await openSignedOutApp();
+  await page.clock.setSystemTime(Date.now() - 3 * 3_600_000);
+  await submitSignInForm(page, organization.caregivers[0].email, organization.password);
+  await skipPinStep(page);
+  await addPatient(page);
+  await openVitalsCapture(page);
+  await saveReading(page, { type: 'spo2', value: '98' });
+  await expect(page.getByText('On the chart')).toBeVisible();
+  await Promise.all([page.waitForRequest(/chart-downloads/), restartApp(page)]);
+  await page.waitForRequest(/ownDrafts/);
+  await goOffline(page);
+  await restartApp(page);
+  await openChart(page, 'Alvarez, Rosa');
+  await openVitalsCapture(page);
+
+  await saveOxygenReading(page);
+
+  await expect(getOxygenTile(page)).toContainText('Pending');
+});

@@ -10,6 +10,7 @@ import { useServices } from '@/context/ServicesContext';
 import { useSession } from '@/context/SessionContext';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { startDownloadScheduler, type DownloadPass } from '@/lib/cache/downloadScheduler';
+import { restoreClockOffset } from '@/lib/cache/savedClockOffset';
 import type { ServerEvents } from '@/lib/realtime/socket';
 
 import { runDownloadPass } from './runDownloadPass';
@@ -26,6 +27,7 @@ export function useBackgroundDownload(): void {
   // Observed for the whole session, so that the fallback numbers are in memory before a screen needs them.
   useOrganization();
   useQueueDirectory();
+  useEffect(() => void restoreClockOffset(cache), [cache]);
 
   // The facility of the list's filter, then the user's own, then the others that an admin can see.
   const facilityIds = uniq([

@@ -21,6 +21,8 @@ export const cacheKeys = {
   /** The prefix of `facilityPatients`. These entries belong to no query. */
   patientDirectory: ['patientDirectory'],
   facilityPatients: (facilityId: string) => ['patientDirectory', facilityId],
+  /** The server's clock minus the device's, in milliseconds. This entry belongs to no query. */
+  clockOffset: ['clockOffset'],
   queueDirectory: [...queryKeys.queues, 'directory'],
 } as const;
 

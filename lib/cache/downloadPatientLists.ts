@@ -4,6 +4,7 @@ import { hasErrorCode } from '@/lib/api/ApiError';
 
 import { CACHE_LIMITS, cacheKeys } from './cachePolicy';
 import type { DownloadContext } from './downloadContext';
+import { saveClockOffset } from './savedClockOffset';
 import {
   buildSavedPatient,
   type SavedPatient,
@@ -53,8 +54,11 @@ async function downloadList(context: DownloadContext, request: ListRequest): Pro
 
   // The version is read before the pages, so a change in between causes another download instead of being missed.
   await waitUntilIdle();
-  const { version } = await api.get('/facilities/{id}/patient-list-version', { path: { id: facilityId } });
+  const { version, serverTime } = await api.get('/facilities/{id}/patient-list-version', {
+    path: { id: facilityId },
+  });
   const updatedAt = Date.now();
+  void saveClockOffset(cache, serverTime);
   // A list that was cut short stays valid only for the same `maxCount`.
   const truncatedVersion = `${version}/${maxCount}`;
 

@@ -113,7 +113,8 @@ export const patientRoutes = [
   ),
   defineFakeRoute('get', '/facilities/{id}/patient-list-version', ({ records, path }) => {
     const patients = records.patients.filter(({ facilityId }) => facilityId === path.id);
-    return { version: getVersion(patients.map((patient) => buildListItem(records, patient))) };
+    const version = getVersion(patients.map((patient) => buildListItem(records, patient)));
+    return { version, serverTime: new Date().toISOString() };
   }),
   defineFakeRoute('post', '/chart-downloads', ({ records, body }) => {
     const download: Schemas['ChartDownload'] = {

@@ -53,10 +53,11 @@ export async function listPatients(
 /** A hash of the facility's whole list, so that a device downloads it again only when it has changed. */
 export async function getPatientListVersion(context: RequestContext, facilityId: string) {
   const facility = await getAccessibleFacility(context, facilityId);
-  return context.db
+  const { version } = await context.db
     .selectFrom(selectListItems(context).where('facilityId', '=', facility.id).as('item'))
     .select(sql<string>`md5(coalesce(string_agg(item::text, '' order by item.id), ''))`.as('version'))
     .executeTakeFirstOrThrow();
+  return { version, serverTime: context.clock.now().toISOString() };
 }
 
 /** Derived from the audit trail, so opening a chart needs no second write. */

@@ -118,7 +118,7 @@ export const patientQuerySchema = pageQuerySchema.extend({
   unit: z.string().max(INPUT_LIMITS.nameLength).optional(),
 });
 
-export const patientListVersionSchema = z.object({ version: z.string() });
+export const patientListVersionSchema = z.object({ version: z.string(), serverTime: timestampSchema });
 
 export type Patient = z.infer<typeof patientSchema>;
 export type PatientSummary = z.infer<typeof patientSummarySchema>;

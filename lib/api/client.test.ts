@@ -54,6 +54,18 @@ test("does not take a Wi-Fi sign-in page's 200 for success", async () => {
   await expect(api.post('/auth/logout')).rejects.toMatchObject({ code: 'network_error' });
 });
 
+test('does not take a 200 without a body for success', async () => {
+  const api = await createClientFor((_request, response) => response.end());
+
+  await expect(api.post('/auth/logout')).rejects.toMatchObject({ code: 'network_error' });
+});
+
+test("does not take a Wi-Fi sign-in page's 401 for the end of the session", async () => {
+  const api = await createClientFor((_request, response) => response.status(401).send('<html>Guest</html>'));
+
+  await expect(api.get('/users/me')).rejects.toMatchObject({ code: 'network_error', status: null });
+});
+
 describe('getPdf', () => {
   const request = { path: { id: 'encounter-1' } };
 

@@ -57,6 +57,8 @@ export function createApiClient({ baseUrl, token, onError }: ApiClientOptions): 
       );
       try {
         const response = await http.request<Response>({ ...config, method, url, params: query, data: body });
+        // The API answers 204 when it has no body, so this 200 came from a Wi-Fi sign-in page too.
+        if (response.status !== 204 && response.data === '') throw new ApiError('network_error', null);
         return response.data;
       } catch (cause) {
         const error = convertToApiError(cause);

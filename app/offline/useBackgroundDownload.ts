@@ -72,17 +72,4 @@ export function useBackgroundDownload(): void {
       scheduler.stop();
     };
   }, [connectivity, socket, hasFacilities, scopeKey]);
-
-  // A socket can outlive a short outage, and then no reconnect refetches what failed during it.
-  useEffect(
-    () =>
-      connectivity.subscribe((isConnected) => {
-        if (isConnected)
-          void queryClient.refetchQueries(
-            { type: 'active', predicate: ({ state }) => state.error !== null },
-            { cancelRefetch: false },
-          );
-      }),
-    [connectivity, queryClient],
-  );
 }

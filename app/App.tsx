@@ -14,7 +14,6 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { lightTheme } from '@/constants/theme';
 import { AuthenticationContext } from '@/context/AuthenticationContext';
 import { ServicesContext } from '@/context/ServicesContext';
-import { useScreenProtection } from '@/hooks/useScreenProtection';
 import type { Services } from '@/services';
 
 import { SignedOutApp } from './auth/SignedOutApp';
@@ -37,7 +36,7 @@ export function App({ services }: { services: Services }) {
   const state = useSyncExternalStore(authenticator.subscribe, authenticator.getState);
   const isReady = (areFontsLoaded || fontError !== null) && state.status !== 'restoring';
 
-  useScreenProtection(services.screenProtection);
+  useEffect(() => services.screenProtection.startProtection(), [services]);
   useEffect(() => authenticator.start(), [authenticator]);
   useEffect(() => {
     if (isReady) SplashScreen.hide();

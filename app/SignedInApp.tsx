@@ -11,6 +11,7 @@ import { navigationRef } from './navigation/navigationRef';
 import { StackNavigator } from './navigation/StackNavigator';
 import { usePushRegistration } from './notifications/usePushRegistration';
 import { useBackgroundDownload } from './offline/useBackgroundDownload';
+import { useConnectionRecovery } from './offline/useConnectionRecovery';
 import { useCacheInvalidation } from './session/useCacheInvalidation';
 import { useProfileSync } from './session/useProfileSync';
 
@@ -20,6 +21,7 @@ export function SignedInApp({ shouldOfferPin }: { shouldOfferPin: boolean }) {
   useProfileSync();
   usePushRegistration();
   useBackgroundDownload();
+  useConnectionRecovery();
   useDraftSync();
 
   return (

@@ -106,3 +106,28 @@ test('rings two locked devices without the patient, and connects them after thei
 
   await expectDecodedFrames(page);
 });
+
+test("a nurse answers a call to the facility on a colleague's locked tablet", async ({
+  page,
+  organization,
+  createApi,
+}) => {
+  const { caregivers, clinicians, facility, password } = organization;
+  const [lockedNurse, answeringNurse] = caregivers;
+  await signInWithNewPin(page, answeringNurse, password, SECOND_PIN);
+  await lockApp(page);
+  await selectAccount(page, 'Someone else');
+  await signInWithNewPin(page, lockedNurse, password);
+  await lockApp(page);
+  const clinicianApi = await createApi(clinicians[0]);
+  await clinicianApi.post('/call-requests', {
+    body: { facilityId: facility.id, urgency: 'routine', reason: 'Lab results' },
+  });
+
+  await answerIncomingCall(page, 'Accept');
+  await selectAccount(page, answeringNurse.name);
+  await enterPin(page, SECOND_PIN);
+  await answerIncomingCall(page, 'Accept');
+
+  await expect(getButton(page, 'Mute')).toBeVisible();
+});

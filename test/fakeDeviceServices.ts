@@ -1,3 +1,4 @@
+import { createEmitter } from '@/lib/createEmitter';
 import type { Biometrics, BiometricType } from '@/services/biometrics';
 import type { Connectivity } from '@/services/connectivity';
 import type { Files } from '@/services/files';
@@ -6,20 +7,17 @@ import type { ScreenProtection } from '@/services/screenProtection';
 
 export class FakeConnectivity implements Connectivity {
   private isServerReachable = true;
-  private readonly listeners = new Set<(isConnected: boolean) => void>();
+  private readonly emitter = createEmitter<boolean>();
 
   isConnected = async () => this.isServerReachable;
 
-  subscribe = (listener: (isConnected: boolean) => void) => {
-    this.listeners.add(listener);
-    return () => void this.listeners.delete(listener);
-  };
+  subscribe = this.emitter.subscribe;
 
   /** Changes only what the device reports. The fake API's `faults` decide whether requests fail. */
   setIsConnected(isConnected: boolean) {
     if (isConnected === this.isServerReachable) return;
     this.isServerReachable = isConnected;
-    this.listeners.forEach((listener) => listener(isConnected));
+    this.emitter.emit(isConnected);
   }
 }
 

@@ -1,6 +1,7 @@
 import { createCipheriv, createDecipheriv, createHash, randomBytes, randomUUID } from 'node:crypto';
 
 import { FakeSubscriptionStatus } from '@/dev/stand-ins/FakeSubscriptionStatus';
+import { createEmitter } from '@/lib/createEmitter';
 import type { Services } from '@/services';
 import type { Cryptography } from '@/services/cryptography';
 import type { Dialer } from '@/services/dialer';
@@ -70,19 +71,14 @@ class FakePermissions implements Permissions {
   };
 }
 
-function addListener<Listener>(listeners: Set<Listener>, listener: Listener) {
-  listeners.add(listener);
-  return () => void listeners.delete(listener);
-}
-
 class FakePushNotifications implements PushNotifications {
   isConfigured = false;
   pushToken: PushToken | null = null;
   /** Set before rendering to start the app from a notification. */
   launchResponse: PushResponse | null = null;
   readonly dismissedCallRequestIds: string[] = [];
-  private readonly tokenListeners = new Set<(token: PushToken) => void>();
-  private readonly responseListeners = new Set<(response: PushResponse) => void>();
+  private readonly tokenEmitter = createEmitter<PushToken>();
+  private readonly responseEmitter = createEmitter<PushResponse>();
 
   configureNotifications = async () => {
     this.isConfigured = true;
@@ -90,14 +86,13 @@ class FakePushNotifications implements PushNotifications {
 
   getPushToken = async () => this.pushToken;
 
-  subscribeToTokenChanges = (listener: (token: PushToken) => void) =>
-    addListener(this.tokenListeners, listener);
+  subscribeToTokenChanges = this.tokenEmitter.subscribe;
 
   subscribeToResponses = (listener: (response: PushResponse) => void) => {
     const { launchResponse } = this;
     this.launchResponse = null;
     if (launchResponse) listener(launchResponse);
-    return addListener(this.responseListeners, listener);
+    return this.responseEmitter.subscribe(listener);
   };
 
   dismissCallNotifications = async (callRequestId: string) => {
@@ -106,11 +101,11 @@ class FakePushNotifications implements PushNotifications {
 
   emitToken(token: PushToken) {
     this.pushToken = token;
-    this.tokenListeners.forEach((listener) => listener(token));
+    this.tokenEmitter.emit(token);
   }
 
   emitResponse(response: PushResponse) {
-    this.responseListeners.forEach((listener) => listener(response));
+    this.responseEmitter.emit(response);
   }
 }
 

@@ -1,9 +1,12 @@
-import { useState } from 'react';
-import type { Control, FieldPathByValue, FieldValues } from 'react-hook-form';
+import { useEffect, useState } from 'react';
+import { useController, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
 
 import { TextField } from '@/components/form/TextField';
 import { IconButton } from '@/components/IconButton';
 import { translate } from '@/lib/i18n';
+
+// The next person at a shared device could submit or reveal a password that was left in the field.
+const CLEAR_DELAY_MS = 60_000;
 
 interface PasswordFieldProps<Values extends FieldValues> {
   control: Control<Values>;
@@ -17,6 +20,17 @@ export function PasswordField<Values extends FieldValues>({
   onSubmit,
 }: PasswordFieldProps<Values>) {
   const [isVisible, setIsVisible] = useState(false);
+  const { value, onChange } = useController({ control, name }).field;
+
+  useEffect(() => {
+    if (!value) return;
+    const timer = setTimeout(() => {
+      onChange('');
+      setIsVisible(false);
+    }, CLEAR_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [value, onChange]);
+
   return (
     <TextField
       control={control}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import { Banner } from '@/components/Banner';
 import { Text } from '@/components/Text';
@@ -30,7 +30,8 @@ export interface IdentityCheckProps {
 export function IdentityCheck({ account, purpose, onVerified, onSubmitPassword }: IdentityCheckProps) {
   const { apiUrl, cryptography } = useServices();
   const { registry } = useAuthentication().deviceAccounts;
-  const biometrics = useBiometrics(account);
+  const deviceBiometrics = useBiometrics(account);
+  const biometrics = account.isBiometricsEnabled && purpose !== 'change' ? deviceBiometrics : null;
   const [prefersPassword, setPrefersPassword] = useState(false);
   // The last attempt is counted before it is checked, and may yet be correct.
   const [isCheckingPin, setIsCheckingPin] = useState(false);
@@ -56,23 +57,31 @@ export function IdentityCheck({ account, purpose, onVerified, onSubmitPassword }
     await onVerified();
   }
 
-  function getBiometricKey() {
-    if (!biometrics || !account.isBiometricsEnabled || purpose === 'change') return undefined;
-    const onPress = () => {
-      biometrics
-        .authenticate()
-        .then((isMatch) => (isMatch ? onVerified() : undefined))
-        .catch((error: unknown) => reportError('unlockWithBiometrics', error));
-    };
-    return { icon: <BiometricIcon type={biometrics.type} size={32} />, label: biometrics.label, onPress };
+  function promptForBiometrics() {
+    biometrics
+      ?.authenticate()
+      .then((isMatch) => (isMatch ? onVerified() : undefined))
+      .catch((error: unknown) => reportError('unlockWithBiometrics', error));
   }
 
+  // An emergent offer lasts 15 s, so an answer does not wait for a tap on the key.
+  const shouldPrompt = biometrics !== null && purpose === 'answer';
+  const promptForAnswer = useEffectEvent(promptForBiometrics);
+  useEffect(() => {
+    if (shouldPrompt) promptForAnswer();
+  }, [shouldPrompt]);
+
   if (isCheckingPin || (canUsePin(account) && !prefersPassword)) {
+    const biometricKey = biometrics && {
+      icon: <BiometricIcon type={biometrics.type} size={32} />,
+      label: biometrics.label,
+      onPress: promptForBiometrics,
+    };
     return (
       <>
         <PinPad
           prompt={translate(`lock.prompts.pin.${purpose}`)}
-          extraKey={getBiometricKey()}
+          extraKey={biometricKey}
           onComplete={submitPin}
         />
         <TextButton label={translate('lock.usePassword')} onPress={() => setPrefersPassword(true)} />

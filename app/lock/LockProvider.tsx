@@ -17,7 +17,7 @@ const DEFERRED_ACTION_TIMEOUT_MS = 60_000;
 export function LockProvider({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const { idleLock } = useSession();
-  const { isLocked, needsBackgroundCover } = useIdleWatch();
+  const { isLocked, isInBackground } = useIdleWatch();
   const [accountStep, setAccountStep] = useState<AccountStep | null>(null);
   const [deferredAction, setDeferredAction] = useState<DeferredAction | null>(null);
 
@@ -66,7 +66,8 @@ export function LockProvider({ children }: { children: ReactNode }) {
           <IsLockedContext value={isLocked}>{children}</IsLockedContext>
         </RecordActivityContext>
       </LockControlsContext>
-      {needsBackgroundCover && (
+      {/* A returning app shows its last frame before any of its code can check the time. */}
+      {isInBackground && (
         <View testID="background-cover" style={styles.backgroundCover}>
           <Logo size={96} />
         </View>

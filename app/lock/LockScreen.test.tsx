@@ -13,7 +13,14 @@ import {
   signIn,
   submitSignInForm,
 } from '@/test/renderApp';
-import { advanceClock, enterPin, lockApp, renderAppWithPin, waitForUnlock } from '@/test/renderLock';
+import {
+  advanceClock,
+  enterPin,
+  lockApp,
+  renderLockedAppWithBiometrics,
+  renderAppWithPin,
+  waitForUnlock,
+} from '@/test/renderLock';
 import { renderVisit } from '@/test/renderVisit';
 
 const OTHER_PIN = '583017';
@@ -63,6 +70,17 @@ describe('the idle lock', () => {
     expect(screen.queryByText('Enter your password')).toBeNull();
   });
 
+  test('is up when a device that slept during a visit wakes', async () => {
+    await renderVisit({ role: 'caregiver' });
+    await screen.findByRole('button', { name: 'Mute' });
+    await setAppState('background');
+
+    advanceClock(30);
+    await setAppState('active');
+
+    expect(screen.getByText('Enter your password')).toBeOnTheScreen();
+  });
+
   test("takes its time from an admin's choice", async () => {
     await renderApp({ user: buildAdmin() });
     await openScreen('LockSettings', undefined);
@@ -86,6 +104,17 @@ describe('the lock screen', () => {
     await pressControl('Unlock');
 
     expect(await screen.findByLabelText('First name')).toHaveDisplayValue('Rosa');
+  });
+
+  test('keeps a hardware keyboard from the inputs below', async () => {
+    await renderApp();
+    await openScreen('PatientForm', {});
+    const input = await screen.findByLabelText('First name');
+
+    advanceClock(5);
+
+    await screen.findByText('Enter your password');
+    expect(input).toHaveProp('readOnly', true);
   });
 
   test("keeps Android's back button from the screen below", async () => {
@@ -114,15 +143,9 @@ describe('the lock screen', () => {
   });
 
   test('accepts a fingerprint once the user has turned that on', async () => {
-    await renderAppWithPin({
-      prepare: ({ services }) => (services.biometrics.biometricType = 'fingerprint'),
-    });
-    await pressControl('Settings', 'tab');
-    await pressControl(/Unlock with a fingerprint/, 'switch');
-    await screen.findByRole('switch', { checked: true });
-    await pressControl(/Lock now/);
+    await renderLockedAppWithBiometrics();
 
-    await pressControl('Unlock with a fingerprint');
+    fireEvent.press(screen.getByRole('button', { name: 'Unlock with a fingerprint' }));
 
     await waitForUnlock();
   });

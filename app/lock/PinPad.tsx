@@ -36,7 +36,7 @@ interface IconKey {
 interface PinPadProps {
   prompt: string;
   /** The key left of the zero. */
-  extraKey?: IconKey;
+  extraKey?: IconKey | null;
   /** Resolves to the text that says why `pin` was refused, if it was. The digits are then cleared. */
   onComplete: (pin: string) => Promise<string | undefined>;
 }

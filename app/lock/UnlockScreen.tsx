@@ -19,7 +19,7 @@ const MIN_AVATAR_WINDOW_HEIGHT = 760;
 
 interface UnlockScreenProps extends IdentityCheckProps {
   onSwitchUser: () => void;
-  /** Replaces "Switch user" while a call waits for the unlock. */
+  /** Set while a call waits for the unlock. */
   onBackToCall?: () => void;
 }
 
@@ -32,16 +32,16 @@ export function UnlockScreen({ onSwitchUser, onBackToCall, ...checkProps }: Unlo
   const footer = (
     <>
       <UnsentCountsBanner />
-      {onBackToCall ? (
+      {onBackToCall && (
         <Button
           variant="secondary"
           icon="phone-incoming"
           label={translate('lock.backToCall')}
           onPress={onBackToCall}
         />
-      ) : (
-        <SwitchUserButton onPress={onSwitchUser} />
       )}
+      {/* Offered while a call waits too: a call to the facility rings the next user. */}
+      <SwitchUserButton onPress={onSwitchUser} />
     </>
   );
 

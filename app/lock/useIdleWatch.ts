@@ -10,7 +10,6 @@ const CHECK_INTERVAL_MS = 1_000;
 export function useIdleWatch() {
   const { idleLock } = useSession();
   const isLocked = useSyncExternalStore(idleLock.subscribe, idleLock.isLocked);
-  const isInCall = useSyncExternalStore(idleLock.subscribe, idleLock.isInCall);
   const [isInBackground, setIsInBackground] = useState(false);
 
   const timeoutMinutes = useOrganization().data?.idleLockMinutes;
@@ -22,7 +21,7 @@ export function useIdleWatch() {
     const timer = setInterval(idleLock.lockIfIdle, CHECK_INTERVAL_MS);
     const subscription = AppState.addEventListener('change', (appState) => {
       // The lock comes first, so that no render has neither it nor the background cover.
-      idleLock.lockIfIdle();
+      idleLock.setIsInBackground(appState === 'background');
       setIsInBackground(appState === 'background');
     });
     return () => {
@@ -31,6 +30,5 @@ export function useIdleWatch() {
     };
   }, [idleLock]);
 
-  // A returning app shows its last frame before any of its code can check the time.
-  return { isLocked, needsBackgroundCover: isInBackground && !isInCall };
+  return { isLocked, isInBackground };
 }

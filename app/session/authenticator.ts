@@ -1,8 +1,11 @@
+import { AppState } from 'react-native';
+
 import type { Authentication } from '@/context/AuthenticationContext';
 import { DeviceAccounts } from '@/lib/accounts/deviceAccounts';
 import { ApiError, hasErrorCode } from '@/lib/api/ApiError';
 import { createApiClient } from '@/lib/api/client';
 import type { Schemas } from '@/lib/api/types';
+import { createEmitter } from '@/lib/createEmitter';
 import { reportError } from '@/lib/reportError';
 import type { Services } from '@/services';
 import { setUser } from '@/store/profileSlice';
@@ -18,7 +21,7 @@ export type AuthenticationState =
 export class Authenticator implements Authentication {
   readonly deviceAccounts: DeviceAccounts;
   private state: AuthenticationState = { status: 'restoring' };
-  private readonly listeners = new Set<() => void>();
+  private readonly emitter = createEmitter();
 
   constructor(private readonly services: Services) {
     this.deviceAccounts = new DeviceAccounts(services);
@@ -26,10 +29,7 @@ export class Authenticator implements Authentication {
 
   getState = (): AuthenticationState => this.state;
 
-  subscribe = (listener: () => void) => {
-    this.listeners.add(listener);
-    return () => void this.listeners.delete(listener);
-  };
+  subscribe = this.emitter.subscribe;
 
   /** Restores the last session and starts every account's uploads. Returns the function that stops them. */
   start(): () => void {
@@ -38,12 +38,16 @@ export class Authenticator implements Authentication {
       if (this.state.status !== 'signed_in' || this.state.resources.userId !== userId) return;
       this.setState({ status: 'signed_out', hasSessionExpired: reason === 'expired' });
     });
-    this.restoreSession().catch((error: unknown) => {
-      const hasSessionExpired = hasErrorCode(error, 'unauthenticated');
-      if (!hasSessionExpired) reportError('restoreSession', error);
-      this.setState({ status: 'signed_out', hasSessionExpired });
+    // iOS refuses to read the keychain until the device's first unlock, and can launch the app before that.
+    const appStateSubscription = AppState.addEventListener('change', (appState) => {
+      const hasUnreadableAccount = this.deviceAccounts.registry.getSnapshot().unreadableUserIds.length > 0;
+      if (appState === 'active' && this.state.status === 'signed_out' && hasUnreadableAccount) {
+        void this.restoreSession();
+      }
     });
+    void this.restoreSession();
     return () => {
+      appStateSubscription.remove();
       unsubscribe();
       stopBackgroundWork();
     };
@@ -72,11 +76,17 @@ export class Authenticator implements Authentication {
   };
 
   private async restoreSession() {
-    await this.deviceAccounts.load();
-    const { activeUserId } = this.deviceAccounts.registry.getSnapshot();
-    if (activeUserId === null) return this.setState({ status: 'signed_out', hasSessionExpired: false });
-    const resources = await this.openStoredSession(activeUserId);
-    this.showSession(resources, { shouldOfferPin: false });
+    try {
+      await this.deviceAccounts.load();
+      const { activeUserId } = this.deviceAccounts.registry.getSnapshot();
+      if (activeUserId === null) return this.setState({ status: 'signed_out', hasSessionExpired: false });
+      const resources = await this.openStoredSession(activeUserId);
+      this.showSession(resources, { shouldOfferPin: false });
+    } catch (error) {
+      const hasSessionExpired = hasErrorCode(error, 'unauthenticated');
+      if (!hasSessionExpired) reportError('restoreSession', error);
+      this.setState({ status: 'signed_out', hasSessionExpired });
+    }
   }
 
   private async openStoredSession(userId: string): Promise<SessionResources> {
@@ -104,6 +114,6 @@ export class Authenticator implements Authentication {
 
   private setState(state: AuthenticationState) {
     this.state = state;
-    this.listeners.forEach((listener) => listener());
+    this.emitter.emit();
   }
 }

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { navigationRef } from '@/app/navigation/navigationRef';
+import { setAppState } from '@/test/appState';
 import { buildClinician } from '@/test/builders';
 import { pressControl, pressDialogButton, renderApp, restartApp, signIn } from '@/test/renderApp';
 import { renderCapture, submitValue } from '@/test/renderVitals';
@@ -29,6 +30,20 @@ test('asks for sign-in when the keychain has outlived the app data', async () =>
   await restartApp(services);
 
   expect(await screen.findByText('Welcome back')).toBeOnTheScreen();
+});
+
+test('restores the session in the foreground after the keychain refused it at launch', async () => {
+  const { services } = await renderApp();
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+  jest
+    .spyOn(services.secureStorage, 'getItem')
+    .mockRejectedValueOnce(new Error('errSecInteractionNotAllowed'));
+  await restartApp(services);
+  await screen.findByText('Welcome back');
+
+  await setAppState('active');
+
+  expect(await screen.findByRole('tab', { name: 'Settings' })).toBeOnTheScreen();
 });
 
 test('returns to sign-in after a 401', async () => {

@@ -28,7 +28,7 @@ export function DeviceSection() {
   const toggleBiometrics = useMutation({
     async mutationFn() {
       if (!isBiometricsEnabled && !(await biometrics?.authenticate())) return;
-      await registry.updateAccount(userId, { isBiometricsEnabled: !isBiometricsEnabled });
+      await registry.updateAccountOrRollBack(userId, { isBiometricsEnabled: !isBiometricsEnabled });
     },
   });
 

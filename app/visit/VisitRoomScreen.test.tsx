@@ -4,7 +4,7 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { setAppState } from '@/test/appState';
 import { FALLBACK_PHONE } from '@/test/callBuilders';
 import { FakeStream } from '@/test/fakeCallTransport';
-import { pressControl } from '@/test/renderApp';
+import { openScreen, pressControl } from '@/test/renderApp';
 import { renderConnectedVisit, renderVisit } from '@/test/renderVisit';
 
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
@@ -87,6 +87,14 @@ describe('video', () => {
     updateCallRequest({ status: 'completed', endedAt: new Date().toISOString(), allowedActions: [] });
 
     await waitFor(() => expect(services.screenProtection.isVideoAllowed).toBe(false));
+  });
+
+  test('restores the screen protection for a screen above the room', async () => {
+    const { services } = await renderConnectedVisit();
+
+    await openScreen('Notifications', undefined);
+
+    expect(services.screenProtection.isVideoAllowed).toBe(false);
   });
 
   test('keeps the screen awake', async () => {

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
 import { useCallAction, useCallRequest } from '@/app/calls/queries';
@@ -30,7 +31,11 @@ export function VisitRoomScreen({ route, navigation }: ScreenProps<'VisitRoom'>)
   const endVisit = () => endAction.mutate(callRequestId, { onError: () => setHasEndFailed(true) });
   const isLive = canJoin && !hasEndFailed;
 
-  useEffect(() => (isLive ? screenProtection.allowVideo() : undefined), [isLive, screenProtection]);
+  const isVideoShown = useIsFocused() && isLive;
+  useEffect(
+    () => (isVideoShown ? screenProtection.allowVideo() : undefined),
+    [isVideoShown, screenProtection],
+  );
 
   if (isLive) {
     return <LiveVisit callRequest={callRequest} isEnding={endAction.isPending} onEnd={endVisit} />;

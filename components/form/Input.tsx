@@ -2,7 +2,7 @@ import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { fontFamilies } from '@/constants/typography';
-import { useRecordActivity } from '@/context/LockContext';
+import { useIsCovered, useRecordActivity } from '@/context/LockContext';
 import { createStylesHook } from '@/hooks/createStylesHook';
 import { useColors } from '@/hooks/useColors';
 
@@ -23,6 +23,8 @@ export function Input({ label, icon, trailing, isInvalid, onFocus, onBlur, ...pr
   const inputStyles = useInputStyles();
   const styles = useStyles();
   const recordActivity = useRecordActivity();
+  // A hardware keyboard can still reach an input below the lock screen.
+  const isCovered = useIsCovered();
   const [isFocused, setIsFocused] = useState(false);
 
   return (
@@ -51,6 +53,7 @@ export function Input({ label, icon, trailing, isInvalid, onFocus, onBlur, ...pr
         }}
         style={[styles.input, props.multiline && styles.multiline]}
         {...props}
+        readOnly={props.readOnly || isCovered}
       />
       {trailing}
     </View>

@@ -1,3 +1,4 @@
+import { createEmitter } from '@/lib/createEmitter';
 import { countUnsentItems } from '@/lib/outbox/countItems';
 import { openOutbox } from '@/lib/outbox/outbox';
 import type { Outbox } from '@/lib/outbox/types';
@@ -13,7 +14,7 @@ export interface AccountData {
 export class AccountDataPool {
   private readonly openings = new Map<string, Promise<AccountData>>();
   private readonly outboxes = new Map<string, Outbox>();
-  private readonly listeners = new Set<() => void>();
+  private readonly emitter = createEmitter();
   private unsentCounts: Partial<Record<string, number>> = {};
 
   constructor(private readonly services: Pick<Services, 'cryptography' | 'secureStorage'>) {}
@@ -21,10 +22,7 @@ export class AccountDataPool {
   /** By user ID. A user whose outbox has not opened has no entry. */
   getUnsentCounts = () => this.unsentCounts;
 
-  subscribe = (listener: () => void) => {
-    this.listeners.add(listener);
-    return () => void this.listeners.delete(listener);
-  };
+  subscribe = this.emitter.subscribe;
 
   findOutbox(userId: string): Outbox | undefined {
     return this.outboxes.get(userId);
@@ -54,7 +52,7 @@ export class AccountDataPool {
       const count = countUnsentItems(outbox.getSnapshot());
       if (count === this.unsentCounts[userId]) return;
       this.unsentCounts = { ...this.unsentCounts, [userId]: count };
-      this.listeners.forEach((listener) => listener());
+      this.emitter.emit();
     };
     outbox.subscribe(updateCount);
     updateCount();

@@ -1,9 +1,13 @@
+import pick from 'lodash/pick';
+
+import { createEmitter } from '@/lib/createEmitter';
 import { StorageError } from '@/lib/storage/StorageError';
 import { createTaskQueue } from '@/lib/storage/taskQueue';
 import type { SecureStorage } from '@/services/secureStorage';
 
 import {
   loadAccounts,
+  NO_ACCOUNTS,
   removeAccount,
   saveAccount,
   saveAccountIndex,
@@ -16,18 +20,15 @@ import {
  * promise settles when it is on the device.
  */
 export class AccountRegistry {
-  private snapshot: StoredAccounts = { accounts: [], activeUserId: null };
-  private readonly listeners = new Set<() => void>();
+  private snapshot: StoredAccounts = NO_ACCOUNTS;
+  private readonly emitter = createEmitter();
   private readonly enqueueTask = createTaskQueue();
 
   constructor(private readonly secureStorage: SecureStorage) {}
 
   getSnapshot = (): StoredAccounts => this.snapshot;
 
-  subscribe = (listener: () => void) => {
-    this.listeners.add(listener);
-    return () => void this.listeners.delete(listener);
-  };
+  subscribe = this.emitter.subscribe;
 
   async load(): Promise<void> {
     this.updateSnapshot(await loadAccounts(this.secureStorage));
@@ -50,13 +51,19 @@ export class AccountRegistry {
   }
 
   async updateAccount(userId: string, changes: Partial<Account>): Promise<void> {
-    const updatedAccount = { ...this.getAccount(userId), ...changes };
-    this.updateSnapshot({
-      accounts: this.snapshot.accounts.map((account) =>
-        account.userId === userId ? updatedAccount : account,
-      ),
-    });
+    const updatedAccount = this.applyChanges(userId, changes);
     await this.enqueueWrite(() => saveAccount(this.secureStorage, updatedAccount));
+  }
+
+  /** For `changes` that must not apply in memory unless they are stored. */
+  async updateAccountOrRollBack(userId: string, changes: Partial<Account>): Promise<void> {
+    const previousValues = pick(this.getAccount(userId), Object.keys(changes));
+    try {
+      await this.updateAccount(userId, changes);
+    } catch (error) {
+      this.applyChanges(userId, previousValues);
+      throw error;
+    }
   }
 
   async removeAccount(userId: string): Promise<void> {
@@ -67,6 +74,16 @@ export class AccountRegistry {
   setActiveUser(activeUserId: string | null): Promise<void> {
     this.updateSnapshot({ activeUserId });
     return this.saveIndex();
+  }
+
+  private applyChanges(userId: string, changes: Partial<Account>): Account {
+    const updatedAccount = { ...this.getAccount(userId), ...changes };
+    this.updateSnapshot({
+      accounts: this.snapshot.accounts.map((account) =>
+        account.userId === userId ? updatedAccount : account,
+      ),
+    });
+    return updatedAccount;
   }
 
   private saveIndex() {
@@ -81,6 +98,6 @@ export class AccountRegistry {
 
   private updateSnapshot(changes: Partial<StoredAccounts>) {
     this.snapshot = { ...this.snapshot, ...changes };
-    this.listeners.forEach((listener) => listener());
+    this.emitter.emit();
   }
 }

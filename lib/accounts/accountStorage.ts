@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import union from 'lodash/union';
 
 import type { PinVerifier } from '@/lib/lock/pin';
+import { reportError } from '@/lib/reportError';
 import type { SecureStorage } from '@/services/secureStorage';
 
 const INDEX_KEY = 'accounts';
@@ -24,7 +26,11 @@ export interface Account {
 export interface StoredAccounts {
   accounts: Account[];
   activeUserId: string | null;
+  /** Accounts whose keychain read failed. They stay in the index, so that a later load finds them. */
+  unreadableUserIds: string[];
 }
+
+export const NO_ACCOUNTS: StoredAccounts = { accounts: [], activeUserId: null, unreadableUserIds: [] };
 
 interface AccountIndex {
   userIds: string[];
@@ -39,17 +45,31 @@ const getAccountKey = (userId: string) => `account.${userId}`;
  */
 export async function loadAccounts(secureStorage: SecureStorage): Promise<StoredAccounts> {
   const indexJson = await AsyncStorage.getItem(INDEX_KEY);
-  if (indexJson === null) return { accounts: [], activeUserId: null };
+  if (indexJson === null) return NO_ACCOUNTS;
 
   const { userIds, activeUserId } = JSON.parse(indexJson) as AccountIndex;
-  const values = await Promise.all(userIds.map((userId) => secureStorage.getItem(getAccountKey(userId))));
-  const accounts = values.filter((json) => json !== null).map((json) => JSON.parse(json) as Account);
+  const accounts: Account[] = [];
+  const unreadableUserIds: string[] = [];
+  for (const userId of userIds) {
+    try {
+      const json = await secureStorage.getItem(getAccountKey(userId));
+      if (json !== null) accounts.push(JSON.parse(json) as Account);
+    } catch (error) {
+      reportError('loadAccount', error);
+      unreadableUserIds.push(userId);
+    }
+  }
   const isActiveSignedIn = accounts.some(({ userId, token }) => userId === activeUserId && token !== null);
-  return { accounts, activeUserId: isActiveSignedIn ? activeUserId : null };
+  return { accounts, activeUserId: isActiveSignedIn ? activeUserId : null, unreadableUserIds };
 }
 
-export function saveAccountIndex({ accounts, activeUserId }: StoredAccounts): Promise<void> {
-  const index: AccountIndex = { userIds: accounts.map(({ userId }) => userId), activeUserId };
+export function saveAccountIndex({
+  accounts,
+  activeUserId,
+  unreadableUserIds,
+}: StoredAccounts): Promise<void> {
+  const readableUserIds = accounts.map(({ userId }) => userId);
+  const index: AccountIndex = { userIds: union(readableUserIds, unreadableUserIds), activeUserId };
   return AsyncStorage.setItem(INDEX_KEY, JSON.stringify(index));
 }
 

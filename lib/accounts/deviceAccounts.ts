@@ -3,6 +3,7 @@ import without from 'lodash/without';
 
 import type { User } from '@/lib/api/types';
 import { removeUserCache } from '@/lib/cache/userCache';
+import { createEmitter } from '@/lib/createEmitter';
 import { reportError } from '@/lib/reportError';
 import type { Services } from '@/services';
 
@@ -17,7 +18,6 @@ const MAX_TOKENS_TO_REVOKE = 10;
 
 export type SignOutReason = 'requested' | 'expired';
 
-type SessionEndListener = (event: { userId: string; reason: SignOutReason }) => void;
 type AccountServices = Pick<Services, 'apiUrl' | 'connectivity' | 'cryptography' | 'files' | 'secureStorage'>;
 
 // A full disk must not keep a nurse from signing in or handing over. The change then lasts until a restart.
@@ -33,7 +33,7 @@ function addTokenToRevoke({ tokensToRevoke }: Account, token: string | null): st
 export class DeviceAccounts {
   readonly registry: AccountRegistry;
   readonly data: AccountDataPool;
-  private readonly sessionEndListeners = new Set<SessionEndListener>();
+  private readonly sessionEnds = createEmitter<{ userId: string; reason: SignOutReason }>();
 
   constructor(private readonly services: AccountServices) {
     this.registry = new AccountRegistry(services.secureStorage);
@@ -62,10 +62,7 @@ export class DeviceAccounts {
     };
   }
 
-  subscribeToSessionEnds(listener: SessionEndListener): () => void {
-    this.sessionEndListeners.add(listener);
-    return () => void this.sessionEndListeners.delete(listener);
-  }
+  subscribeToSessionEnds = this.sessionEnds.subscribe;
 
   /** Makes `user` active with a new `token`. They keep their PIN, and their previous token is revoked. */
   async signIn({ id: userId, name, credential, email }: User, token: string): Promise<void> {
@@ -128,7 +125,7 @@ export class DeviceAccounts {
     };
     const writes = [registry.updateAccount(userId, changes)];
     if (registry.getSnapshot().activeUserId === userId) writes.push(registry.setActiveUser(null));
-    this.sessionEndListeners.forEach((listener) => listener({ userId, reason }));
+    this.sessionEnds.emit({ userId, reason });
 
     await Promise.all(writes).catch(reportSaveFailure);
     await this.removeCharts(userId).catch((error: unknown) => reportError('removeCharts', error));

@@ -61,6 +61,14 @@ test('an attempt that cannot be stored is not checked', async () => {
   await expect(tryPin(PIN)).rejects.toThrow(StorageError);
 });
 
+test('an attempt that cannot be stored is not counted', async () => {
+  const { services, tryPin } = await createPinFixture();
+  jest.spyOn(services.secureStorage, 'setItem').mockRejectedValueOnce(new Error('ENOSPC'));
+  await expect(tryPin(PIN)).rejects.toThrow(StorageError);
+
+  expect(await tryPin(WRONG_PIN)).toEqual({ isCorrect: false, remainingAttemptCount: 4 });
+});
+
 test('a new PIN that cannot be stored leaves the previous one', async () => {
   const { dana, services, getAccounts, tryPin } = await createPinFixture();
   jest.spyOn(services.secureStorage, 'setItem').mockRejectedValueOnce(new Error('ENOSPC'));

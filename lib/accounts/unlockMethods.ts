@@ -24,14 +24,14 @@ export async function savePin(
   userId: string,
   pin: string,
 ) {
-  const previousVerifier = registry.getAccount(userId).pinVerifier;
   const pinVerifier = await createPinVerifier(cryptography, pin);
-  try {
-    await registry.updateAccount(userId, { pinVerifier, failedPinCount: 0 });
-  } catch (error) {
-    await registry.updateAccount(userId, { pinVerifier: previousVerifier });
-    throw error;
-  }
+  await registry.updateAccountOrRollBack(userId, { pinVerifier, failedPinCount: 0 });
+}
+
+function resetFailedPinCount(registry: AccountRegistry, userId: string): Promise<void> {
+  return registry
+    .updateAccount(userId, { failedPinCount: 0 })
+    .catch((error: unknown) => reportError('resetFailedPinCount', error));
 }
 
 export async function checkPin(
@@ -45,11 +45,11 @@ export async function checkPin(
 
   // Stored before the comparison, so that ending the app or filling the disk gains no attempt.
   const failedPinCount = account.failedPinCount + 1;
-  await registry.updateAccount(userId, { failedPinCount });
+  await registry.updateAccountOrRollBack(userId, { failedPinCount });
   if (!(await isMatchingPin(cryptography, account.pinVerifier, pin))) {
     return { isCorrect: false, remainingAttemptCount: MAX_FAILED_PIN_COUNT - failedPinCount };
   }
-  await registry.updateAccount(userId, { failedPinCount: 0 });
+  await resetFailedPinCount(registry, userId);
   return { isCorrect: true };
 }
 
@@ -62,7 +62,5 @@ export async function verifyPassword(
 ) {
   const { email } = registry.getAccount(userId);
   await createApiClient({ baseUrl: apiUrl }).post('/auth/verify-password', { body: { email, password } });
-  await registry
-    .updateAccount(userId, { failedPinCount: 0 })
-    .catch((error: unknown) => reportError('resetFailedPinCount', error));
+  await resetFailedPinCount(registry, userId);
 }

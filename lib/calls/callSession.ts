@@ -1,4 +1,5 @@
 import type { RoomToken } from '@/lib/api/types';
+import { createEmitter } from '@/lib/createEmitter';
 import { reportError } from '@/lib/reportError';
 import type { CallStream, CallTransport, CameraFacing } from '@/services/callTransport';
 import type { Permissions } from '@/services/permissions';
@@ -39,7 +40,7 @@ export function isCallActive(state: CallState): state is ActiveCallState {
 /** One user's side of a video call, as a store for useSyncExternalStore. */
 export class CallSession {
   private state: CallState = { status: 'idle' };
-  private readonly listeners = new Set<() => void>();
+  private readonly emitter = createEmitter();
   private startController: AbortController | null = null;
   private room: RoomConnection | null = null;
   /** Outlives a restart, so that a retry never unmutes the user. */
@@ -49,10 +50,7 @@ export class CallSession {
 
   getState = (): CallState => this.state;
 
-  subscribe = (listener: () => void) => {
-    this.listeners.add(listener);
-    return () => void this.listeners.delete(listener);
-  };
+  subscribe = this.emitter.subscribe;
 
   /** Starts or restarts the call. It never rejects: a failure becomes the state. */
   start = async (): Promise<void> => {
@@ -138,6 +136,6 @@ export class CallSession {
 
   private setState(state: CallState) {
     this.state = state;
-    this.listeners.forEach((listener) => listener());
+    this.emitter.emit();
   }
 }

@@ -106,6 +106,25 @@ describe('a call', () => {
     expect(isLockedAfter(60 * MINUTE_MS)).toBe(false);
   });
 
+  test('that keeps running in the background prevents the lock', async () => {
+    const { idleLock, isLockedAfter } = await openUnlockedLock();
+    idleLock.startCall();
+    idleLock.setIsInBackground(true);
+
+    isLockedAfter(4 * MINUTE_MS);
+
+    expect(isLockedAfter(4 * MINUTE_MS)).toBe(false);
+  });
+
+  test('that was suspended in the background does not prevent the lock', async () => {
+    const { idleLock, isLockedAfter } = await openUnlockedLock();
+    idleLock.startCall();
+
+    idleLock.setIsInBackground(true);
+
+    expect(isLockedAfter(5 * MINUTE_MS)).toBe(true);
+  });
+
   test.each([
     [5 * MINUTE_MS - 1, false],
     [5 * MINUTE_MS, true],

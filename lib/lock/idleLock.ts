@@ -1,3 +1,4 @@
+import { createEmitter } from '@/lib/createEmitter';
 import { reportError } from '@/lib/reportError';
 import { createTaskQueue } from '@/lib/storage/taskQueue';
 import type { SecureStorage } from '@/services/secureStorage';
@@ -40,7 +41,8 @@ export class IdleLock {
   private monotonicActivityAtMs = performance.now();
   private savedActivityAtMs = 0;
   private callCount = 0;
-  private readonly listeners = new Set<() => void>();
+  private isInBackground = false;
+  private readonly emitter = createEmitter();
 
   constructor(
     private readonly state: StoredLockState,
@@ -49,23 +51,18 @@ export class IdleLock {
 
   isLocked = (): boolean => this.state.lastActivityAtMs === null;
 
-  isInCall = (): boolean => this.callCount > 0;
-
-  subscribe = (listener: () => void) => {
-    this.listeners.add(listener);
-    return () => void this.listeners.delete(listener);
-  };
+  subscribe = this.emitter.subscribe;
 
   lock = (): void => {
     this.state.lastActivityAtMs = null;
     this.saveState();
-    this.notifyListeners();
+    this.emitter.emit();
   };
 
   unlock = (): void => {
     this.restartIdleTime();
     this.saveState();
-    this.notifyListeners();
+    this.emitter.emit();
   };
 
   /** Timers stop in the background, so a touch can come after the timeout. It then locks instead. */
@@ -77,14 +74,25 @@ export class IdleLock {
   lockIfIdle = (): void => {
     const { lastActivityAtMs, timeoutMinutes } = this.state;
     if (lastActivityAtMs === null) return;
-    if (this.isInCall()) return this.restartIdleTime();
 
     // The monotonic clock cannot be set, but it stops while the device sleeps and starts again with the app.
     const idleMs = Date.now() - lastActivityAtMs;
     const monotonicIdleMs = performance.now() - this.monotonicActivityAtMs;
     const wasClockSetBack = idleMs < monotonicIdleMs - CLOCK_TOLERANCE_MS;
-    if (wasClockSetBack || idleMs >= timeoutMinutes * 60_000) this.lock();
+    const isIdle = wasClockSetBack || idleMs >= timeoutMinutes * 60_000;
+
+    // Each check during a call restarts the idle time. If it has run out in the background, the app was
+    // suspended, and has not learned that the call has ended.
+    const isCallRunning = this.callCount > 0 && !(isIdle && this.isInBackground);
+    if (isCallRunning) this.restartIdleTime();
+    else if (isIdle) this.lock();
   };
+
+  /** First checks the time that has passed in the previous state. */
+  setIsInBackground(isInBackground: boolean): void {
+    this.lockIfIdle();
+    this.isInBackground = isInBackground;
+  }
 
   setTimeoutMinutes(timeoutMinutes: number): void {
     if (timeoutMinutes === this.state.timeoutMinutes) return;
@@ -95,11 +103,9 @@ export class IdleLock {
   /** Suspends the idle time. It starts from zero when the returned function is called. */
   startCall(): () => void {
     this.callCount += 1;
-    this.notifyListeners();
     return () => {
       this.recordActivity();
       this.callCount -= 1;
-      this.notifyListeners();
     };
   }
 
@@ -113,9 +119,5 @@ export class IdleLock {
   private saveState() {
     this.savedActivityAtMs = this.state.lastActivityAtMs ?? 0;
     this.onSave({ ...this.state });
-  }
-
-  private notifyListeners() {
-    this.listeners.forEach((listener) => listener());
   }
 }

@@ -6,6 +6,7 @@ import { Platform } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 
 import { lightTheme } from '@/constants/theme';
+import { IsCoveredContext } from '@/context/LockContext';
 
 import type { DateTimePickerProps } from '../dateTimePicker';
 import { NativeDateTimePicker } from './DateTimePicker';
@@ -53,6 +54,18 @@ describe('on Android', () => {
     const { value, maximumDate } = renderPicker();
 
     expect(openDialog).toHaveBeenCalledWith(expect.objectContaining({ mode: 'date', value, maximumDate }));
+  });
+
+  test('cancels when the lock covers its screen, because the dialog is above the lock', () => {
+    const props = renderPicker();
+
+    screen.rerender(
+      <IsCoveredContext value>
+        <NativeDateTimePicker {...props} />
+      </IsCoveredContext>,
+    );
+
+    expect(props.onCancel).toHaveBeenCalled();
   });
 
   test('confirms through the latest callback without reopening the dialog', () => {

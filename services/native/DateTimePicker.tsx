@@ -4,6 +4,7 @@ import { Platform, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Sheet } from '@/components/Sheet';
+import { useIsCovered } from '@/context/LockContext';
 import { useColors } from '@/hooks/useColors';
 import { translate } from '@/lib/i18n';
 import { reportError } from '@/lib/reportError';
@@ -28,6 +29,12 @@ function AndroidDialog({ mode, value, maximumDate, onConfirm, onCancel }: DateTi
     });
     return () => void DateTimePickerAndroid.dismiss(initialOptions.mode);
   }, [initialOptions]);
+
+  // The dialog is a window of its own, which the lock screen does not cover.
+  const isCovered = useIsCovered();
+  useEffect(() => {
+    if (isCovered) cancelDialog();
+  }, [isCovered]);
 
   return null;
 }

@@ -1,5 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 
+import { createEmitter } from '@/lib/createEmitter';
+
 import type { Connectivity } from '../connectivity';
 
 const PROBE_TIMEOUT_MS = 8_000;
@@ -8,13 +10,13 @@ const DISCONNECTED_PROBE_INTERVAL_MS = 3_000;
 
 /** Call once: `NetInfo.configure` is global, and drops the listeners added before it. */
 export function createNativeConnectivity(apiUrl: string): Connectivity {
-  const listeners = new Set<(isConnected: boolean) => void>();
+  const emitter = createEmitter<boolean>();
   let isConnected = true;
 
   function setIsConnected(nextIsConnected: boolean) {
     if (nextIsConnected === isConnected) return;
     isConnected = nextIsConnected;
-    listeners.forEach((listener) => listener(isConnected));
+    emitter.emit(isConnected);
   }
 
   NetInfo.configure({
@@ -42,9 +44,6 @@ export function createNativeConnectivity(apiUrl: string): Connectivity {
       return isConnected;
     },
 
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
+    subscribe: emitter.subscribe,
   };
 }

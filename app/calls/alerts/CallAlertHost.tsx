@@ -2,7 +2,6 @@ import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
-import { useLockControls } from '@/app/lock/LockControlsContext';
 import { useFacilities } from '@/app/organization/queries';
 import { isTransientError } from '@/lib/api/ApiError';
 
@@ -13,6 +12,7 @@ import { IncomingCallSheet } from './IncomingCallSheet';
 import { UnansweredRequestAlert } from './UnansweredRequestAlert';
 import { useAnswerCall } from './useAnswerCall';
 import { useCallAlert } from './useCallAlert';
+import { useIsAwaitingUnlock } from './useIsAwaitingUnlock';
 import { usePushResponses } from './usePushResponses';
 
 /** Rings and interrupts above `children`, and above any sheet or dialog that they open. */
@@ -26,11 +26,9 @@ export function CallAlertHost({ children }: { children: ReactNode }) {
   useQueueDirectory();
 
   const { failure } = answer;
-  const { deferredAction } = useLockControls();
   const isCall = alert?.kind === 'offer' || alert?.kind === 'join';
   // The sheet would cover the keypad on which its user is answering.
-  const isAwaitingUnlock =
-    deferredAction?.purpose === 'answer' && deferredAction.callRequestId === alert?.callRequest.id;
+  const isAwaitingUnlock = useIsAwaitingUnlock(alert);
   const isRinging = isCall && !isAwaitingUnlock;
 
   // The failure of an earlier answer says nothing about a new offer, even one of the same request.

@@ -1,11 +1,17 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { navigationRef } from '@/app/navigation/navigationRef';
 import { buildClinician, buildReading, buildUser } from '@/test/builders';
 import { buildAcceptedState, buildCallRequest, buildMissedState, buildOffer } from '@/test/callBuilders';
 import { publishCallRequest, waitForRoute } from '@/test/callEvents';
 import { openScreen, pressControl } from '@/test/renderApp';
-import { advanceClock, enterPin, lockApp, renderAppWithPin } from '@/test/renderLock';
+import {
+  advanceClock,
+  enterPin,
+  lockApp,
+  renderLockedAppWithBiometrics,
+  renderAppWithPin,
+} from '@/test/renderLock';
 
 const PATIENT_DATA = /Alvarez|Low oxygen|82/;
 
@@ -39,6 +45,24 @@ describe('an offer to a locked device', () => {
     await waitForRoute('VisitRoom', { callRequestId: offer.id });
   });
 
+  test('rings again when it is repeated after an Accept without a PIN', async () => {
+    const { api, services, offer } = await renderLockedOffer();
+    await pressControl('Accept');
+
+    publishCallRequest(api, offer, { offerStartedAt: new Date(Date.now() + 1_000).toISOString() });
+
+    await waitFor(() => expect(services.ringer.isRinging).toBe(true));
+  });
+
+  test('lets a colleague switch user after Accept', async () => {
+    await renderLockedOffer();
+    await pressControl('Accept');
+
+    await pressControl('Switch user');
+
+    expect(await screen.findByText('Who is using this device?')).toBeOnTheScreen();
+  });
+
   test('is declined without the PIN', async () => {
     const { api, offer } = await renderLockedOffer();
 
@@ -46,6 +70,17 @@ describe('an offer to a locked device', () => {
 
     await waitFor(() => expect(api.getRequests(`POST /call-requests/${offer.id}/decline`)).toHaveLength(1));
   });
+});
+
+test('Accept opens the biometric prompt without another tap', async () => {
+  const user = buildClinician();
+  const { api } = await renderLockedAppWithBiometrics({ user });
+  const offer = buildOffer(user);
+  publishCallRequest(api, offer);
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Accept' }));
+
+  await waitForRoute('VisitRoom', { callRequestId: offer.id });
 });
 
 test("a notification's Accept asks for the PIN, although it arrives before the idle check", async () => {

@@ -83,7 +83,7 @@ export const lock = {
     default: 'Default',
     headline: 'Keep charts private on shared devices',
     explanation:
-      'Tendline locks when nobody has touched it for this long. It never locks during a visit, and a locked device still rings.',
+      'Tendline locks when nobody has touched it for this long. It stays open during a visit, and a locked device still rings.',
     scope: 'Applies to everyone in your organization. A device picks up the change when it next connects.',
   },
 };

@@ -16,7 +16,8 @@ export function describeWrite(write: OutboxWrite, unitSystem: UnitSystem): strin
 
 /** Why the server refused `write`, and what to do where the general message would not say. */
 export function describeRejection({ type }: OutboxWrite, { code }: Rejection): string {
-  if (code === 'not_found' || code === 'revision_conflict') return translate(`sync.reasons.${code}`);
+  if (code === 'not_found' || code === 'revision_conflict' || code === 'internal_error')
+    return translate(`sync.reasons.${code}`);
   if (code === 'validation_failed' && type === 'reading') return translate('sync.reasons.invalidReading');
   if (code === 'validation_failed' && type !== 'audit_event') return translate('sync.reasons.invalidNote');
   return getErrorMessage(new ApiError(code, null));

@@ -1,6 +1,7 @@
 import findLast from 'lodash/findLast';
 import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
+import throttle from 'lodash/throttle';
 import without from 'lodash/without';
 
 import type { VitalReading } from '@/lib/api/types';
@@ -34,6 +35,10 @@ interface OutboxOptions {
   createUuid: () => string;
 }
 
+// Rendering every screen after each acknowledgement would take longer than the uploads of a backlog.
+const MIN_BACKLOG_ENTRY_COUNT = 10;
+const BACKLOG_NOTIFICATION_INTERVAL_MS = 1_000;
+
 const outboxesByAuthorId = new Map<string, Promise<Outbox>>();
 
 /** Closes the author's earlier outbox first: two would assign the same sequences and send each entry twice. */
@@ -59,9 +64,12 @@ async function loadOutbox(storage: KeyValueStorage, { authorId, createUuid }: Ou
   const listeners = new Set<() => void>();
   const acknowledgementListeners = new Set<(acknowledgement: Acknowledgement) => void>();
 
-  function updateSnapshot(changes: Partial<OutboxSnapshot>) {
+  const notifyNow = () => notifyListeners(listeners, undefined);
+  const notifyThrottled = throttle(notifyNow, BACKLOG_NOTIFICATION_INTERVAL_MS);
+
+  function updateSnapshot(changes: Partial<OutboxSnapshot>, notify = notifyNow) {
     snapshot = { ...snapshot, ...changes };
-    notifyListeners(listeners, undefined);
+    notify();
   }
 
   function getEntriesWith(entry: OutboxEntry) {
@@ -149,7 +157,10 @@ async function loadOutbox(storage: KeyValueStorage, { authorId, createUuid }: Ou
     // Content that replaced `entry` during the request is another object, and stays.
     if (snapshot.entries.includes(entry))
       await deleteEntry(storage, entry.sequence).catch(reportOutcomeFailure);
-    updateSnapshot({ entries: without(snapshot.entries, entry), uploadedReadings, failureCode: null });
+    const entries = without(snapshot.entries, entry);
+    const isBacklog =
+      entries.filter(({ state }) => state.status === 'pending').length >= MIN_BACKLOG_ENTRY_COUNT;
+    updateSnapshot({ entries, uploadedReadings, failureCode: null }, isBacklog ? notifyThrottled : notifyNow);
   }
 
   async function recordRejection(entry: OutboxEntry, rejection: Rejection) {
@@ -178,6 +189,7 @@ async function loadOutbox(storage: KeyValueStorage, { authorId, createUuid }: Ou
       isClosed = true;
       uploader?.stop();
       await waitForChanges();
+      notifyThrottled.cancel();
     },
     attachUploader(newUploader) {
       if (isClosed) throw new Error(`The outbox of authorId=${authorId} is closed`);

@@ -80,7 +80,7 @@ export interface Outbox {
   subscribe: (listener: () => void) => () => void;
   /** `listener` runs before the entry leaves the snapshot. It also runs for content that has been replaced since. */
   subscribeToAcknowledgements: (listener: (acknowledgement: Acknowledgement) => void) => () => void;
-  /** Uploads now. Resolves when nothing is pending or an attempt has failed, and never rejects. */
+  /** Uploads now and resets the backoff. Resolves when nothing is pending or an attempt has failed, and never rejects. */
   flush: () => Promise<void>;
   /** Stops the uploader and refuses further changes. Resolves once earlier changes are stored. */
   close: () => Promise<void>;

@@ -4,7 +4,7 @@ import { FakeConnectivity } from '@/test/fakeDeviceServices';
 import { ManualNetwork, type HeldRequest } from '@/test/ManualNetwork';
 import { buildNoteEntry, buildReadingEntry, MemoryStorage } from '@/test/outboxBuilders';
 
-import { flushReadings } from './flushReadings';
+import { flushPatientEntries } from './flushPatientEntries';
 import { openOutbox } from './outbox';
 import type { NewOutboxEntry } from './types';
 import { startUploader } from './uploader';
@@ -60,6 +60,58 @@ test('keeps a rejected entry with its reason across a restart, and uploads the n
   await answer(succeed);
 
   expect((await reopen()).getEntries()).toMatchObject([{ sequence: 1, state: { code: 'not_found' } }]);
+});
+
+describe('after five internal errors for one entry', () => {
+  /** Ends with the uploader's check of the server unanswered. */
+  async function failFiveTimes() {
+    const upload = await startUpload([buildReadingEntry(), buildReadingEntry()]);
+    for (let attempt = 1; attempt <= 5; attempt += 1) {
+      if (attempt > 1) await jest.advanceTimersToNextTimerAsync();
+      await upload.answer((request) => request.fail(500, 'internal_error'));
+    }
+    return upload;
+  }
+
+  test('rejects it and uploads the next, if the server answers other requests', async () => {
+    const { outbox, answer } = await failFiveTimes();
+
+    await answer(succeed);
+    await answer(succeed);
+
+    expect(outbox.getEntries()).toMatchObject([{ sequence: 1, state: { status: 'rejected' } }]);
+  });
+
+  test('keeps it pending, if the server fails other requests too', async () => {
+    const { outbox, answer } = await failFiveTimes();
+
+    await answer((request) => request.fail(500, 'internal_error'));
+
+    expect(outbox.getEntries()[0]?.state).toEqual({ status: 'pending' });
+  });
+});
+
+test('keeps a reading pending when a successful response does not name it', async () => {
+  const { outbox, answer } = await startUpload();
+
+  await answer((request) => {
+    delete request.body.id;
+    request.succeed();
+  });
+
+  expect(outbox.getEntries()).toMatchObject([{ state: { status: 'pending' } }]);
+});
+
+test('returns to the shortest retry delay after a flush', async () => {
+  const { outbox, network, answer } = await startUpload();
+  await answer(disconnect);
+  void outbox.flush();
+  await jest.advanceTimersByTimeAsync(0);
+  await answer(disconnect);
+
+  await jest.advanceTimersByTimeAsync(2_000);
+
+  expect(network.heldRequests).toHaveLength(1);
 });
 
 test('uploads the content that replaces a rejected draft', async () => {
@@ -118,6 +170,17 @@ test.each([
   expect(outbox.getSnapshot().isDelayed).toBe(expected);
 });
 
+test('notifies listeners once a second while a backlog uploads', async () => {
+  const { outbox, answer } = await startUpload(Array.from({ length: 20 }, () => buildReadingEntry()));
+  const notifiedCounts: number[] = [];
+  outbox.subscribe(() => notifiedCounts.push(outbox.getEntries().length));
+
+  for (let count = 0; count < 5; count += 1) await answer(succeed);
+  await jest.advanceTimersByTimeAsync(1_000);
+
+  expect(notifiedCounts).toEqual([19, 15]);
+});
+
 describe('a stopped uploader', () => {
   test('does not store a late acknowledgement', async () => {
     const { storage, stop, answer } = await startUpload();
@@ -166,17 +229,19 @@ describe('an uploaded reading', () => {
   });
 });
 
-describe('flushReadings', () => {
-  const entry = buildReadingEntry();
+describe('flushPatientEntries', () => {
+  const reading = buildReadingEntry();
+  const patientId = reading.patient.id;
 
   test.each([
-    ['does not wait for another patient’s reading', randomUUID(), 0],
-    ['waits 800 ms for a server that does not answer', entry.patient.id, 800],
-  ])('%s', async (_title, patientId, expectedDurationMs) => {
+    ['does not wait for another patient’s reading', buildReadingEntry({ patientId: randomUUID() }), 0],
+    ['waits 800 ms for a reading that gets no answer', reading, 800],
+    ['waits 800 ms for a draft that gets no answer', buildNoteEntry('encounter_draft'), 800],
+  ])('%s', async (_title, entry, expectedDurationMs) => {
     const { outbox } = await startUpload([entry]);
     const startMs = Date.now();
 
-    const duration = flushReadings(outbox, patientId).then(() => Date.now() - startMs);
+    const duration = flushPatientEntries(outbox, patientId).then(() => Date.now() - startMs);
     await jest.advanceTimersByTimeAsync(5_000);
 
     expect(await duration).toBe(expectedDurationMs);

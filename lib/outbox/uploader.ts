@@ -10,6 +10,12 @@ import type { Outbox, OutboxEntry, Rejection } from './types';
 const DELAY_THRESHOLD_MS = 2_000;
 const MIN_RETRY_DELAY_MS = 2_000;
 const MAX_RETRY_DELAY_MS = 60_000;
+const MAX_INTERNAL_ERROR_COUNT = 5;
+
+const INTERNAL_ERROR_OUTCOME = {
+  status: 'rejected',
+  rejection: { code: 'internal_error', fieldErrors: {} },
+} as const;
 
 type SendOutcome =
   | { status: 'acknowledged'; reading: VitalReading | null }
@@ -28,12 +34,23 @@ async function sendEntry(api: ApiClient, entry: OutboxEntry): Promise<SendOutcom
   } catch (error) {
     if (!(error instanceof ApiError)) {
       reportError('sendOutboxEntry', error);
-      return { status: 'rejected', rejection: { code: 'internal_error', fieldErrors: {} } };
+      return INTERNAL_ERROR_OUTCOME;
     }
     const { code, fieldErrors } = error;
     return isRetryable(error)
       ? { status: 'failed', code }
       : { status: 'rejected', rejection: { code, fieldErrors } };
+  }
+}
+
+/** Whether the server can authenticate the author and read its database. */
+async function isServerHealthy(api: ApiClient): Promise<boolean> {
+  try {
+    await api.get('/organization');
+    return true;
+  } catch (error) {
+    if (!(error instanceof ApiError)) reportError('checkServerHealth', error);
+    return false;
   }
 }
 
@@ -52,6 +69,7 @@ export function startUploader(outbox: Outbox, api: ApiClient, connectivity: Conn
   let isUploading = false;
   let currentPass = Promise.resolve();
   let failureCount = 0;
+  let internalErrorCount = 0;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let delayTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -65,10 +83,19 @@ export function startUploader(outbox: Outbox, api: ApiClient, connectivity: Conn
 
   const recorder = outbox.attachUploader({ requestUpload, flush, stop });
   const unsubscribe = connectivity.subscribe((isConnected) => {
-    if (!isConnected) return;
-    failureCount = 0;
-    void flush();
+    if (isConnected) void flush();
   });
+
+  /** An entry that keeps failing on a healthy server is rejected, so that it cannot block the rest for good. */
+  async function attemptUpload(entry: OutboxEntry): Promise<SendOutcome> {
+    const outcome = await sendEntry(stoppableApi, entry);
+    if (outcome.status !== 'failed' || outcome.code !== 'internal_error') return outcome;
+    internalErrorCount += 1;
+    if (internalErrorCount < MAX_INTERNAL_ERROR_COUNT) return outcome;
+    if (await isServerHealthy(stoppableApi)) return INTERNAL_ERROR_OUTCOME;
+    internalErrorCount = 0;
+    return outcome;
+  }
 
   async function uploadPendingEntries() {
     isUploading = true;
@@ -81,7 +108,7 @@ export function startUploader(outbox: Outbox, api: ApiClient, connectivity: Conn
         break;
       }
 
-      const outcome = await sendEntry(stoppableApi, entry);
+      const outcome = await attemptUpload(entry);
       if (isStopped) break;
       if (outcome.status === 'failed') {
         // Later entries must not overtake this one.
@@ -92,6 +119,7 @@ export function startUploader(outbox: Outbox, api: ApiClient, connectivity: Conn
       }
 
       failureCount = 0;
+      internalErrorCount = 0;
       if (outcome.status === 'rejected') await recorder.recordRejection(entry, outcome.rejection);
       else await recorder.recordAcknowledgement({ entry, reading: outcome.reading });
     }
@@ -106,6 +134,7 @@ export function startUploader(outbox: Outbox, api: ApiClient, connectivity: Conn
   // A running pass may be waiting on a request that left before the connection returned, so a new one follows.
   async function flush() {
     if (isUploading) await currentPass;
+    failureCount = 0;
     requestUpload();
     await currentPass;
   }

@@ -21,6 +21,18 @@ async function renderForm(
   return environment;
 }
 
+async function renderFormWithoutSocket() {
+  const { api, services, user } = await renderSignedOutApp({
+    patients: [patient],
+    prepare: ({ api }) => api.sockets.use((_socket, next) => next(new Error('unreachable'))),
+  });
+  await signIn(user.email, api.records.password);
+  await openScreen('RequestClinician', { patientId: patient.id, ...PREFILLED });
+  return { api, services };
+}
+
+afterEach(() => jest.restoreAllMocks());
+
 test("a prefilled request goes to the facility's queue with one tap", async () => {
   const { api } = await renderForm();
   await screen.findByText('2 clinicians available');
@@ -136,15 +148,24 @@ test("offers the queue's number when the server cannot be reached", async () => 
 });
 
 test('sends nothing from a device without a network, and says so', async () => {
-  const { api, services, user } = await renderSignedOutApp({
-    patients: [patient],
-    prepare: ({ api }) => api.sockets.use((_socket, next) => next(new Error('unreachable'))),
-  });
-  await signIn(user.email, api.records.password);
-  await openScreen('RequestClinician', { patientId: patient.id, ...PREFILLED });
+  const { api, services } = await renderFormWithoutSocket();
   await act(async () => services.connectivity.setIsConnected(false));
 
   await pressControl('Send request');
+
+  expect(await screen.findByText('Nobody was alerted')).toBeOnTheScreen();
+  expect(api.getRequests(CREATE_LINE)).toEqual([]);
+});
+
+test('sends nothing when the system suspends the app for a minute after the tap', async () => {
+  const { api, services } = await renderFormWithoutSocket();
+  const sendButton = await screen.findByRole('button', { name: 'Send request' });
+  jest.spyOn(services.connectivity, 'isConnected').mockImplementation(async () => {
+    jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 60_000);
+    return true;
+  });
+
+  fireEvent.press(sendButton);
 
   expect(await screen.findByText('Nobody was alerted')).toBeOnTheScreen();
   expect(api.getRequests(CREATE_LINE)).toEqual([]);

@@ -6,12 +6,14 @@ import { useIsSustained } from '@/hooks/useIsSustained';
 import { hasErrorCode, isTransientError } from '@/lib/api/ApiError';
 import type { CallRequest } from '@/lib/api/types';
 import { playHaptic } from '@/lib/haptics';
-import { flushReadings } from '@/lib/outbox/flushReadings';
+import { flushPatientEntries } from '@/lib/outbox/flushPatientEntries';
 
 import { useCreateCallRequest, type NewCallRequest } from '../queries';
 
 // On dead Wi-Fi a request fails only after 12 s, which is too long to wait for the telephone number.
 const SLOW_SEND_MS = 3_000;
+// The steps before the send take under a second, unless the system suspends the app during them.
+const MAX_SEND_DELAY_MS = 10_000;
 
 /**
  * - `offline`: the user has not tried to send yet.
@@ -47,12 +49,14 @@ export function useSendCallRequest(initialFailure: DeliveryFailure | null = null
   }
 
   async function sendRequest(details: NewCallRequest, onSent?: (callRequest: CallRequest) => void) {
+    const pressedAtMs = Date.now();
     // A live socket overrules a failed probe, which must never hold back a request that could arrive.
     if (!socket.connected && !(await connectivity.isConnected())) return reportFailure();
     setIsWaitDismissed(false);
     setIsFlushing(true);
-    if (details.patientId) await flushReadings(outbox, details.patientId);
+    if (details.patientId) await flushPatientEntries(outbox, details.patientId);
     setIsFlushing(false);
+    if (Date.now() - pressedAtMs > MAX_SEND_DELAY_MS) return reportFailure();
     creation.mutate(
       { ...details, id: getRequestId(details) },
       {

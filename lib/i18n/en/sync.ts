@@ -32,6 +32,7 @@ export const sync = {
   },
   reasons: {
     not_found: 'You no longer have access to this patient. Ask your administrator, then retry.',
+    internal_error: 'Tendline could not store this. Retry, and tell your administrator if it fails again.',
     invalidReading: 'The value was not accepted. Take the reading again.',
     invalidNote: 'Some answers were not accepted. Open the note to correct them.',
     revision_conflict: 'Someone else changed this note. Open it to compare the two versions.',

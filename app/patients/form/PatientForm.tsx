@@ -91,7 +91,7 @@ function SaveProblem({ error }: { error: Error | null }) {
       tone={error ? 'critical' : 'warning'}
       icon="wifi-off"
       title={translate('patients.form.needsConnection')}
-      detail={translate('patients.form.needsConnectionDetail')}
+      detail={translate(error ? 'patients.form.unconfirmedDetail' : 'patients.form.needsConnectionDetail')}
     />
   );
 }

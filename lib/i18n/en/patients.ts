@@ -47,6 +47,8 @@ export const patients = {
     save: 'Save patient',
     needsConnection: 'Saving a patient needs a connection',
     needsConnectionDetail: 'What you enter stays here until you can save it.',
+    unconfirmedDetail:
+      'Tendline cannot be reached, so the save is not confirmed. What you entered stays here.',
     newerInput: 'Your latest changes are not saved yet. Save again to add them.',
     alerts: 'Alerts',
     noUnit: 'No unit',

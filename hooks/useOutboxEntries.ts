@@ -1,5 +1,6 @@
 import { lruMemoize } from '@reduxjs/toolkit';
-import { useMemo, useSyncExternalStore } from 'react';
+import { notifyManager } from '@tanstack/react-query';
+import { useCallback, useMemo, useSyncExternalStore } from 'react';
 import { shallowEqual } from 'react-redux';
 
 import { useSession } from '@/context/SessionContext';
@@ -8,7 +9,12 @@ import type { OutboxEntry, OutboxSnapshot } from '@/lib/outbox/types';
 /** Renders again when the selected value changes. `select` must not create an object. */
 export function useOutboxSelector<Value>(select: (snapshot: OutboxSnapshot) => Value): Value {
   const { outbox } = useSession();
-  return useSyncExternalStore(outbox.subscribe, () => select(outbox.getSnapshot()));
+  // Batched like a query's changes. Otherwise a save would render every mounted screen before it says "Saved".
+  const subscribe = useCallback(
+    (listener: () => void) => outbox.subscribe(notifyManager.batchCalls(listener)),
+    [outbox],
+  );
+  return useSyncExternalStore(subscribe, () => select(outbox.getSnapshot()));
 }
 
 /** Renders again only when the selected items change. `select` must be memoized. */

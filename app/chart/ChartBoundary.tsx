@@ -1,3 +1,5 @@
+import { useDeferredValue } from 'react';
+
 import { useCachedViewAudit } from '@/app/offline/useCachedViewAudit';
 import { usePatientChart, usePatientSummary } from '@/app/patients/queries';
 import { QueryBoundary, useIsUnavailable } from '@/components/QueryBoundary';
@@ -9,9 +11,14 @@ import { ChartContent } from './ChartContent';
 import { ChartSkeleton } from './ChartSkeleton';
 import { SummaryChart } from './SummaryChart';
 
-/** One audited view of a chart in every state. Without the chart, it shows what the saved patient list holds. */
+/**
+ * One audited view of a chart in every state. Without the chart, it shows what the saved patient list holds.
+ * Give it a `key` if `patientId` can change.
+ */
 export function ChartBoundary({ patientId }: { patientId: string }) {
   const query = usePatientChart(patientId);
+  // The chart stays mounted below "Take vitals", where drawing it again must not delay a save.
+  const deferredChart = useDeferredValue(query.data);
   const summaryQuery = usePatientSummary(patientId);
   const isUnavailable = useIsUnavailable(query);
   const isSlow = useIsSustained(query.data === undefined, SLOW_REQUEST_MS);
@@ -31,7 +38,7 @@ export function ChartBoundary({ patientId }: { patientId: string }) {
   }
   return (
     <QueryBoundary query={query} skeleton={<ChartSkeleton />}>
-      {(chart) => <ChartContent chart={chart} />}
+      {(chart) => <ChartContent chart={deferredChart ?? chart} />}
     </QueryBoundary>
   );
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 
 import { ActiveRequestCard } from '@/app/calls/ActiveRequestCard';
 import { useActiveCallRequests } from '@/app/calls/queries';
@@ -17,7 +17,8 @@ import { ProfileSection } from './ProfileSection';
 
 const TABS = ['vitals', 'profile', 'notes'] as const;
 
-export function ChartContent({ chart }: { chart: Chart }) {
+/** Memoized, because its parent renders at the start and the end of each refetch. */
+export const ChartContent = memo(function ChartContent({ chart }: { chart: Chart }) {
   const { patient } = chart;
   const isTablet = useIsTablet();
   const [tab, setTab] = useState<(typeof TABS)[number]>('vitals');
@@ -48,4 +49,4 @@ export function ChartContent({ chart }: { chart: Chart }) {
       {tab === 'notes' && <EncounterList chart={chart} />}
     </>
   );
-}
+});

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
 
 import { PatientRow } from '@/app/patients/PatientRow';
 import { useRecentPatients } from '@/app/patients/queries';
@@ -12,6 +13,10 @@ import { EmptySection } from './EmptySection';
 
 export function RecentPatients() {
   const navigation = useNavigation();
+  const openChart = useCallback(
+    (patientId: string) => navigation.navigate('PatientChart', { patientId }),
+    [navigation],
+  );
   const query = useRecentPatients();
   const openPatients = () => navigation.navigate('Tabs', { screen: 'Patients' });
   return (
@@ -37,7 +42,7 @@ export function RecentPatients() {
                   key={patient.id}
                   patient={patient}
                   receivedAtMs={query.dataUpdatedAt}
-                  onPress={() => navigation.navigate('PatientChart', { patientId: patient.id })}
+                  onSelect={openChart}
                 />
               ))}
             </ListCard>

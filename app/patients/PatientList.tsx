@@ -92,7 +92,7 @@ export function PatientList({ selectedPatientId, detailPane, onSelect }: Patient
             receivedAtMs={query.dataUpdatedAt}
             isSelected={patient.id === selectedPatientId}
             isNarrow={isNarrow}
-            onPress={() => onSelect(patient.id)}
+            onSelect={onSelect}
           />
         )}
       />

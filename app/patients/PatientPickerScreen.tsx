@@ -1,3 +1,5 @@
+import { useCallback } from 'react';
+
 import type { ScreenProps } from '@/app/navigation/routes';
 import { GroupLabel } from '@/components/GroupLabel';
 import { ListCard } from '@/components/ListCard';
@@ -20,7 +22,10 @@ export function PatientPickerScreen({ navigation }: ScreenProps<'PatientPicker'>
   const { data: recentPatients = [], dataUpdatedAt: recentUpdatedAt } = useRecentPatients();
   const { text, setText, search, query, isSearching, isSavedList, hasNoPatients } = usePatientSearch();
 
-  const selectPatient = (patientId: string) => navigation.replace('RequestClinician', { patientId });
+  const selectPatient = useCallback(
+    (patientId: string) => navigation.replace('RequestClinician', { patientId }),
+    [navigation],
+  );
   const recentSection = !search && recentPatients.length > 0 && (
     <>
       <GroupLabel title={translate('patients.picker.recent')} />
@@ -30,7 +35,7 @@ export function PatientPickerScreen({ navigation }: ScreenProps<'PatientPicker'>
             key={patient.id}
             patient={patient}
             receivedAtMs={recentUpdatedAt}
-            onPress={() => selectPatient(patient.id)}
+            onSelect={selectPatient}
           />
         ))}
       </ListCard>
@@ -69,11 +74,7 @@ export function PatientPickerScreen({ navigation }: ScreenProps<'PatientPicker'>
         }
         emptyState={hasNoPatients ? <NoPatientsCard /> : <NoMatchCard isSavedList={isSavedList} />}
         renderRow={(patient) => (
-          <PatientRow
-            patient={patient}
-            receivedAtMs={query.dataUpdatedAt}
-            onPress={() => selectPatient(patient.id)}
-          />
+          <PatientRow patient={patient} receivedAtMs={query.dataUpdatedAt} onSelect={selectPatient} />
         )}
       />
     </ScreenFrame>

@@ -1,4 +1,5 @@
 import type { UnitSystem, VitalFlag } from '@tendline/clinical-rules';
+import { memo } from 'react';
 
 import { UploadLabel } from '@/app/vitals/UploadLabel';
 import { useAlertReading } from '@/app/vitals/useLocalReadings';
@@ -37,7 +38,7 @@ interface PatientRowProps {
   patient: PatientListItem;
   /** The `dataUpdatedAt` of the list that holds `patient`. */
   receivedAtMs: number;
-  onPress: () => void;
+  onSelect: (patientId: string) => void;
   isSelected?: boolean;
   /** Gives the chevron's width to the details. */
   isNarrow?: boolean;
@@ -49,7 +50,14 @@ function formatAlertReading(reading: NonNullable<PatientListItem['alertReading']
   return `${translate(`clinical.vitalAbbreviations.${reading.type}`)} ${formatVitalValue(reading, unitSystem)}`;
 }
 
-export function PatientRow({ patient, receivedAtMs, onPress, isSelected, isNarrow }: PatientRowProps) {
+/** Memoized, because its list renders with each typed character and each refetch. */
+export const PatientRow = memo(function PatientRow({
+  patient,
+  receivedAtMs,
+  onSelect,
+  isSelected,
+  isNarrow,
+}: PatientRowProps) {
   const { unitSystem } = useCurrentUser();
   const alertReading = useAlertReading(patient, receivedAtMs);
   const { status } = patient;
@@ -85,7 +93,7 @@ export function PatientRow({ patient, receivedAtMs, onPress, isSelected, isNarro
       subtitle={details}
       trailing={tag || isNarrow ? false : undefined}
       isSelected={isSelected}
-      onPress={onPress}
+      onPress={() => onSelect(patient.id)}
     />
   );
-}
+});

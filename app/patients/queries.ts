@@ -7,11 +7,12 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { useDebounce } from 'use-debounce';
 
 import { removePatients, storePatient } from '@/app/offline/patientCopies';
 import { useSavedPatientLists } from '@/app/offline/queries';
 import { useReadingOverlay } from '@/app/vitals/useLocalReadings';
-import { useSession } from '@/context/SessionContext';
+import { useSession, type Session } from '@/context/SessionContext';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { hasErrorCode, isTransientError } from '@/lib/api/ApiError';
 import type { ApiClient } from '@/lib/api/client';
@@ -23,6 +24,8 @@ import type { Patient, PatientSummary, Schemas } from '@/lib/api/types';
 import { cacheKeys } from '@/lib/cache/cachePolicy';
 import { findSavedPatient, searchSavedPatients, type PatientSearch } from '@/lib/cache/savedPatients';
 import type { CachedData } from '@/lib/cache/userCache';
+
+const SEARCH_DEBOUNCE_MS = 200;
 
 /** `query` with `saved` in place of its data. */
 function substituteSavedData<Data>(query: QueryState<unknown>, saved: CachedData<Data>): QueryState<Data> {
@@ -38,21 +41,23 @@ function substituteSavedData<Data>(query: QueryState<unknown>, saved: CachedData
 }
 
 /**
- * Searches the saved list at once, and shows the server's rows when they arrive. Without a saved list,
- * the previous rows stay on screen until then.
+ * Searches the saved list at once and the server after a pause in typing, and shows the server's rows when
+ * they arrive. Without a saved list, the previous rows stay on screen until then.
  */
 export function usePatients({ search, facilityId, unit }: PatientSearch) {
   const { api } = useSession();
   const isOffline = useIsOffline();
   const savedLists = useSavedPatientLists().data;
-  const parameters = { search: search || undefined, facilityId, unit };
+  const [serverSearch] = useDebounce(search, SEARCH_DEBOUNCE_MS);
+  const parameters = { search: serverSearch || undefined, facilityId, unit };
   const query = useInfiniteQuery({
     queryKey: [...queryKeys.patientLists, 'search', parameters],
     ...getPagingOptions((cursor) => api.get('/patients', { query: { ...parameters, cursor } })),
     placeholderData: keepPreviousData,
   });
 
-  const isAwaitingRows = query.isPending || query.isPlaceholderData;
+  const hasPreviousRows = search !== serverSearch || query.isPlaceholderData;
+  const isAwaitingRows = query.isPending || hasPreviousRows;
   // Earlier rows from the server may be only a first page, which cannot be continued without it.
   const needsSavedRows = isAwaitingRows || isOffline || isTransientError(query.error);
   const savedRows = useMemo(
@@ -60,7 +65,7 @@ export function usePatients({ search, facilityId, unit }: PatientSearch) {
     [needsSavedRows, savedLists, search, facilityId, unit],
   );
 
-  if (!savedRows) return { query, isSearching: query.isPlaceholderData, isSavedList: false };
+  if (!savedRows) return { query, isSearching: hasPreviousRows, isSavedList: false };
   return {
     query: substituteSavedData(query, savedRows),
     isSearching: isAwaitingRows && !isOffline,
@@ -79,10 +84,8 @@ export function useRecentPatients() {
   return useQuery(getRecentPatientsOptions(useSession().api));
 }
 
-/** Includes the readings that wait in the outbox. */
-export function usePatientChart(patientId: string) {
-  const { api, cache } = useSession();
-  return useQuery({
+function getChartOptions({ api, cache }: Session, patientId: string) {
+  return queryOptions({
     queryKey: cacheKeys.chart(patientId),
     queryFn: async ({ client: queryClient }) => {
       // The server derives the recent patients from chart views, among the patients that it still shows.
@@ -100,19 +103,24 @@ export function usePatientChart(patientId: string) {
         throw error;
       }
     },
-    select: useReadingOverlay(patientId),
   });
+}
+
+/** Includes the readings that wait in the outbox. */
+export function usePatientChart(patientId: string) {
+  return useQuery({ ...getChartOptions(useSession(), patientId), select: useReadingOverlay(patientId) });
 }
 
 /** The patient from the chart, or from the saved list while there is no chart. */
 export function usePatientSummary(patientId: string): QueryState<PatientSummary> {
-  const chartQuery = usePatientChart(patientId);
+  const query = useQuery({ ...getChartOptions(useSession(), patientId), select: (chart) => chart.patient });
   const savedLists = useSavedPatientLists().data;
-  const saved = useMemo(() => savedLists && findSavedPatient(savedLists, patientId), [savedLists, patientId]);
-
-  const { data: chart, dataUpdatedAt, error, isFetching, isFetchedAfterMount, refetch } = chartQuery;
-  if (!chart && saved && !hasErrorCode(error, 'not_found')) return substituteSavedData(chartQuery, saved);
-  return { data: chart?.patient, dataUpdatedAt, error, isFetching, isFetchedAfterMount, refetch };
+  const needsSavedRow = query.data === undefined && !hasErrorCode(query.error, 'not_found');
+  const savedRow = useMemo(
+    () => needsSavedRow && savedLists && findSavedPatient(savedLists, patientId),
+    [needsSavedRow, savedLists, patientId],
+  );
+  return savedRow ? substituteSavedData(query, savedRow) : query;
 }
 
 export type SaveRequest =

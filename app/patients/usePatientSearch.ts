@@ -1,15 +1,13 @@
-import { useState } from 'react';
-import { useDebounce } from 'use-debounce';
+import { useDeferredValue, useState } from 'react';
 
 import { NO_PATIENT_FILTER, type PatientFilter } from '@/store/patientFilterSlice';
 
 import { usePatients } from './queries';
 
-const SEARCH_DEBOUNCE_MS = 200;
-
 export function usePatientSearch({ facilityId, unit }: PatientFilter = NO_PATIENT_FILTER) {
   const [text, setText] = useState('');
-  const [search] = useDebounce(text.trim(), SEARCH_DEBOUNCE_MS);
+  // Deferred, so that drawing the rows never delays the next character.
+  const search = useDeferredValue(text.trim());
   const { query, isSearching, isSavedList } = usePatients({
     search,
     facilityId: facilityId ?? undefined,

@@ -6,15 +6,21 @@ import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Row } from '@/components/Row';
 import { TextButton } from '@/components/TextButton';
+import { useIsSustained } from '@/hooks/useIsSustained';
 import { getErrorMessage } from '@/lib/api/getErrorMessage';
 import { translate } from '@/lib/i18n';
 
 import type { VitalsCapture } from './useVitalsCapture';
 
+// A save is usually over sooner, and mounting a spinner would only delay it.
+const SPINNER_DELAY_MS = 300;
+
 export function CaptureFooter({ capture }: { capture: VitalsCapture }) {
   const { type, evaluation, saveError, otherFailedType, savingType, savedReadings } = capture;
   const navigation = useNavigation();
   const isReadOnly = useIsReadOnly();
+  const isSaving = savingType !== null;
+  const isSlowSave = useIsSustained(isSaving, SPINNER_DELAY_MS);
 
   return (
     <>
@@ -48,8 +54,8 @@ export function CaptureFooter({ capture }: { capture: VitalsCapture }) {
         )}
         <Button
           label={translate(saveError ? 'vitals.capture.saveAgain' : 'vitals.capture.save')}
-          isDisabled={isReadOnly || !capture.hasUnsavedValue(type) || evaluation.error !== null}
-          isLoading={savingType !== null}
+          isDisabled={isReadOnly || isSaving || !capture.hasUnsavedValue(type) || evaluation.error !== null}
+          isLoading={isSlowSave}
           onPress={capture.saveReading}
           style={styles.save}
         />

@@ -1,4 +1,3 @@
-import { assessVital } from '@tendline/clinical-rules';
 import { StyleSheet, View } from 'react-native';
 
 import { useVitalThresholds } from '@/app/organization/queries';
@@ -13,7 +12,7 @@ import { formatTime } from '@/lib/format/time';
 import { translate } from '@/lib/i18n';
 import { describeOxygen } from '@/lib/vitals/describeReading';
 import { formatLabelledVital } from '@/lib/vitals/formatVital';
-import type { DisplayedReading } from '@/lib/vitals/localReadings';
+import { isUrgentReading, type DisplayedReading } from '@/lib/vitals/localReadings';
 
 import { FLAG_TEXT_COLORS } from './flagColors';
 import { FlagLabel } from './FlagLabel';
@@ -43,7 +42,7 @@ export function SavedReadings({
 function SavedReadingRow({ reading, escalation }: { reading: DisplayedReading; escalation: Escalation }) {
   const thresholds = useVitalThresholds();
   const title = formatLabelledVital(reading, useCurrentUser().unitSystem);
-  const isUrgent = reading.flag === 'critical' || assessVital(reading, thresholds).requiresPrompt;
+  const isUrgent = isUrgentReading(reading, thresholds);
 
   return (
     <Row isWrapping style={styles.row}>

@@ -6,7 +6,7 @@ import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import type { ColorName } from '@/constants/colors';
 import { fontFamilies } from '@/constants/typography';
-import { useRecordActivity } from '@/context/LockContext';
+import { useIsCovered, useRecordActivity } from '@/context/LockContext';
 import { createStylesHook } from '@/hooks/createStylesHook';
 import { useColors } from '@/hooks/useColors';
 import { translate } from '@/lib/i18n';
@@ -33,6 +33,8 @@ export function ValueInputs({ capture, color }: { capture: VitalsCapture; color:
   const colors = useColors();
   const styles = useStyles();
   const isReadOnly = useIsReadOnly();
+  // A hardware keyboard can reach a field below the lock screen.
+  const isCovered = useIsCovered();
   const recordActivity = useRecordActivity();
   const valueRef = useRef<TextInput>(null);
   const diastolicRef = useRef<TextInput>(null);
@@ -67,7 +69,7 @@ export function ValueInputs({ capture, color }: { capture: VitalsCapture; color:
           inputMode="decimal"
           autoComplete="off"
           maxLength={isPair ? MAX_PRESSURE_LENGTH : MAX_VALUE_LENGTH}
-          readOnly={isReadOnly || savingType === type}
+          readOnly={isReadOnly || isCovered || savingType === type}
           allowFontScaling={false}
           placeholderTextColor={colors.tones.neutral.border}
           cursorColor={colors.primary}

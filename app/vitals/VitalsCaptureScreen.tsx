@@ -8,8 +8,6 @@ import { QueryBoundary } from '@/components/QueryBoundary';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { StaleDataBanner } from '@/components/StaleDataBanner';
-import { hasErrorCode } from '@/lib/api/ApiError';
-import type { QueryState } from '@/lib/api/queryState';
 import type { PatientSummary } from '@/lib/api/types';
 import { translate } from '@/lib/i18n';
 import { formatIdentity } from '@/lib/patients/formatPatient';
@@ -26,9 +24,9 @@ import { ValueCard } from './ValueCard';
 export function VitalsCaptureScreen({ route }: ScreenProps<'VitalsCapture'>) {
   const { patientId, type: initialType = 'spo2' } = route.params;
   const patientQuery = usePatientSummary(patientId);
-  const patient = hasErrorCode(patientQuery.error, 'not_found') ? undefined : patientQuery.data;
+  const patient = patientQuery.data;
 
-  if (patient) return <CaptureForm patient={patient} initialType={initialType} patientQuery={patientQuery} />;
+  if (patient) return <CaptureForm patient={patient} initialType={initialType} />;
   return (
     <Screen header={<ScreenHeader title={translate('vitals.takeVitals')} />}>
       <QueryBoundary query={patientQuery}>{() => null}</QueryBoundary>
@@ -39,10 +37,9 @@ export function VitalsCaptureScreen({ route }: ScreenProps<'VitalsCapture'>) {
 interface CaptureFormProps {
   patient: PatientSummary;
   initialType: VitalType;
-  patientQuery: QueryState<PatientSummary>;
 }
 
-function CaptureForm({ patient, initialType, patientQuery }: CaptureFormProps) {
+function CaptureForm({ patient, initialType }: CaptureFormProps) {
   const capture = useVitalsCapture(patient, initialType);
   const escalation = useEscalation(patient.id);
   const chart = usePatientChart(patient.id).data;
@@ -61,7 +58,7 @@ function CaptureForm({ patient, initialType, patientQuery }: CaptureFormProps) {
       />
       {capture.type === 'spo2' && <OxygenField capture={capture} />}
       {/* Below the inputs, which must stay above the keyboard. */}
-      <StaleDataBanner query={patientQuery} />
+      <StalePatientBanner patientId={patient.id} />
       <SavedReadings readings={capture.savedReadings} escalation={escalation} />
       {capture.promptedReading && (
         <CriticalPrompt
@@ -74,4 +71,9 @@ function CaptureForm({ patient, initialType, patientQuery }: CaptureFormProps) {
       <DiscardGuard hasUnsavedInput={VITAL_TYPES.some(capture.hasUnsavedValue)} />
     </Screen>
   );
+}
+
+/** Observes the query itself, so that a refetch does not render the whole form. */
+function StalePatientBanner({ patientId }: { patientId: string }) {
+  return <StaleDataBanner query={usePatientSummary(patientId)} />;
 }

@@ -1,4 +1,4 @@
-import { assessVital, getDisplayUnit, VITAL_TYPES, type VitalType } from '@tendline/clinical-rules';
+import { getDisplayUnit, VITAL_TYPES, type VitalType } from '@tendline/clinical-rules';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
@@ -8,7 +8,7 @@ import { useCurrentUser } from '@/hooks/useCurrentUser';
 import type { PatientSummary, VitalReading } from '@/lib/api/types';
 import { playHaptic } from '@/lib/haptics';
 import { formatFullName } from '@/lib/patients/formatPatient';
-import { buildLocalReading, type DisplayedReading } from '@/lib/vitals/localReadings';
+import { buildLocalReading, isUrgentReading, type DisplayedReading } from '@/lib/vitals/localReadings';
 import { EMPTY_DRAFT, evaluateDraft, hasTypedValue, type VitalDraft } from '@/lib/vitals/vitalDraft';
 
 import { useLocalReadings, useReadingContext } from './useLocalReadings';
@@ -64,9 +64,7 @@ export function useVitalsCapture(
   const savedReadings = localReadings.filter(({ id }) => savedIds.includes(id));
 
   const hasUnsavedValue = (otherType: VitalType) => hasTypedValue(drafts[otherType] ?? EMPTY_DRAFT);
-  // An uploaded reading has the server's flag, whose thresholds can be newer than the cached ones.
-  const requiresPrompt = (reading: VitalReading) =>
-    reading.flag === 'critical' || assessVital(reading, context.thresholds).requiresPrompt;
+  const requiresPrompt = (reading: VitalReading) => isUrgentReading(reading, context.thresholds);
   const savedAlert = savedReadings.find(
     (reading) => requiresPrompt(reading) && !dismissedIds.includes(reading.id),
   );

@@ -1,4 +1,5 @@
 import {
+  assessVital,
   convertToMeasurement,
   getFlagSeverity,
   getStoredUnit,
@@ -31,6 +32,11 @@ export interface ReadingContext {
 /** Whether the reading is marked as missing from the server. */
 export function isOnDeviceOnly({ uploadStatus }: { uploadStatus?: UploadStatus }): boolean {
   return uploadStatus === 'pending' || uploadStatus === 'rejected';
+}
+
+/** An uploaded reading has the server's flag, whose thresholds can be newer than the cached `thresholds`. */
+export function isUrgentReading(reading: VitalReading, thresholds: VitalThresholds): boolean {
+  return reading.flag === 'critical' || assessVital(reading, thresholds).requiresPrompt;
 }
 
 /** The reading that the server is expected to store for `body`. */

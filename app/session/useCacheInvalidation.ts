@@ -1,4 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
+import throttle from 'lodash/throttle';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
@@ -7,6 +8,9 @@ import { useOutboxSelector } from '@/hooks/useOutboxEntries';
 import { invalidateByKey, invalidateCallRequest, invalidatePatient } from '@/lib/api/queryClient';
 import { queryKeys } from '@/lib/api/queryKeys';
 import type { ServerEvents } from '@/lib/realtime/socket';
+
+// A device that uploads a backlog causes an event for each reading, on every device of the facility.
+const PATIENT_REFETCH_INTERVAL_MS = 1_000;
 
 /** Socket events are hints to refetch. Any can be lost while disconnected, so a reconnect refetches everything. */
 export function useCacheInvalidation(): void {
@@ -23,8 +27,15 @@ export function useCacheInvalidation(): void {
     const invalidateAll = () => invalidateByKey(queryClient);
     const handleCallRequest: ServerEvents['call-request:changed'] = ({ callRequestId }) =>
       invalidateCallRequest(queryClient, callRequestId);
-    const handlePatient: ServerEvents['patient:changed'] = ({ patientId }) =>
-      invalidatePatient(queryClient, patientId);
+    const changedPatientIds = new Set<string>();
+    const invalidateChangedPatients = throttle(() => {
+      changedPatientIds.forEach((patientId) => invalidatePatient(queryClient, patientId));
+      changedPatientIds.clear();
+    }, PATIENT_REFETCH_INTERVAL_MS);
+    const handlePatient: ServerEvents['patient:changed'] = ({ patientId }) => {
+      changedPatientIds.add(patientId);
+      invalidateChangedPatients();
+    };
     const handleNotification = () => invalidateByKey(queryClient, queryKeys.notifications);
     const handleUser = () => invalidateByKey(queryClient, queryKeys.currentUser);
 
@@ -39,6 +50,7 @@ export function useCacheInvalidation(): void {
     });
 
     return () => {
+      invalidateChangedPatients.cancel();
       appStateSubscription.remove();
       socket
         .off('connect', invalidateAll)

@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMutation } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { CardSegment } from '@/components/CardSegment';
@@ -47,12 +46,11 @@ export function SyncScreen() {
         </>
       }
     >
-      <FlashList
+      {/* FlashList throws on a late layout event for a removed row, and an upload removes rows in quick succession. */}
+      <FlatList
+        windowSize={3}
         data={rows}
         keyExtractor={({ id }) => id}
-        getItemType={({ state }) => state.status}
-        // By default a newly rejected row would land above the viewport.
-        maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={refreshControl}
         contentContainerStyle={{ paddingBottom: bottomInset + 24 }}
         ListHeaderComponent={<ListHeader isListEmpty={rows.length === 0} />}

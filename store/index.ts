@@ -9,8 +9,9 @@ import type { UserStorage } from '@/lib/storage/userStorage';
 import { noteDraftsSlice, setNoteDraft } from './noteDraftsSlice';
 import { patientFilterSlice } from './patientFilterSlice';
 import { profileSlice } from './profileSlice';
+import { setTemplateEdits, templateEditsSlice } from './templateEditsSlice';
 
-const rootReducer = combineSlices(noteDraftsSlice, profileSlice, patientFilterSlice);
+const rootReducer = combineSlices(noteDraftsSlice, profileSlice, patientFilterSlice, templateEditsSlice);
 
 export type RootState = ReturnType<typeof rootReducer>;
 
@@ -33,8 +34,8 @@ export async function openUserStore(storage: UserStorage) {
         thunk: { extraArgument: draftStorage },
         // The check would walk a draft's whole template on each keystroke.
         serializableCheck: {
-          ignoredActions: [FLUSH, PERSIST, REHYDRATE, setNoteDraft.type],
-          ignoredPaths: [noteDraftsSlice.reducerPath],
+          ignoredActions: [FLUSH, PERSIST, REHYDRATE, setNoteDraft.type, setTemplateEdits.type],
+          ignoredPaths: [noteDraftsSlice.reducerPath, templateEditsSlice.reducerPath],
         },
       }),
   });

@@ -9,10 +9,11 @@ import {
   pressDialogButton,
   pressSheetRow,
   publishForm,
+  startForm,
   startQuestion,
   startRule,
 } from '../steps/templates';
-import { goOffline } from '../support/network';
+import { goOffline, restartApp } from '../support/network';
 import { captureScreen, expect, test } from '../support/screenshots';
 
 test.use({ organizationOptions: {} });
@@ -158,6 +159,33 @@ test('a save that meets another admin, and one without a connection', async ({
   await pressButton(page, 'Save draft');
   await expect(page.getByText('Your changes are still here.')).toBeVisible();
   await captureScreen(page, 'template-offline');
+});
+
+test('a form that is loading', async ({ openApp, organization }) => {
+  const page = await openApp(organization.admin);
+  // The route never answers.
+  await page.route(/\/templates\/[^/]+$/, () => undefined);
+  await openTemplateList(page);
+
+  await pressButton(page, /^Wound/);
+
+  await captureScreen(page, 'template-loading');
+});
+
+test('unsaved edits after a restart', async ({ openApp, organization }) => {
+  const page = await openApp(organization.admin);
+  await openTemplateList(page);
+  await startForm(page, 'Night round');
+  await startQuestion(page, 'At the bedside', 'Yes or no', 'Asleep?');
+  await pressButton(page, 'Done');
+  await expect(getButton(page, 'Actions for Asleep?')).toBeVisible();
+
+  await restartApp(page);
+  await openTemplateList(page);
+  await pressButton(page, 'New form');
+
+  await expect(getButton(page, 'Actions for Asleep?')).toBeVisible();
+  await captureScreen(page, 'template-restored');
 });
 
 test('a form that cannot be loaded', async ({ openApp, organization }) => {

@@ -36,6 +36,7 @@ function SampleSteps({
   return (
     <Screen
       scrollRef={scrollRef}
+      onEndReached={stepper.raiseFieldLimit}
       header={
         <>
           {header}

@@ -9,7 +9,8 @@ import { fetchAllPages } from '@/lib/api/paging';
 import { invalidateByKey } from '@/lib/api/queryClient';
 import { queryKeys } from '@/lib/api/queryKeys';
 import type { FormTemplate } from '@/lib/api/types';
-import { getTemplateContent, type TemplateContent } from '@/lib/templates/templateContent';
+import { getTemplateContent } from '@/lib/templates/templateContent';
+import type { TemplateEdits } from '@/lib/templates/templateEdits';
 
 /** Each means that the form has changed on the server since it was loaded. */
 const CONFLICT_CODES: ApiErrorCode[] = [
@@ -60,22 +61,13 @@ function useTemplateMutation<Result, Variables>(mutationFn: (variables: Variable
   return useMutation({ mutationFn, onSettled: () => invalidateByKey(queryClient, queryKeys.templates) });
 }
 
-export interface SaveDraftRequest {
-  familyId: string;
-  /** The version that `content` was edited from, or null for a new form. */
-  base: FormTemplate | null;
-  content: TemplateContent;
-  /** The contents of failed saves, which the server may have stored before the response was lost. */
-  unconfirmedContents: TemplateContent[];
-}
-
 /** With a conflict, nothing was saved and `template` is the newest version that the server has. */
 export interface SaveDraftResult {
   status: 'saved' | 'conflict';
   template: FormTemplate;
 }
 
-async function writeDraft(api: ApiClient, { familyId, base, content }: SaveDraftRequest) {
+async function writeDraft(api: ApiClient, { familyId, base, content }: TemplateEdits) {
   if (!base) return api.post('/templates', { body: { ...content, id: familyId } });
   if (base.status === 'draft') {
     return api.put('/templates/{id}', {
@@ -88,7 +80,7 @@ async function writeDraft(api: ApiClient, { familyId, base, content }: SaveDraft
 }
 
 /** Whether writing over `latest` would lose someone else's edits. */
-function hasRemoteEdits(latest: FormTemplate, { base, content, unconfirmedContents }: SaveDraftRequest) {
+function hasRemoteEdits(latest: FormTemplate, { base, content, unconfirmedContents }: TemplateEdits) {
   const isDraftDeleted = base !== null && latest.version < base.version;
   const ownContents = [base && getTemplateContent(base), content, ...unconfirmedContents];
   return (
@@ -99,15 +91,15 @@ function hasRemoteEdits(latest: FormTemplate, { base, content, unconfirmedConten
 /** If the draft was published or deleted meanwhile, this creates the next one. */
 export function useSaveDraft() {
   const { api } = useSession();
-  return useTemplateMutation(async (request: SaveDraftRequest): Promise<SaveDraftResult> => {
+  return useTemplateMutation(async (edits: TemplateEdits): Promise<SaveDraftResult> => {
     try {
-      return { status: 'saved', template: await writeDraft(api, request) };
+      return { status: 'saved', template: await writeDraft(api, edits) };
     } catch (error) {
       if (!CONFLICT_CODES.some((code) => hasErrorCode(error, code))) throw error;
     }
-    const latest = await fetchLatestVersion(api, request.familyId);
-    if (latest && hasRemoteEdits(latest, request)) return { status: 'conflict', template: latest };
-    return { status: 'saved', template: await writeDraft(api, { ...request, base: latest }) };
+    const latest = await fetchLatestVersion(api, edits.familyId);
+    if (latest && hasRemoteEdits(latest, edits)) return { status: 'conflict', template: latest };
+    return { status: 'saved', template: await writeDraft(api, { ...edits, base: latest }) };
   });
 }
 

@@ -188,6 +188,7 @@ export const templates = {
   save: {
     action: 'Save draft',
     saved: 'Draft saved',
+    restored: 'Unsaved changes restored',
     unsaved: 'Version %{version} · Not saved',
     failedDetail: 'Your changes are still here.',
     mergedTitle: 'Someone else changed this form',

@@ -89,7 +89,7 @@ function EditorActions({ editor, draft }: EditorProps) {
           label={translate('templates.save.action')}
           isLoading={status === 'saving'}
           isDisabled={status === 'publishing'}
-          onPress={draft.save}
+          onPress={draft.saveDraft}
           style={styles.fill}
         />
         <Button

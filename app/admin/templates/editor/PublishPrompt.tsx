@@ -57,7 +57,7 @@ export function PublishPrompt({ editor, draft, onClose }: PublishPromptProps) {
       confirmLabel={translate('templates.publish.action')}
       onConfirm={() => {
         onClose();
-        draft.publish();
+        draft.publishDraft();
       }}
       onCancel={onClose}
     />

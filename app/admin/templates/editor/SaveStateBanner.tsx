@@ -20,6 +20,8 @@ function describeMerge({ duplicatedLabels, replacedTexts }: MergeResult): string
 
 export function SaveStateBanner({ saveState, onRename }: { saveState: SaveState; onRename: () => void }) {
   switch (saveState.status) {
+    case 'restored':
+      return <Banner tone="info" icon="rotate-ccw" title={translate('templates.save.restored')} />;
     case 'saved':
       return <Banner tone="primary" icon="check-circle" title={translate('templates.save.saved')} />;
     case 'merged':

@@ -7,6 +7,7 @@ import type { FormTemplate } from '@/lib/api/types';
 import { getRootField } from '@/lib/templates/dependentFields';
 import { putSection } from '@/lib/templates/editSections';
 import type { TemplateContent } from '@/lib/templates/templateContent';
+import type { DraftSource } from '@/lib/templates/templateEdits';
 
 import { FieldEditor } from '../field/FieldEditor';
 import { PaneStack } from '../PaneStack';
@@ -17,7 +18,7 @@ import type { Pane } from './editorState';
 import { OutlinePane } from './OutlinePane';
 import { SectionEditor } from './SectionEditor';
 import { useOutlineEditor } from './useOutlineEditor';
-import { useTemplateDraft, type DraftSource } from './useTemplateDraft';
+import { useTemplateDraft } from './useTemplateDraft';
 
 interface TemplateEditorProps {
   /** Without it, the editor starts an empty form. */
@@ -86,7 +87,10 @@ export function TemplateEditor({ source, onPublished }: TemplateEditorProps) {
       </PreviewLayout>
       <EditorPrompt editor={editor} draft={draft} />
       {/* An open pane counts, because a swipe back on iOS leaves the whole screen. */}
-      <DiscardGuard hasUnsavedInput={draft.hasUnsavedChanges || (isNamed && pane !== null)} />
+      <DiscardGuard
+        hasUnsavedInput={draft.hasUnsavedChanges || (isNamed && pane !== null)}
+        onDiscard={draft.discardEdits}
+      />
     </>
   );
 }

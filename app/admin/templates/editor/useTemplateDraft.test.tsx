@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressControl } from '@/test/renderApp';
+import { openScreen, pressControl, restartApp } from '@/test/renderApp';
 import {
   buildVersion,
   confirmPublishing,
@@ -82,4 +82,23 @@ test('offers to rename a form whose name is taken', async () => {
   await pressControl('Rename');
 
   expect(await screen.findByLabelText('Form name')).toHaveDisplayValue('Fall');
+});
+
+test('restores unsaved edits after a restart', async () => {
+  const { services, draft } = await openEditedDraft();
+
+  await restartApp(services);
+  await openScreen('TemplateEditor', { templateId: draft.id });
+
+  expect(await screen.findByText('Which side?')).toBeOnTheScreen();
+});
+
+test('does not restore edits that were discarded', async () => {
+  const { draft } = await openEditedDraft();
+  await pressControl('Back');
+  await pressControl('Discard');
+
+  await openScreen('TemplateEditor', { templateId: draft.id });
+
+  expect(await screen.findByText('Where?')).toBeOnTheScreen();
 });

@@ -7,6 +7,7 @@ import {
 } from 'react-native-keyboard-controller';
 
 import { createStylesHook } from '@/hooks/createStylesHook';
+import { useEndReached } from '@/hooks/useEndReached';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 
 import { getColumnStyle, ScreenFrame, useBottomInset, type ScreenFrameProps } from './ScreenFrame';
@@ -20,14 +21,25 @@ interface ScreenProps extends ScreenFrameProps {
   /** The main action and its error. Stays above the home indicator, and above the keyboard if there is room. */
   footer?: ReactNode;
   onRefresh?: () => Promise<unknown>;
+  /** Runs when the user scrolls near the end of the content. */
+  onEndReached?: () => void;
   scrollRef?: Ref<KeyboardAwareScrollViewRef>;
 }
 
 /** A scrolling screen with a fixed header and footer. */
-export function Screen({ header, children, isWide, footer, onRefresh, scrollRef }: ScreenProps) {
+export function Screen({
+  header,
+  children,
+  isWide,
+  footer,
+  onRefresh,
+  onEndReached,
+  scrollRef,
+}: ScreenProps) {
   const styles = useStyles();
   const bottomInset = useBottomInset();
   const refreshControl = useRefreshControl(onRefresh);
+  const handleScroll = useEndReached(onEndReached);
   const [footerHeight, setFooterHeight] = useState(0);
   const { height, fontScale } = useWindowDimensions();
   const isFooterSticky = Boolean(footer) && height / fontScale >= MIN_STICKY_FOOTER_WINDOW_HEIGHT;
@@ -39,6 +51,7 @@ export function Screen({ header, children, isWide, footer, onRefresh, scrollRef 
         bottomOffset={(isFooterSticky ? footerHeight : 0) + FOCUSED_FIELD_MARGIN}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
+        onScroll={handleScroll}
         style={styles.scroller}
       >
         <View style={[getColumnStyle(isWide), styles.content, !footer && { marginBottom: bottomInset }]}>

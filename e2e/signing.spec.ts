@@ -110,7 +110,7 @@ test('a signature of a stale revision is refused and keeps the text', async ({
     await pressButton(page, 'Sign note');
     await expect(page.getByRole('dialog', { name: 'This note has changed' })).toContainText('chest pain');
     await pressButton(page, 'I have read them');
-    await confirmSignature(page);
+    await pressButton(page, 'Sign');
 
     await expect(page.getByText('Signed by Priya Nair, NP')).toBeVisible();
     await expect(page.getByText('New cough, and now chest pain.')).toBeVisible();

@@ -1,9 +1,9 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, screen, within } from '@testing-library/react-native';
 import type { FormField } from '@tendline/clinical-rules';
 
 import { buildPatient } from './builders';
 import { buildTemplate } from './encounterBuilders';
-import { openScreen, renderApp } from './renderApp';
+import { openScreen, pressControl, renderApp } from './renderApp';
 import { buildContent } from './templateBuilders';
 
 export const PATIENT = buildPatient();
@@ -25,4 +25,10 @@ export function typeAnswer(question: string, text: string): void {
 
 export function pickAnswer(question: string, option: string): void {
   fireEvent.press(within(screen.getByLabelText(question)).getByRole('radio', { name: option }));
+}
+
+/** From the last section. It also awaits the draft's device write, which renders the lists below the form. */
+export async function finishNote(buttonName = 'Submit for signing'): Promise<void> {
+  await pressControl('Review');
+  await fireEventAsync.press(await screen.findByRole('button', { name: buttonName, disabled: false }));
 }

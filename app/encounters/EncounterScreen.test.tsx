@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildUser } from '@/test/builders';
 import { buildSignature } from '@/test/encounterBuilders';
-import { pressControl } from '@/test/renderApp';
+import { openScreen, pressControl } from '@/test/renderApp';
 import { renderNote } from '@/test/renderNote';
 
 test("a clinician cannot sign the draft of a colleague's call", async () => {
@@ -53,6 +53,21 @@ describe('Share PDF', () => {
     await waitFor(() =>
       expect(services.fileSharing.sharedFiles).toMatchObject([{ mimeType: 'application/pdf' }]),
     );
+  });
+
+  test('does not share a PDF that arrives after its screen has closed', async () => {
+    const { api, services, encounter } = await renderNote(buildSignature());
+    api.setFault({ type: 'delay', delayMs: 1_000, requestPrefix: `GET /encounters/${encounter.id}/pdf` });
+    await pressControl('Share PDF');
+    await pressControl('Back');
+
+    // The second response follows the first.
+    await openScreen('Encounter', { encounterId: encounter.id });
+    await pressControl('Share PDF');
+    await screen.findByRole('button', { name: 'Share PDF', busy: true });
+    await screen.findByRole('button', { name: 'Share PDF', busy: false });
+
+    await waitFor(() => expect(services.fileSharing.sharedFiles).toHaveLength(1));
   });
 
   test('says that it needs a connection', async () => {

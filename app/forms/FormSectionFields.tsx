@@ -11,6 +11,8 @@ import { useIncrementalCount } from './useIncrementalCount';
 interface FormSectionFieldsProps {
   answersForm: AnswersForm;
   section: FormSection;
+  /** The visible fields beyond this count are not rendered. */
+  fieldLimit: number;
   /** Without it, a vitals field takes a sample value and saves nothing. */
   patientId?: string;
   scrollRequest?: ScrollRequest;
@@ -20,6 +22,7 @@ interface FormSectionFieldsProps {
 export const FormSectionFields = memo(function FormSectionFields({
   answersForm,
   section,
+  fieldLimit,
   patientId,
   scrollRequest,
 }: FormSectionFieldsProps) {
@@ -32,7 +35,7 @@ export const FormSectionFields = memo(function FormSectionFields({
   const branchPositions = getBranchPositions(visibleFields);
 
   // Hidden fields count too, so that revealing one never unmounts a field at the end.
-  const incrementalCount = useIncrementalCount(fields.filter(isInSection).length);
+  const incrementalCount = useIncrementalCount(Math.min(fieldLimit, fields.filter(isInSection).length));
   const requestedIndex = visibleFields.findIndex(({ key }) => key === scrollRequest?.fieldKey);
 
   return (

@@ -45,7 +45,7 @@ interface FormStepProps {
   children?: ReactNode;
 }
 
-/** The fields of the current section, or all answers on the review step. */
+/** The fields of the current section, or all answers on the review step. Its screen calls `raiseFieldLimit`. */
 export function FormStep({ stepper, scrollRef, patientId, readings = [], children }: FormStepProps) {
   const { answersForm, section, position } = stepper;
   const contentRef = useRef<View>(null);
@@ -81,6 +81,7 @@ export function FormStep({ stepper, scrollRef, patientId, readings = [], childre
           key={section.key}
           answersForm={answersForm}
           section={section}
+          fieldLimit={stepper.fieldLimit}
           patientId={patientId}
           scrollRequest={scrollRequest}
         />
@@ -113,7 +114,7 @@ export function FormStepButtons({ stepper, children }: { stepper: FormStepper; c
           variant="secondary"
           label={translate('common.back')}
           accessibilityLabel={translate('forms.previous')}
-          onPress={() => void stepper.openPreviousStep()}
+          onPress={stepper.openPreviousStep}
         />
       )}
       <View style={styles.grow}>

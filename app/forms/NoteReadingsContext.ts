@@ -3,6 +3,8 @@ import { createContext } from 'react';
 import type { PatientSummary, VitalReading } from '@/lib/api/types';
 
 interface NoteReadings {
+  /** The note that a reading taken in a field belongs to, if the user has several drafts for the patient. */
+  draftId?: string;
   /** For when neither the chart nor the patient list is cached. */
   patient?: PatientSummary;
   /** The note's readings, which can be older than those on the chart. */

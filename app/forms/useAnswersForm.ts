@@ -7,7 +7,7 @@ import { getInputErrors } from '@/lib/forms/inputErrors';
 
 type FormMethods = Pick<
   UseFormReturn<FormValues>,
-  'control' | 'getValues' | 'setValue' | 'subscribe' | 'trigger'
+  'control' | 'getFieldState' | 'getValues' | 'setValue' | 'subscribe' | 'trigger'
 >;
 
 /** A form being filled in. Its identity changes only with `form`, so it does not defeat `memo`. */
@@ -36,7 +36,7 @@ export function useAnswersForm(
   const [defaultValues] = useState(() =>
     convertToFormValues(form.fields, { answers: initialAnswers, unparsedTexts: initialUnparsedTexts }),
   );
-  const { control, getValues, setValue, subscribe, trigger } = useForm<FormValues>({
+  const { control, getFieldState, getValues, setValue, subscribe, trigger } = useForm<FormValues>({
     defaultValues,
     resolver: createResolver(form.fields),
   });
@@ -45,6 +45,7 @@ export function useAnswersForm(
     () => ({
       form,
       control,
+      getFieldState,
       getValues,
       setValue,
       subscribe,
@@ -56,7 +57,7 @@ export function useAnswersForm(
         return fields.filter(({ key }) => errors.has(key));
       },
     }),
-    [form, control, getValues, setValue, subscribe, trigger],
+    [form, control, getFieldState, getValues, setValue, subscribe, trigger],
   );
 }
 

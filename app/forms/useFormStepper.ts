@@ -7,6 +7,9 @@ import { playHaptic } from '@/lib/haptics';
 
 import { useWatchedAnswers, type AnswersForm } from './useAnswersForm';
 
+/** Several screens of fields. Each rendered field adds to the layout that follows a keystroke. */
+const FIELD_PAGE_SIZE = 36;
+
 export interface StepPosition {
   /** Null is the review step. */
   sectionKey: string | null;
@@ -24,10 +27,11 @@ export function useFormStepper(answersForm: AnswersForm, initialSectionKey?: str
   const [position, setPosition] = useState<StepPosition>({
     sectionKey: initialSectionKey === undefined ? (form.sections[0]?.key ?? null) : initialSectionKey,
   });
+  const [fieldLimit, setFieldLimit] = useState(FIELD_PAGE_SIZE);
   const answers = useWatchedAnswers(answersForm, (current) => getVisibleSections(form, current));
   const sections = getVisibleSections(form, answers);
 
-  // A section can lose its last visible field while it is open. The next one then takes its place.
+  // A section can lose its last visible field while it is open. The next one then replaces it.
   const requestedIndex = form.sections.findIndex(({ key }) => key === position.sectionKey);
   const section: FormSection | undefined =
     requestedIndex === -1
@@ -36,7 +40,9 @@ export function useFormStepper(answersForm: AnswersForm, initialSectionKey?: str
   const stepIndex = section ? sections.indexOf(section) : sections.length;
   const nextSection = position.isCorrection ? undefined : sections[stepIndex + 1];
   const previousSection = sections[stepIndex - 1];
-  const sectionFields = form.fields.filter(({ sectionKey }) => sectionKey === section?.key);
+  const getSectionFields = (key: string | undefined) =>
+    form.fields.filter(({ sectionKey }) => sectionKey === key);
+  const sectionFields = getSectionFields(section?.key);
 
   function openStep(nextPosition: StepPosition) {
     Keyboard.dismiss();
@@ -48,12 +54,23 @@ export function useFormStepper(answersForm: AnswersForm, initialSectionKey?: str
     const [invalidField] = await answersForm.validateFields(fields);
     if (!invalidField) return true;
     playHaptic('error');
+    const invalidIndex = getSectionFields(invalidField.sectionKey).indexOf(invalidField);
+    setFieldLimit((limit) => Math.max(limit, invalidIndex + FIELD_PAGE_SIZE));
     openStep({
       sectionKey: invalidField.sectionKey,
       invalidFieldKey: invalidField.key,
       isCorrection: position.isCorrection || !section,
     });
     return false;
+  }
+
+  /** Only a typed reading that is not saved stops it. Every other input keeps its value when its section closes. */
+  function leaveSection(nextSectionKey: string | null) {
+    const fieldsWithUnsavedReading = sectionFields.filter(({ key }) =>
+      answersForm.getValues(getUnsavedReadingName(key)),
+    );
+    if (fieldsWithUnsavedReading.length > 0) void checkFields(fieldsWithUnsavedReading);
+    else openStep({ sectionKey: nextSectionKey });
   }
 
   return {
@@ -63,20 +80,20 @@ export function useFormStepper(answersForm: AnswersForm, initialSectionKey?: str
     section,
     stepIndex,
     sectionCount: sections.length,
+    /** How many of the section's visible fields to render. */
+    fieldLimit,
+    raiseFieldLimit: () => {
+      if (fieldLimit < sectionFields.length) setFieldLimit((limit) => limit + FIELD_PAGE_SIZE);
+    },
     hasPreviousStep: previousSection !== undefined,
     isReviewNext: nextSection === undefined,
-    openSection: (sectionKey: string | null) => openStep({ sectionKey }),
+    openReviewStep: () => leaveSection(null),
     correctSection: (sectionKey: string) => openStep({ sectionKey, isCorrection: true }),
     async openNextStep() {
       if (await checkFields(sectionFields)) openStep({ sectionKey: nextSection?.key ?? null });
     },
-    async openPreviousStep() {
-      // Every other input keeps its value when its section closes.
-      const fieldsWithUnsavedReading = sectionFields.filter(({ key }) =>
-        answersForm.getValues(getUnsavedReadingName(key)),
-      );
-      if (fieldsWithUnsavedReading.length > 0) await checkFields(fieldsWithUnsavedReading);
-      else if (previousSection) openStep({ sectionKey: previousSection.key });
+    openPreviousStep: () => {
+      if (previousSection) leaveSection(previousSection.key);
     },
     checkAllSections: () => checkFields(form.fields),
   };

@@ -10,7 +10,7 @@ import { pressButton } from './controls';
 
 /** `api` is an admin's. */
 export async function publishTemplate(api: ApiClient, name: string, form: FormDefinition): Promise<void> {
-  const { id, revision } = await api.post('/templates', { body: { id: randomUUID(), name, ...form } });
+  const { id, revision } = await api.post('/templates', { body: { ...form, id: randomUUID(), name } });
   await api.post('/templates/{id}/publish', { path: { id }, body: { revision } });
 }
 

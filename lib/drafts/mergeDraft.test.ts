@@ -5,8 +5,10 @@ import { buildPatient } from '@/test/builders';
 import { buildDraft } from '@/test/draftBuilders';
 import { buildEncounter } from '@/test/encounterBuilders';
 
-import { getUnsentContent, mergeDraft, resolveConflict } from './mergeDraft';
+import { getUnsentContent } from './compareContent';
+import { mergeDraft } from './mergeDraft';
 import { getDraftBase, updateBaseContent, type NoteDraft } from './noteDraft';
+import { resolveConflict } from './resolveConflict';
 
 function buildRemote(answers: Answers, overrides: Partial<Encounter> = {}): Encounter {
   return buildEncounter(buildPatient(), { answers, revision: 2, lastEditId: 'other-edit', ...overrides });

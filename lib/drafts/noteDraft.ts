@@ -1,4 +1,5 @@
 import type { Answer, Answers } from '@tendline/clinical-rules';
+import omit from 'lodash/omit';
 
 import type { Encounter, FormTemplate, PatientSummary } from '@/lib/api/types';
 import type { EditToken } from '@/lib/encounters/encounterWrites';
@@ -36,6 +37,8 @@ export interface NoteDraft {
   base: { version: number; revision: number; content: NoteContent };
   edit: EditToken;
   conflicts: NoteConflict[];
+  /** The server's content before the changes by others that the user has not read. Absent if there are none. */
+  seenContent?: NoteContent;
   /** `autosave` goes to the server as it is typed. The others stay on the device until they are signed. */
   kind: 'autosave' | 'signature' | 'amendment';
   /** `queued` and `submitted` mean that the outbox has been given the current content. */
@@ -73,4 +76,8 @@ export function applyChanges(draft: NoteDraft, changes: Partial<NoteContent>): N
     edit: { id: draft.edit.id, sequence: draft.edit.sequence + 1 },
     status: 'changed',
   };
+}
+
+export function replaceAnswer(answers: Answers, key: string, answer: Answer | undefined): Answers {
+  return answer === undefined ? omit(answers, key) : { ...answers, [key]: answer };
 }

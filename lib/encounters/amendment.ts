@@ -1,7 +1,7 @@
 import { removeHiddenAnswers } from '@tendline/clinical-rules';
 
 import type { Encounter } from '@/lib/api/types';
-import { isSameContent } from '@/lib/drafts/mergeDraft';
+import { isSameContent } from '@/lib/drafts/compareContent';
 import { getNoteContent, type NoteDraft } from '@/lib/drafts/noteDraft';
 
 /** The same for every version of a note, so that the draft outlives the version that it began on. */

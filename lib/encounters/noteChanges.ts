@@ -6,6 +6,7 @@ import {
 } from '@tendline/clinical-rules';
 
 import type { Encounter } from '@/lib/api/types';
+import { NOTE_TEXT_NAMES } from '@/lib/drafts/noteDraft';
 import { joinDetails } from '@/lib/format/text';
 import { formatDateTime } from '@/lib/format/time';
 import { findAnswerReading, formatAnswer, type AnswerFormat } from '@/lib/forms/formatAnswer';
@@ -37,7 +38,7 @@ export function getNoteChanges(
   after: ComparedContent,
   format: AnswerFormat,
 ): NoteChange[] {
-  const texts = (['assessment', 'plan'] as const).map((name) => ({
+  const texts = NOTE_TEXT_NAMES.map((name) => ({
     key: name,
     label: translate(`encounters.${name}`),
     before: before[name]?.trim() || null,

@@ -18,7 +18,7 @@ const patient = buildPatient();
 
 async function renderStatus(overrides: Partial<CallRequest> = {}, user = buildUser()) {
   const callRequest = buildCallRequest({ requester: user, patient, ...overrides });
-  const encounter = buildEncounter(patient, { id: 'encounter-1' });
+  const encounter = buildEncounter(patient, { id: 'encounter-1', callRequestId: callRequest.id });
   const environment = await renderIdleApp({
     user,
     patients: [patient],

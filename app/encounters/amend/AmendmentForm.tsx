@@ -12,7 +12,7 @@ import { translate } from '@/lib/i18n';
 
 import { useNoteDraft } from '../drafts/useNoteDraft';
 import { NoteEditor } from '../editor/NoteEditor';
-import { useAmendNote } from '../review/queries';
+import { useAmendNote } from '../editor/queries';
 import { AmendmentSheet } from './AmendmentSheet';
 
 const TEXT_NAMES = ['amendmentReason', 'assessment', 'plan'] as const;

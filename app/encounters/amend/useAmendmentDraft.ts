@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import type { Encounter } from '@/lib/api/types';
-import { isSameContent } from '@/lib/drafts/mergeDraft';
+import { isSameContent } from '@/lib/drafts/compareContent';
 import { getAmendmentDraftId, isAmendmentSigned } from '@/lib/encounters/amendment';
 import { reportError } from '@/lib/reportError';
 import { useAppDispatch, useAppSelector } from '@/store';

@@ -8,8 +8,8 @@ import { Text } from '@/components/Text';
 import { useColors } from '@/hooks/useColors';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import type { FormTemplate, VitalReading } from '@/lib/api/types';
-import type { ConflictResolution } from '@/lib/drafts/mergeDraft';
 import type { NoteConflict } from '@/lib/drafts/noteDraft';
+import type { ConflictResolution } from '@/lib/drafts/resolveConflict';
 import { formatAnswer } from '@/lib/forms/formatAnswer';
 import { translate } from '@/lib/i18n';
 

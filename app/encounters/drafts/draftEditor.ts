@@ -1,8 +1,10 @@
 import { removeHiddenAnswers } from '@tendline/clinical-rules';
 
 import type { Encounter, FormTemplate, PatientSummary, User } from '@/lib/api/types';
+import { createEmitter } from '@/lib/createEmitter';
+import { getSeenContent } from '@/lib/drafts/compareContent';
 import { buildDiscardEntry, isDraftUploaded } from '@/lib/drafts/draftEntries';
-import { mergeDraft, resolveConflict, type ConflictResolution } from '@/lib/drafts/mergeDraft';
+import { mergeDraft } from '@/lib/drafts/mergeDraft';
 import {
   applyChanges,
   getDraftBase,
@@ -12,6 +14,7 @@ import {
   type NoteContent,
   type NoteDraft,
 } from '@/lib/drafts/noteDraft';
+import { resolveConflict, type ConflictResolution } from '@/lib/drafts/resolveConflict';
 import { createSaveScheduler } from '@/lib/drafts/saveScheduler';
 import type { Acknowledgement } from '@/lib/outbox/types';
 import { selectNoteDraft, setNoteDraft } from '@/store/noteDraftsSlice';
@@ -42,12 +45,14 @@ export function createDraftEditor(
   const { encounterId, patient, template } = target;
   const isClinician = user.role === 'clinician';
   const stores = { store, outbox };
-  const listeners = new Set<() => void>();
-  const scheduler = createSaveScheduler(saveCurrentDraft, notifyListeners);
+  const changeEmitter = createEmitter();
+  const scheduler = createSaveScheduler(saveCurrentDraft, changeEmitter.emit);
   let encounter = target.encounter;
   let serverContent = getNoteContent(encounter);
   let sectionKey: NoteDraft['sectionKey'];
   let submittedContent: NoteContent | undefined;
+  /** Stands in for the draft's `seenContent` while there is no draft. */
+  let seenContent: NoteContent | undefined;
 
   const getDraft = () => selectNoteDraft(store.getState(), encounterId);
   const isOwnDraft = () =>
@@ -75,6 +80,7 @@ export function createDraftEditor(
       base: getDraftBase(encounter),
       edit: { id: createUuid(), sequence: 1 },
       conflicts: [],
+      seenContent,
       kind: getKind(),
       status: 'changed',
     };
@@ -85,10 +91,6 @@ export function createDraftEditor(
     if (!draft) return createDraft();
     // Its acknowledgement can have arrived while no editor was open.
     return isDraftUploaded(draft, outbox.getEntries()) ? updateBaseContent(draft, draft.content) : draft;
-  }
-
-  function notifyListeners() {
-    listeners.forEach((listener) => listener());
   }
 
   function updateDraft(draft: NoteDraft) {
@@ -137,12 +139,13 @@ export function createDraftEditor(
     hasConflicts: () => Boolean(getDraft()?.conflicts.length),
     getDiscardScope,
     getSubmittedContent,
+    getSeenContent: () => getDraft()?.seenContent ?? seenContent,
 
     subscribe(this: void, listener: () => void): () => void {
-      listeners.add(listener);
+      const unsubscribeFromEditor = changeEmitter.subscribe(listener);
       const unsubscribeFromStore = store.subscribe(listener);
       return () => {
-        listeners.delete(listener);
+        unsubscribeFromEditor();
         unsubscribeFromStore();
       };
     },
@@ -163,18 +166,27 @@ export function createDraftEditor(
       updateDraft(resolveConflict(getOrCreateDraft(), conflict, resolution));
     },
 
+    markChangesSeen() {
+      seenContent = undefined;
+      const draft = getDraft();
+      if (draft) updateDraft({ ...draft, seenContent });
+      changeEmitter.emit();
+    },
+
     /** Merges the server's copy into the draft. */
     receiveEncounter(nextEncounter: Encounter) {
+      const draft = getDraft();
+      const previousContent = serverContent;
       encounter = nextEncounter;
       serverContent = getNoteContent(encounter);
-      const draft = getDraft();
+      if (!draft) seenContent ??= getSeenContent(previousContent, serverContent);
       // Once someone else has signed, the draft stays as it is, to show what the note lacks.
       if (draft && (target.isAmendment || !encounter.signedAt)) {
         const mergedDraft = mergeDraft(getOrCreateDraft(), encounter, createUuid);
         if (mergedDraft.edit === draft.edit) store.dispatch(setNoteDraft(mergedDraft));
         else updateDraft(mergedDraft);
       }
-      notifyListeners();
+      changeEmitter.emit();
     },
 
     receiveAcknowledgement(this: void, { entry: { write } }: Acknowledgement) {

@@ -53,7 +53,7 @@ async function queueAutosave({ store, outbox }: DraftStores, draft: NoteDraft, i
 export async function saveDraft(stores: DraftStores, draft: NoteDraft, isClinician: boolean): Promise<void> {
   const { encounterId, kind, status } = draft;
   const isUnchanged = isEqual(draft.content, draft.base.content) && isEmpty(draft.unparsedTexts);
-  if (isUnchanged && kind !== 'autosave') return removeDraft(stores, encounterId);
+  if (isUnchanged && kind !== 'autosave' && !draft.seenContent) return removeDraft(stores, encounterId);
 
   const updatedAt = status === 'changed' ? new Date().toISOString() : draft.updatedAt;
   await stores.store.dispatch(storeNoteDraft({ ...draft, updatedAt }));

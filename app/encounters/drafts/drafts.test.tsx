@@ -6,7 +6,7 @@ import type { Encounter } from '@/lib/api/types';
 import { setAppState } from '@/test/appState';
 import { buildSignature } from '@/test/encounterBuilders';
 import { openScreen, pressControl, pressDialogButton, restartApp } from '@/test/renderApp';
-import { PATIENT, renderNoteForm, typeAnswer } from '@/test/renderNoteForm';
+import { finishNote, PATIENT, renderNoteForm, typeAnswer } from '@/test/renderNoteForm';
 import { buildField } from '@/test/templateBuilders';
 
 jest.mock('@/lib/reportError');
@@ -31,11 +31,6 @@ function changeOnServer(api: FakeApi, changes: Partial<Encounter>) {
   for (const encounter of api.records.encounters) {
     Object.assign(encounter, changes, { revision: encounter.revision + 1, lastEditId: null });
   }
-}
-
-async function submitNote() {
-  await pressControl('Review');
-  await pressControl('Submit for signing');
 }
 
 test('resumes from Home after a restart, with text that is no number', async () => {
@@ -77,7 +72,7 @@ test("lists a pending submission in the chart's notes", async () => {
   const { api } = await renderNoteForm(FIELDS);
   api.setFault({ type: 'disconnect', requestPrefix: 'POST /encounters' });
   typeAnswer('Concern', 'New cough');
-  await submitNote();
+  await finishNote();
   await screen.findByText('Submitted, waiting to upload');
   await pressControl('Done');
 
@@ -130,7 +125,7 @@ describe('a rejected submission', () => {
       fieldErrors,
       requestPrefix: 'POST /encounters/',
     });
-    await submitNote();
+    await finishNote();
     await screen.findByText(/The answer to “Concern” was not accepted/);
     api.setFault(null);
     fireEvent.press(screen.getByLabelText('Back'));
@@ -144,7 +139,7 @@ describe('a rejected submission', () => {
     await pressControl(/^Open/);
     await pressControl('Edit What happened');
     typeAnswer('Concern', 'Dry cough');
-    await submitNote();
+    await finishNote();
 
     await screen.findByText('Waiting for a clinician to sign');
     expect(api.records.encounters).toMatchObject([

@@ -38,7 +38,9 @@ export function useDraftAnswersForm(editor: DraftEditor, form: FormDefinition): 
       if (changedFields.length === 0) return;
       isUpdatingForm = true;
       for (const field of changedFields) {
-        answersForm.setValue(getInputName(field.key), convertToFormValue(field, input));
+        const name = getInputName(field.key);
+        const shouldValidate = answersForm.getFieldState(name).invalid;
+        answersForm.setValue(name, convertToFormValue(field, input), { shouldValidate });
       }
       isUpdatingForm = false;
       lastInput = getFormInput();

@@ -77,7 +77,7 @@ export function NoteEditor(props: NoteEditorProps) {
       title={title}
       subtitle={formatIdentity(patient)}
       trailing={<OpenChartButton patientId={patient.id} />}
-      onBack={stepper.section && (() => stepper.openSection(null))}
+      onBack={stepper.section && stepper.openReviewStep}
     />
   );
   const tabbedHeader = (

@@ -49,7 +49,7 @@ export function useNoteEditor({ editor, template, textNames, initialPane }: Note
     }
     if (!(await stepper.checkAllSections())) return false;
     // On a tablet, an open section would take input that the signature no longer includes.
-    stepper.openSection(null);
+    stepper.openReviewStep();
     return true;
   }
 

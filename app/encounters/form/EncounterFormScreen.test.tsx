@@ -3,7 +3,14 @@ import { BackHandler } from 'react-native';
 
 import { buildReading, buildUser } from '@/test/builders';
 import { pressControl } from '@/test/renderApp';
-import { PATIENT, pickAnswer, renderNoteForm, typeAnswer } from '@/test/renderNoteForm';
+import {
+  ENCOUNTER_ID,
+  finishNote,
+  PATIENT,
+  pickAnswer,
+  renderNoteForm,
+  typeAnswer,
+} from '@/test/renderNoteForm';
 import { submitValue, typeValue } from '@/test/renderVitals';
 import { buildBranchingContent, buildField } from '@/test/templateBuilders';
 
@@ -11,8 +18,7 @@ const BRANCHING_FIELDS = buildBranchingContent().fields;
 const SPO2_FIELDS = [buildField('spo2', { label: 'Oxygen', type: 'vitals', vitalType: 'spo2' })];
 
 async function submitNote() {
-  await pressControl('Review');
-  await pressControl('Submit for signing');
+  await finishNote();
   await screen.findByText('Waiting for a clinician to sign');
 }
 
@@ -121,9 +127,8 @@ test('requests a clinician in one tap', async () => {
 
 test('takes a clinician on to the assessment and plan', async () => {
   await renderNoteForm(BRANCHING_FIELDS, { user: buildUser({ role: 'clinician' }) });
-  await pressControl('Review');
 
-  await pressControl('Assessment and plan');
+  await finishNote('Assessment and plan');
 
   expect(await screen.findByRole('button', { name: /^Sign/ })).toBeOnTheScreen();
 });
@@ -149,6 +154,17 @@ describe('a vitals field', () => {
 
     expect(await screen.findByText('SpO₂ 82 % is critical')).toBeOnTheScreen();
     expect(screen.getByRole('radio', { name: /^82 %/, includeHiddenElements: true })).toBeChecked();
+  });
+
+  test('names its draft in the reading that it takes', async () => {
+    const { api } = await renderNoteForm(SPO2_FIELDS);
+    await pressControl('Take a reading for Oxygen');
+
+    await submitValue('Oxygen saturation', '95');
+
+    await waitFor(() =>
+      expect(api.getRequests('POST /vitals')).toMatchObject([{ body: { draftId: ENCOUNTER_ID } }]),
+    );
   });
 
   test('keeps its section open while a typed reading is not saved', async () => {

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { FormProgress, FormStep } from '@/app/forms/FormStep';
-import { NoteReadingsContext } from '@/app/forms/NoteReadingsContext';
 import { useFormStepper } from '@/app/forms/useFormStepper';
 import { useKnownReadings } from '@/app/forms/useKnownReadings';
 import { Banner } from '@/components/Banner';
@@ -16,6 +15,7 @@ import { translate } from '@/lib/i18n';
 import { DiscardDraftButton } from '../drafts/DiscardDraftButton';
 import type { DraftEditor, DraftTarget } from '../drafts/draftEditor';
 import { DraftNotices } from '../drafts/DraftNotices';
+import { DraftReadingsProvider } from '../drafts/DraftReadingsProvider';
 import { SaveStateTag } from '../drafts/SaveStateTag';
 import { useDraftAnswersForm } from '../drafts/useDraftAnswersForm';
 import { NoteReadings } from '../NoteReadings';
@@ -43,14 +43,10 @@ export function SteppedNoteForm({
   const [initialSectionKey] = useState(() => getResumeSectionKey(editor, template));
   const stepper = useFormStepper(useDraftAnswersForm(editor, template), initialSectionKey);
   const readings = useKnownReadings(patient.id, encounter?.vitals);
-  const noteReadings = useMemo(
-    () => ({ patient, readings: encounter?.vitals, onBeforeSave: editor.beginDraft }),
-    [patient, encounter?.vitals, editor],
-  );
 
   const sectionKey = stepper.section?.key ?? null;
   useEffect(() => editor.setSectionKey(sectionKey), [editor, sectionKey]);
-  useAndroidBack(() => (stepper.hasPreviousStep ? void stepper.openPreviousStep() : navigation.goBack()));
+  useAndroidBack(() => (stepper.hasPreviousStep ? stepper.openPreviousStep() : navigation.goBack()));
 
   const isFirstStep = stepper.stepIndex === 0;
   const isReviewStep = !stepper.section;
@@ -58,6 +54,7 @@ export function SteppedNoteForm({
   return (
     <Screen
       scrollRef={scrollRef}
+      onEndReached={stepper.raiseFieldLimit}
       header={
         <NoteFormHeader
           title={template.name}
@@ -68,7 +65,7 @@ export function SteppedNoteForm({
       }
       footer={<NoteFormFooter editor={editor} stepper={stepper} />}
     >
-      <NoteReadingsContext value={noteReadings}>
+      <DraftReadingsProvider editor={editor} patient={patient} encounter={encounter}>
         <FormStep stepper={stepper} scrollRef={scrollRef} patientId={patient.id} readings={readings}>
           <RejectedSubmissionBanner encounterId={encounterId} fields={template.fields} />
           <DraftNotices editor={editor} template={template} readings={readings} />
@@ -82,7 +79,7 @@ export function SteppedNoteForm({
             />
           )}
         </FormStep>
-      </NoteReadingsContext>
+      </DraftReadingsProvider>
       {isReviewStep && (
         <NoteReadings readings={getAttachedReadings(readings, { encounterId, encounter, startedAt })} />
       )}

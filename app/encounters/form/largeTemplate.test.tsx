@@ -1,6 +1,7 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { FieldProps } from '@/components/form/Field';
+import { pressControl } from '@/test/renderApp';
 import { renderNoteForm, typeAnswer } from '@/test/renderNoteForm';
 import { buildField } from '@/test/templateBuilders';
 
@@ -24,9 +25,22 @@ const FIELDS = [
   ...Array.from({ length: 297 }, (_, index) => buildField(`item${index}`, { type: 'text' })),
 ];
 
+/** Each scroll event reports a taller content, as it would after more fields have rendered. */
+function scrollToEnd() {
+  for (let height = 3_000; height <= 30_000; height += 3_000) {
+    const nativeEvent = {
+      contentOffset: { y: height - 600 },
+      contentSize: { height },
+      layoutMeasurement: { height: 600 },
+    };
+    fireEvent.scroll(screen.getByLabelText('concern'), { nativeEvent });
+  }
+}
+
 /** The draft exists on the server, so that only typing and its autosave follow. */
 async function renderLargeForm() {
   const { api } = await renderNoteForm(FIELDS);
+  scrollToEnd();
   await waitFor(() => expect(mockRenderedLabels).toContain('item296'));
 
   async function typeAndAwaitUpload(text: string) {
@@ -57,4 +71,12 @@ test('renders only the edited field and the field that it reveals', async () => 
   await typeAndAwaitUpload('Chest pain');
 
   expect(new Set(mockRenderedLabels)).toEqual(new Set(['concern', 'painSite']));
+});
+
+test('renders a required field that the user has not scrolled to, when it stops the section', async () => {
+  await renderNoteForm([...FIELDS.slice(0, 60), buildField('last', { required: true })]);
+
+  await pressControl('Review');
+
+  expect(await screen.findByText('Answer this to continue')).toBeOnTheScreen();
 });

@@ -29,16 +29,17 @@ export function SignedNoteActions({ encounter }: { encounter: Encounter }) {
   const isClinician = useCurrentUser().role === 'clinician';
   const isSuspended = useIsReadOnly();
   const hasUnsignedAmendment = useAmendmentDraft(encounter) === 'unsigned';
-  const sharePdf = useSharePdf();
+  const { sharePdf, isPending, error } = useSharePdf(encounter);
   return (
     <>
-      {sharePdf.error && <ShareFailure error={sharePdf.error} />}
+      {error && <ShareFailure error={error} />}
       {hasUnsignedAmendment && (
         <Banner tone="info" icon="edit-3" title={translate('encounters.amend.unsigned')} />
       )}
       <Row gap={12} isWrapping>
         {isClinician && (
           <Button
+            isCompact
             variant="secondary"
             icon="edit-3"
             label={translate(hasUnsignedAmendment ? 'encounters.amend.resume' : 'encounters.amend.open')}
@@ -48,11 +49,12 @@ export function SignedNoteActions({ encounter }: { encounter: Encounter }) {
           />
         )}
         <Button
+          isCompact
           variant="secondary"
           icon="share"
           label={translate('encounters.record.sharePdf')}
-          isLoading={sharePdf.isPending}
-          onPress={() => sharePdf.mutate(encounter)}
+          isLoading={isPending}
+          onPress={sharePdf}
           style={styles.button}
         />
       </Row>

@@ -4,6 +4,7 @@ import { useServices } from '@/context/ServicesContext';
 import { useSession } from '@/context/SessionContext';
 import type { Encounter } from '@/lib/api/types';
 import { getPdfFileName } from '@/lib/encounters/noteStatus';
+import type { SharedFile } from '@/services/fileSharing';
 
 import { getEncounterKey, getTemplateOptions } from '../queries';
 
@@ -24,17 +25,24 @@ export function useEncounterVersions(encounterId: string) {
   });
 }
 
-export function useSharePdf() {
-  const { api } = useSession();
+export function useSharePdf(encounter: Encounter) {
+  const { api, idleLock } = useSession();
   const { fileSharing } = useServices();
-  return useMutation({
-    async mutationFn(encounter: Encounter) {
-      const bytes = await api.getPdf('/encounters/{id}/pdf', { path: { id: encounter.id } });
-      await fileSharing.shareFile({
-        fileName: getPdfFileName(encounter),
-        mimeType: 'application/pdf',
-        bytes,
-      });
-    },
+  const download = useMutation({
+    mutationFn: () => api.getPdf('/encounters/{id}/pdf', { path: { id: encounter.id } }),
   });
+  const share = useMutation({ mutationFn: (file: SharedFile) => fileSharing.shareFile(file) });
+
+  function sharePdf() {
+    share.reset();
+    download.mutate(undefined, {
+      // This callback does not run once the screen has closed. The share sheet would also cover the lock screen.
+      onSuccess(bytes) {
+        if (idleLock.isLocked()) return;
+        share.mutate({ fileName: getPdfFileName(encounter), mimeType: 'application/pdf', bytes });
+      },
+    });
+  }
+
+  return { sharePdf, isPending: download.isPending || share.isPending, error: download.error ?? share.error };
 }

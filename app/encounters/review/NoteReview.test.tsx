@@ -4,7 +4,9 @@ import { buildClinician, buildOrganization, buildPatient, buildReading } from '@
 import { buildSignature, buildTemplate } from '@/test/encounterBuilders';
 import { openScreen, pressControl, renderApp, restartApp } from '@/test/renderApp';
 import { renderNote, typeNoteText } from '@/test/renderNote';
-import { submitValue } from '@/test/renderVitals';
+import { finishNote } from '@/test/renderNoteForm';
+import { submitValue, typeValue } from '@/test/renderVitals';
+import { buildContent, buildField } from '@/test/templateBuilders';
 
 async function writeConclusion() {
   await pressControl('Assessment and plan', 'tab');
@@ -72,8 +74,7 @@ test('signs their own new encounter', async () => {
     templateId: template.id,
     isNew: true,
   });
-  await pressControl('Review');
-  await pressControl('Assessment and plan');
+  await finishNote('Assessment and plan');
   await writeConclusion();
 
   await signNote();
@@ -108,14 +109,32 @@ test('asks for a missing plan', async () => {
   expect(await screen.findByText('Write a plan before you sign')).toBeOnTheScreen();
 });
 
-test('opens a required question that has no answer', async () => {
-  const fields = buildTemplate().fields.map((field) => ({ ...field, required: true }));
-  await renderNote({}, { template: buildTemplate({ fields }) });
-  await writeConclusion();
+describe('with a required question that has no answer', () => {
+  async function renderIncompleteNote() {
+    const fields = buildTemplate().fields.map((field) => ({ ...field, required: true }));
+    const environment = await renderNote({}, { template: buildTemplate({ fields }) });
+    await writeConclusion();
+    return environment;
+  }
 
-  await pressControl('Sign note');
+  test('signing opens the question', async () => {
+    await renderIncompleteNote();
 
-  expect(await screen.findByText('Answer this to continue')).toBeOnTheScreen();
+    await pressControl('Sign note');
+
+    expect(await screen.findByText('Answer this to continue')).toBeOnTheScreen();
+  });
+
+  test("someone else's answer removes the error", async () => {
+    const { changeNote } = await renderIncompleteNote();
+    await pressControl('Sign note');
+    await screen.findByText('Answer this to continue');
+
+    await changeNote({ revision: 2, answers: { concern: 'Cough' } });
+
+    await screen.findByDisplayValue('Cough');
+    await waitFor(() => expect(screen.queryByText('Answer this to continue')).not.toBeOnTheScreen());
+  });
 });
 
 test('a change that arrives during the confirmation takes its place', async () => {
@@ -128,6 +147,43 @@ test('a change that arrives during the confirmation takes its place', async () =
 
   expect(await screen.findByText('Now has chest pain')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Sign' })).toBeNull();
+});
+
+test('still reports an unread change after a restart', async () => {
+  const { services, encounter, changeNote } = await renderNote();
+  await writeConclusion();
+  await changeNote({ revision: 2, answers: { concern: 'Now has chest pain' } });
+  await screen.findByText(/^1 change by someone else/);
+  await screen.findByText('Saved');
+
+  await restartApp(services);
+  await openScreen('Encounter', { encounterId: encounter.id });
+
+  expect(await screen.findByText(/^1 change by someone else/)).toBeOnTheScreen();
+});
+
+test('goes from the changes straight to the confirmation', async () => {
+  const { changeNote } = await renderNote();
+  await writeConclusion();
+  await changeNote({ revision: 2, answers: { concern: 'Now has chest pain' } });
+  await screen.findByText(/^1 change by someone else/);
+  await pressControl('Sign note');
+
+  await pressControl('I have read them');
+
+  expect(await screen.findByText('Sign this note?')).toBeOnTheScreen();
+});
+
+test('keeps a section open on Back while a typed reading is not saved', async () => {
+  const fields = [buildField('spo2', { label: 'Oxygen', type: 'vitals', vitalType: 'spo2' })];
+  await renderNote({}, { template: buildTemplate(buildContent(fields)) });
+  await pressControl('Edit What happened');
+  await pressControl('Take a reading for Oxygen');
+  typeValue('Oxygen saturation', '95');
+
+  await pressControl('Back');
+
+  expect(await screen.findByText('Save or cancel this reading first')).toBeOnTheScreen();
 });
 
 test('keeps the text after a revision conflict', async () => {

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
-import { useIsReadOnly } from '@/app/organization/queries';
 import { useKnownReadings } from '@/app/forms/useKnownReadings';
+import { useIsReadOnly } from '@/app/organization/queries';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -21,8 +21,9 @@ import { ChangeList } from '../ChangeList';
 import type { DraftEditor, DraftTarget } from '../drafts/draftEditor';
 import { useNoteDraft } from '../drafts/useNoteDraft';
 import { NoteEditor } from '../editor/NoteEditor';
+import { useSignNote } from '../editor/queries';
 import type { NotePane } from '../editor/useNoteEditor';
-import { useSignNote, useStartReview } from './queries';
+import { useStartReview } from './queries';
 import { useUnseenChanges } from './useUnseenChanges';
 
 /** The findings come first if someone else wrote some, and the clinician has not begun to write. */
@@ -50,19 +51,22 @@ export function NoteReview({ target, query }: { target: DraftTarget; query: Quer
   const editor = useNoteDraft(target);
   const readings = useKnownReadings(patient.id, encounter?.vitals);
   const signNote = useSignNote(editor, target);
-  const { changes, markSeen } = useUnseenChanges(editor, target, readings);
-  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const changes = useUnseenChanges(editor, target, readings);
+  const [dialog, setDialog] = useState<'changes' | 'signature' | null>(null);
   const otherReviewerName = encounter?.clinicianId === user.id ? null : encounter?.reviewerName;
   useReviewStart(target);
 
+  const closeDialog = () => setDialog(null);
+
   function confirmChanges() {
-    markSeen();
+    editor.markChangesSeen();
     signNote.reset();
-    setIsDialogOpen(false);
+    // The confirmation follows at once, so that the signature can land between two autosaves of the bedside.
+    if (dialog === 'changes' || editor.hasConflicts()) closeDialog();
   }
 
   function confirmSignature() {
-    setIsDialogOpen(false);
+    closeDialog();
     signNote.mutate(editor.getSignRequest());
   }
 
@@ -85,7 +89,7 @@ export function NoteReview({ target, query }: { target: DraftTarget; query: Quer
             <TextButton
               label={translate('encounters.unseen.open')}
               color="warning"
-              onPress={() => setIsDialogOpen(true)}
+              onPress={() => setDialog('changes')}
             />
           }
         />
@@ -106,11 +110,11 @@ export function NoteReview({ target, query }: { target: DraftTarget; query: Quer
         error={signNote.error}
         actionLabel={translate('encounters.sign')}
         isSigning={signNote.isPending}
-        onAction={() => setIsDialogOpen(true)}
+        onAction={() => setDialog('signature')}
       />
       {/* Unseen changes take the confirmation's place, also when they arrive while it is open. */}
-      {isDialogOpen && changes.length > 0 && (
-        <Sheet title={translate('encounters.unseen.title')} onClose={() => setIsDialogOpen(false)}>
+      {dialog && changes.length > 0 && (
+        <Sheet title={translate('encounters.unseen.title')} onClose={closeDialog}>
           <Text color="secondaryText">{translate('encounters.unseen.message')}</Text>
           <Card>
             <ChangeList changes={changes} />
@@ -118,14 +122,14 @@ export function NoteReview({ target, query }: { target: DraftTarget; query: Quer
           <Button label={translate('encounters.unseen.confirm')} icon="check" onPress={confirmChanges} />
         </Sheet>
       )}
-      {isDialogOpen && changes.length === 0 && (
+      {dialog === 'signature' && changes.length === 0 && (
         <ConfirmDialog
           icon="edit-3"
           title={translate('encounters.signTitle')}
           message={translate('encounters.signMessage', { patientName: formatFullName(patient) })}
           confirmLabel={translate('encounters.signConfirm')}
           onConfirm={confirmSignature}
-          onCancel={() => setIsDialogOpen(false)}
+          onCancel={closeDialog}
         />
       )}
     </>

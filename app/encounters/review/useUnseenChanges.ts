@@ -1,27 +1,20 @@
-import { useState } from 'react';
-
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import type { VitalReading } from '@/lib/api/types';
-import { getNoteChanges, type ComparedContent } from '@/lib/encounters/noteChanges';
+import { getNoteChanges, type NoteChange } from '@/lib/encounters/noteChanges';
 
 import type { DraftEditor, DraftTarget } from '../drafts/draftEditor';
+import { useDraftSelector } from '../drafts/useNoteDraft';
 
-/** What others have changed in the note since the clinician opened it, or last looked at the changes. */
+/** What others have changed in the note since the clinician opened it, or last read the changes. */
 export function useUnseenChanges(
   editor: DraftEditor,
   { encounter, template }: DraftTarget,
   readings: VitalReading[],
-) {
+): NoteChange[] {
   const { unitSystem } = useCurrentUser();
-  const [seenContent, setSeenContent] = useState<ComparedContent>(
-    () => editor.getDraft()?.base.content ?? editor.getContent(),
-  );
-  const isOwnAutosave = encounter?.lastEditId === editor.getDraft()?.edit.id;
-  return {
-    changes:
-      encounter && !isOwnAutosave
-        ? getNoteChanges(template, seenContent, encounter, { unitSystem, readings })
-        : [],
-    markSeen: () => setSeenContent(encounter ?? seenContent),
-  };
+  const seenContent = useDraftSelector(editor, ({ getSeenContent }) => getSeenContent());
+  // After a restart, the cached encounter can be older than the one that the draft was merged with.
+  const serverContent = useDraftSelector(editor, ({ getDraft }) => getDraft()?.base.content) ?? encounter;
+  if (!seenContent || !serverContent) return [];
+  return getNoteChanges(template, seenContent, serverContent, { unitSystem, readings });
 }

@@ -12,6 +12,7 @@ import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { DiscardGuard } from '@/components/DiscardGuard';
 import { Row } from '@/components/Row';
+import { TextButton } from '@/components/TextButton';
 import { getErrorMessage } from '@/lib/api/getErrorMessage';
 import type { PatientSummary, VitalReading } from '@/lib/api/types';
 import { translate } from '@/lib/i18n';
@@ -25,6 +26,8 @@ interface ReadingCaptureProps {
   previousReading: VitalReading | undefined;
   /** It stays mounted while closed, because the critical prompt follows the save. */
   isOpen: boolean;
+  /** Why the form does not move on. */
+  error: string | undefined;
   onSaved: (reading: VitalReading) => void;
   onCancel: () => void;
   onUnsavedChange: (hasUnsavedValue: boolean) => void;
@@ -36,15 +39,18 @@ export function ReadingCapture({
   type,
   previousReading,
   isOpen,
+  error,
   onSaved,
   onCancel,
   onUnsavedChange,
 }: ReadingCaptureProps) {
-  const { onBeforeSave } = use(NoteReadingsContext);
-  const capture = useVitalsCapture(patient, type, { onBeforeSave, onSaved });
+  const { draftId, onBeforeSave } = use(NoteReadingsContext);
+  const capture = useVitalsCapture(patient, type, { draftId, onBeforeSave, onSaved });
   const escalation = useEscalation(patient.id);
   const isHistoryUnknown = usePatientChart(patient.id).data === undefined;
   const hasUnsavedValue = capture.hasUnsavedValue(type);
+  const isValid = hasUnsavedValue && capture.evaluation.error === null;
+  const isSaving = capture.savingType !== null;
 
   const reportUnsavedValue = useEffectEvent(onUnsavedChange);
   useEffect(() => {
@@ -62,6 +68,23 @@ export function ReadingCapture({
     <>
       {isOpen && (
         <>
+          {error ? (
+            <Banner
+              tone="critical"
+              icon="alert-circle"
+              title={error}
+              trailing={
+                isValid &&
+                !isSaving && (
+                  <TextButton
+                    label={translate('forms.readings.save')}
+                    color="critical"
+                    onPress={() => void capture.saveReading()}
+                  />
+                )
+              }
+            />
+          ) : null}
           <ValueCard
             capture={capture}
             previousReading={previousReading}
@@ -86,8 +109,8 @@ export function ReadingCapture({
             <Button
               isCompact
               label={translate('vitals.capture.save')}
-              isDisabled={!hasUnsavedValue || capture.evaluation.error !== null}
-              isLoading={capture.savingType !== null}
+              isDisabled={!isValid}
+              isLoading={isSaving}
               onPress={() => void capture.saveReading()}
               style={styles.save}
             />

@@ -36,12 +36,14 @@ export function VitalsAnswer({
   const readings = useKnownReadings(patientId, note.readings);
   const [captureState, setCaptureState] = useState<'unused' | 'open' | 'closed'>('unused');
 
+  const isCapturing = captureState === 'open';
   const answer = value !== null && isVitalAnswer(value) ? value : undefined;
   const selectReading = (reading: VitalReading) => onChange({ readingId: reading.id, value: reading.value });
 
   return (
-    <Field {...fieldProps}>
-      {captureState !== 'open' && (
+    // Below an open capture, the error would be off the screen of a small phone.
+    <Field {...fieldProps} error={isCapturing ? undefined : fieldProps.error}>
+      {!isCapturing && (
         <>
           <ReadingOptions
             field={field}
@@ -66,7 +68,8 @@ export function VitalsAnswer({
           patient={patient}
           type={type}
           previousReading={readings.find((reading) => reading.type === type)}
-          isOpen={captureState === 'open'}
+          isOpen={isCapturing}
+          error={fieldProps.error}
           onSaved={(reading) => {
             selectReading(reading);
             setCaptureState('closed');

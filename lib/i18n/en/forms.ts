@@ -25,6 +25,7 @@ export const forms = {
   },
   readings: {
     take: 'Take a reading',
+    save: 'Save',
     takeNew: 'Take a new reading',
     takeFor: 'Take a reading for %{label}',
     justNow: 'Just now',

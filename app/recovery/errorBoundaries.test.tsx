@@ -25,7 +25,9 @@ function Chart() {
 function Visit() {
   const navigation = useNavigation();
   useEffect(() => onVisitUnmount, []);
-  return <Button title="Open" onPress={() => navigation.navigate('Notifications')} />;
+  return (
+    <Button title="Open" accessibilityLabel="Open" onPress={() => navigation.navigate('Notifications')} />
+  );
 }
 
 function openScreenAboveVisit(content: ReactNode) {

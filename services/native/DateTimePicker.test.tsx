@@ -97,6 +97,10 @@ describe('on Android', () => {
 });
 
 describe('on iOS', () => {
+  beforeEach(() => jest.replaceProperty(Platform, 'OS', 'ios'));
+
+  afterEach(() => jest.restoreAllMocks());
+
   function selectDate() {
     fireEvent(screen.UNSAFE_getByProps({ display: 'spinner' }), 'valueChange', CHANGE_EVENT, SELECTED_DATE);
   }

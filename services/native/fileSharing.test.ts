@@ -12,6 +12,8 @@ function getSharedCopy(): File {
   return new File(jest.mocked(shareAsync).mock.lastCall?.[0] ?? '');
 }
 
+beforeEach(() => jest.replaceProperty(Platform, 'OS', 'ios'));
+
 afterEach(() => {
   jest.restoreAllMocks();
   jest.useRealTimers();

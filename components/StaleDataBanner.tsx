@@ -35,13 +35,15 @@ interface StaleDataNoticeProps {
 export function StaleDataNotice({ staleData: { reason, updatedAt, refetch }, detail }: StaleDataNoticeProps) {
   const isOffline = useIsOffline();
   const uploadsDetail = useOutboxSelector(describePendingUploads);
+  // Non-breaking spaces, or a small phone wraps "AM" onto a line of its own.
+  const time = formatDateTime(updatedAt).replaceAll(' ', '\u00A0');
   // Without a connection a retry cannot help, and a reconnect refetches by itself.
   const canRetry = !isOffline && reason !== 'slow';
   return (
     <Banner
       tone="warning"
       icon={ICONS[reason]}
-      title={translate(`common.stale.${reason}`, { time: formatDateTime(updatedAt) })}
+      title={translate(`common.stale.${reason}`, { time })}
       detail={[detail, reason === 'offline' && uploadsDetail].filter(Boolean).join('\n')}
       trailing={
         canRetry && (

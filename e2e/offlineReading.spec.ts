@@ -28,7 +28,7 @@ test('starts offline, opens a chart for the first time, offers the telephone, an
 
   await pressButton(page, 'Request clinician');
   await expect(getPhoneSheet(page)).toContainText('Nobody was alerted');
-  await expect(getPhoneSheet(page)).toContainText(/answers on \(\d{3}\) 555-/);
+  await expect(getPhoneSheet(page)).toContainText(/answers on\s\(\d{3}\) 555-/);
   await pressButton(page, 'Call by phone');
 
   await restartApp(page);

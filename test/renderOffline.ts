@@ -14,8 +14,10 @@ type Environment = Awaited<ReturnType<typeof renderApp>>;
 
 /** A batch of charts enters the stored index at once, after the lists and the reference data. */
 async function waitForDownload({ services, user }: Environment): Promise<void> {
-  const cacheFiles = await openCacheFiles(services, user.id);
-  await waitFor(async () => expect(JSON.stringify(await cacheFiles.readJson('index'))).toContain('"chart"'));
+  await waitFor(async () => {
+    const cacheFiles = await openCacheFiles(services, user.id);
+    expect(JSON.stringify(await cacheFiles.readJson('index'))).toContain('"chart"');
+  });
 }
 
 /** The signed-in app after its first background download. */

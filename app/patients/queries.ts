@@ -56,19 +56,19 @@ export function usePatients({ search, facilityId, unit }: PatientSearch) {
     placeholderData: keepPreviousData,
   });
 
-  const hasPreviousRows = search !== serverSearch || query.isPlaceholderData;
-  const isAwaitingRows = query.isPending || hasPreviousRows;
+  const isTyping = search !== serverSearch;
+  const isAwaitingRows = query.isPending || query.isPlaceholderData;
   // Earlier rows from the server may be only a first page, which cannot be continued without it.
-  const needsSavedRows = isAwaitingRows || isOffline || isTransientError(query.error);
+  const needsSavedRows = isTyping || isAwaitingRows || isOffline || isTransientError(query.error);
   const savedRows = useMemo(
     () => needsSavedRows && savedLists && searchSavedPatients(savedLists, { search, facilityId, unit }),
     [needsSavedRows, savedLists, search, facilityId, unit],
   );
 
-  if (!savedRows) return { query, isSearching: hasPreviousRows, isSavedList: false };
+  if (!savedRows) return { query, isSearching: isTyping || query.isPlaceholderData, isSavedList: false };
   return {
     query: substituteSavedData(query, savedRows),
-    isSearching: isAwaitingRows && !isOffline,
+    isSearching: isAwaitingRows && !isTyping && !isOffline,
     isSavedList: true,
   };
 }

@@ -95,7 +95,7 @@ export const calls = {
   },
   offline: {
     title: 'No connection – call by phone?',
-    answersOn: '%{name} answers on %{phoneNumber}',
+    answersOn: '%{name} answers on\n%{phoneNumber}',
     noNumber: 'No number is saved here. Use your on-call list.',
     fallbackName: 'The on-call line',
     offline: { title: 'Nobody was alerted', detail: 'Tendline cannot ring anyone until it reconnects.' },

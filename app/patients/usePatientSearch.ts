@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 
 import { NO_PATIENT_FILTER, type PatientFilter } from '@/store/patientFilterSlice';
 
@@ -6,8 +6,8 @@ import { usePatients } from './queries';
 
 export function usePatientSearch({ facilityId, unit }: PatientFilter = NO_PATIENT_FILTER) {
   const [text, setText] = useState('');
-  // Deferred, so that drawing the rows never delays the next character.
-  const search = useDeferredValue(text.trim());
+  // Not `useDeferredValue`: FlashList keeps state from an interrupted render, and then renders missing rows.
+  const search = text.trim();
   const { query, isSearching, isSavedList } = usePatients({
     search,
     facilityId: facilityId ?? undefined,

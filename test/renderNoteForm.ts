@@ -27,8 +27,13 @@ export function pickAnswer(question: string, option: string): void {
   fireEvent.press(within(screen.getByLabelText(question)).getByRole('radio', { name: option }));
 }
 
-/** From the last section. It also awaits the draft's device write, which renders the lists below the form. */
+/** Presses a button that saves the draft, inside act(): the save renders the lists below the form. */
+export async function pressSavingButton(name: string): Promise<void> {
+  await fireEventAsync.press(await screen.findByRole('button', { name, disabled: false }));
+}
+
+/** From the last section. */
 export async function finishNote(buttonName = 'Submit for signing'): Promise<void> {
   await pressControl('Review');
-  await fireEventAsync.press(await screen.findByRole('button', { name: buttonName, disabled: false }));
+  await pressSavingButton(buttonName);
 }

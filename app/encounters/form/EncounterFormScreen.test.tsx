@@ -8,10 +8,11 @@ import {
   finishNote,
   PATIENT,
   pickAnswer,
+  pressSavingButton,
   renderNoteForm,
   typeAnswer,
 } from '@/test/renderNoteForm';
-import { submitValue, typeValue } from '@/test/renderVitals';
+import { typeValue } from '@/test/renderVitals';
 import { buildBranchingContent, buildField } from '@/test/templateBuilders';
 
 const BRANCHING_FIELDS = buildBranchingContent().fields;
@@ -150,7 +151,8 @@ describe('a vitals field', () => {
     api.setFault({ type: 'disconnect' });
     await pressControl('Take a reading for Oxygen');
 
-    await submitValue('Oxygen saturation', '82');
+    typeValue('Oxygen saturation', '82');
+    await pressSavingButton('Save reading');
 
     expect(await screen.findByText('SpO₂ 82 % is critical')).toBeOnTheScreen();
     expect(screen.getByRole('radio', { name: /^82 %/, includeHiddenElements: true })).toBeChecked();
@@ -160,7 +162,8 @@ describe('a vitals field', () => {
     const { api } = await renderNoteForm(SPO2_FIELDS);
     await pressControl('Take a reading for Oxygen');
 
-    await submitValue('Oxygen saturation', '95');
+    typeValue('Oxygen saturation', '95');
+    await pressSavingButton('Save reading');
 
     await waitFor(() =>
       expect(api.getRequests('POST /vitals')).toMatchObject([{ body: { draftId: ENCOUNTER_ID } }]),

@@ -4,7 +4,7 @@ import { buildClinician, buildOrganization, buildPatient, buildReading } from '@
 import { buildSignature, buildTemplate } from '@/test/encounterBuilders';
 import { openScreen, pressControl, renderApp, restartApp } from '@/test/renderApp';
 import { renderNote, typeNoteText } from '@/test/renderNote';
-import { finishNote } from '@/test/renderNoteForm';
+import { finishNote, pressSavingButton } from '@/test/renderNoteForm';
 import { submitValue, typeValue } from '@/test/renderVitals';
 import { buildContent, buildField } from '@/test/templateBuilders';
 
@@ -16,7 +16,7 @@ async function writeConclusion() {
 
 async function signNote() {
   await pressControl('Sign note');
-  await pressControl('Sign');
+  await pressSavingButton('Sign');
 }
 
 test('opening a submitted note starts its review', async () => {

@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildPatient } from '@/test/builders';
 import { buildCallRequest, FALLBACK_PHONE } from '@/test/callBuilders';
+import { publishCallRequest } from '@/test/callEvents';
 import { openScreen, pressControl, restartApp } from '@/test/renderApp';
 import {
   goOffline,
@@ -12,7 +13,7 @@ import {
   ROSA,
 } from '@/test/renderOffline';
 import { fillRequiredFields, findChart, renderEditForm, typeText } from '@/test/renderPatientForm';
-import { submitValue } from '@/test/renderVitals';
+import { renderCapture, submitValue } from '@/test/renderVitals';
 
 const OFFLINE_BANNER = /^Offline, showing data from \d/;
 const AUDIT_LINE = 'POST /audit-events';
@@ -195,4 +196,17 @@ test('a patient whose chart the server has refused is gone from the saved list',
 
   await screen.findByText('Brennan, Harold');
   expect(screen.queryByText('Alvarez, Rosa')).not.toBeOnTheScreen();
+});
+
+test('a change of a call uploads a pending reading without waiting for the backoff', async () => {
+  const { api } = await renderCapture();
+  api.setFault({ type: 'disconnect', requestPrefix: 'POST /vitals' });
+  await submitValue('Oxygen saturation', '96');
+  // After the second failure, the backoff is at least 3 s.
+  await waitFor(() => expect(api.getRequests('POST /vitals')).toHaveLength(2));
+  api.setFault(null);
+
+  publishCallRequest(api, buildCallRequest());
+
+  await waitFor(() => expect(api.records.vitals).toHaveLength(1), { timeout: 2_500 });
 });

@@ -7,7 +7,6 @@ const ES_MODULE_PACKAGES = [
   'standard-navigation',
   '@gorhom',
   '@sentry',
-  '@shopify/flash-list',
   '@reduxjs/toolkit',
   'immer',
   'react-redux',

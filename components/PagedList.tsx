@@ -1,13 +1,12 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type FlatList } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 import type { QueryState } from '@/lib/api/queryState';
 import { translate } from '@/lib/i18n';
 
-import { CardSegment } from './CardSegment';
+import { CardList } from './CardList';
 import { ListSkeleton } from './ListSkeleton';
 import { QueryBoundary } from './QueryBoundary';
 import { getColumnStyle, useBottomInset } from './ScreenFrame';
@@ -40,29 +39,19 @@ export function PagedList<Item extends { id: string }>({
   const bottomInset = useBottomInset();
   const refreshControl = useRefreshControl(query.refetch);
   const items = query.data ?? [];
-  const listRef = useRef<FlashListRef<Item>>(null);
-  useEffect(() => listRef.current?.scrollToTop(), [scrollResetKey]);
+  const listRef = useRef<FlatList<Item>>(null);
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [scrollResetKey]);
 
   return (
-    <FlashList
+    <CardList
       ref={listRef}
-      data={items}
+      items={items}
       keyExtractor={(item) => item.id}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      // By default a row that is inserted first would land above the viewport.
-      maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={refreshControl}
       onEndReached={() => {
         if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage?.();
       }}
-      renderItem={({ item, index }) => (
-        <View style={getColumnStyle()}>
-          <CardSegment isFirst={index === 0} isLast={index === items.length - 1}>
-            {renderRow(item)}
-          </CardSegment>
-        </View>
-      )}
+      renderRow={renderRow}
       ListHeaderComponent={
         <View style={[getColumnStyle(), styles.header]}>
           {header}

@@ -1,10 +1,14 @@
+import { buildLargeContent } from '@/test/templateBuilders';
+
 import { getButton, pressButton } from './steps/controls';
 import { fetchEncounters, pickAnswer, startEncounter, submitNote, tickAnswer } from './steps/forms';
 import { signNote } from './steps/notes';
 import { addPatient, findPatientId } from './steps/patients';
 import {
   addSection,
+  chooseRowAction,
   openTemplateList,
+  pressSheetRow,
   publishForm,
   startForm,
   startQuestion,
@@ -63,4 +67,26 @@ test('an admin builds a branching form, which a caregiver fills in and a clinici
   const [encounter] = await fetchEncounters(api, await findPatientId(api, 'Alvarez'));
   expect(encounter).toMatchObject({ templateName: 'Night round', status: 'signed' });
   expect(Object.values(encounter?.answers ?? {})).toEqual(expect.arrayContaining([true, ['Hip']]));
+});
+
+test('the outline scrolls to a question that was opened from the list of problems', async ({
+  openApp,
+  createApi,
+  organization,
+}) => {
+  const content = buildLargeContent(300);
+  const fields = content.fields.map((field, index) =>
+    index === 249 ? { ...field, min: 2, max: 1, type: 'number' as const } : field,
+  );
+  const api = await createApi(organization.admin);
+  await api.post('/templates', { body: { ...content, fields } });
+  const page = await openApp(organization.admin);
+  await openTemplateList(page);
+  await chooseRowAction(page, 'Yearly survey, Draft', 'Continue the draft');
+  await pressButton(page, 'Publish');
+
+  await pressSheetRow(page, 'Survey item 250');
+  await pressButton(page, 'Back');
+
+  await expect(getButton(page, 'Actions for Survey item 250')).toBeInViewport();
 });

@@ -6,7 +6,6 @@ import { usePatients } from './queries';
 
 export function usePatientSearch({ facilityId, unit }: PatientFilter = NO_PATIENT_FILTER) {
   const [text, setText] = useState('');
-  // Not `useDeferredValue`: FlashList keeps state from an interrupted render, and then renders missing rows.
   const search = text.trim();
   const { query, isSearching, isSavedList } = usePatients({
     search,

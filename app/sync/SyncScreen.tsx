@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { CardSegment } from '@/components/CardSegment';
+import { CardList } from '@/components/CardList';
 import { ErrorBanner } from '@/components/ErrorBanner';
 import { getColumnStyle, ScreenFrame, useBottomInset } from '@/components/ScreenFrame';
 import { ScreenHeader } from '@/components/ScreenHeader';
@@ -46,24 +46,18 @@ export function SyncScreen() {
         </>
       }
     >
-      {/* FlashList throws on a late layout event for a removed row, and an upload removes rows in quick succession. */}
-      <FlatList
-        windowSize={3}
-        data={rows}
+      <CardList
+        items={rows}
         keyExtractor={({ id }) => id}
         refreshControl={refreshControl}
         contentContainerStyle={{ paddingBottom: bottomInset + 24 }}
         ListHeaderComponent={<ListHeader isListEmpty={rows.length === 0} />}
-        renderItem={({ item: entry, index }) => (
-          <View style={getColumnStyle()}>
-            <CardSegment isFirst={index === 0} isLast={index === rows.length - 1}>
-              <EntryRow
-                entry={entry}
-                onRetry={() => retryEntry.mutate(entry.id)}
-                onRemove={() => setRemovalId(entry.id)}
-              />
-            </CardSegment>
-          </View>
+        renderRow={(entry) => (
+          <EntryRow
+            entry={entry}
+            onRetry={() => retryEntry.mutate(entry.id)}
+            onRemove={() => setRemovalId(entry.id)}
+          />
         )}
       />
       {rows.some(({ state }) => state.status === 'pending') && <UploadFooter />}

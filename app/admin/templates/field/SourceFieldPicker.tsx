@@ -1,9 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import type { FormField, FormSection } from '@tendline/clinical-rules';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { CardSegment } from '@/components/CardSegment';
+import { CardList } from '@/components/CardList';
 import { SearchInput } from '@/components/form/SearchInput';
 import { Icon } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
@@ -78,20 +77,11 @@ export function SourceFieldPicker({
         </>
       }
     >
-      <FlashList
-        data={matches}
+      <CardList
+        items={matches}
         keyExtractor={({ key }) => key}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingTop: 4, paddingBottom: bottomInset + 24 }}
-        renderItem={({ item, index }) => (
-          <View style={getColumnStyle()}>
-            <CardSegment isFirst={index === 0} isLast={index === matches.length - 1}>
-              {renderRow(item)}
-            </CardSegment>
-          </View>
-        )}
+        renderRow={renderRow}
         ListEmptyComponent={
           <View style={getColumnStyle()}>
             <StateCard

@@ -1,7 +1,7 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
 
+import { LIST_WINDOW_SIZE } from '@/components/CardList';
 import { getColumnStyle, useBottomInset } from '@/components/ScreenFrame';
 import { getRowKey, type OutlineRow } from '@/lib/templates/outlineRows';
 
@@ -9,6 +9,7 @@ import { FieldOutlineRow } from './FieldOutlineRow';
 import type { OutlineControls } from './RowControls';
 import { SectionEnd } from './SectionEnd';
 import { SectionOutlineRow } from './SectionOutlineRow';
+import { useScrollToRow } from './useScrollToRow';
 
 interface OutlineProps {
   rows: OutlineRow[];
@@ -23,19 +24,10 @@ interface OutlineProps {
 /** A form's sections and fields as a virtualized list. Goes in a `ScreenFrame`. */
 export function Outline({ rows, header, footer, controls, highlightedKey }: OutlineProps) {
   const bottomInset = useBottomInset();
-  const listRef = useRef<FlashListRef<OutlineRow>>(null);
   const highlightedIndex = rows.findIndex(
     (row) => row.type !== 'section_end' && getRowKey(row) === highlightedKey,
   );
-
-  useEffect(() => {
-    const list = listRef.current;
-    if (!list || highlightedIndex === -1) return;
-    // The first and the last visible row may be cut off.
-    const { startIndex, endIndex } = list.computeVisibleIndices();
-    if (highlightedIndex > startIndex && highlightedIndex < endIndex) return;
-    void list.scrollToIndex({ index: highlightedIndex, viewPosition: 0.5 });
-  }, [highlightedIndex]);
+  const scrollProps = useScrollToRow<OutlineRow>(highlightedIndex);
 
   function renderRow(row: OutlineRow) {
     switch (row.type) {
@@ -51,13 +43,11 @@ export function Outline({ rows, header, footer, controls, highlightedKey }: Outl
   }
 
   return (
-    <FlashList
-      ref={listRef}
+    <FlatList
+      {...scrollProps}
+      windowSize={LIST_WINDOW_SIZE}
       data={rows}
       keyExtractor={({ id }) => id}
-      getItemType={({ type }) => type}
-      // By default the list would follow a row that is moved, and the others would jump.
-      maintainVisibleContentPosition={{ disabled: true }}
       renderItem={({ item }) => <View style={getColumnStyle()}>{renderRow(item)}</View>}
       ListHeaderComponent={<View style={[getColumnStyle(), styles.header]}>{header}</View>}
       ListFooterComponent={

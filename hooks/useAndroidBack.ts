@@ -13,13 +13,13 @@ export function useAndroidBack(onBack: () => void): void {
 
 /** Consumes Android's back button while `isEnabled`. For a caller that is outside the navigator. */
 export function useBackHandler(isEnabled: boolean, onBack: () => void): void {
-  const handleBack = useEffectEvent(onBack);
+  const handleBack = useEffectEvent(() => {
+    if (isEnabled) onBack();
+    return isEnabled;
+  });
+  // The newest listener runs first. Subscribing again after an unlock would put a screen before its dialog.
   useEffect(() => {
-    if (!isEnabled) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      handleBack();
-      return true;
-    });
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBack());
     return () => subscription.remove();
-  }, [isEnabled]);
+  }, []);
 }

@@ -1,7 +1,7 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { navigationRef } from '@/app/navigation/navigationRef';
+import { mockAndroidBack } from '@/test/androidBack';
 import { setAppState } from '@/test/appState';
 import { buildAdmin, buildClinician, buildUser } from '@/test/builders';
 import { buildCallRequest } from '@/test/callBuilders';
@@ -118,17 +118,13 @@ describe('the lock screen', () => {
   });
 
   test("keeps Android's back button from the screen below", async () => {
-    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    const pressAndroidBack = mockAndroidBack();
     await renderApp();
     await openScreen('Notifications', undefined);
     advanceClock(5);
     await screen.findByText('Enter your password');
 
-    // React Native calls the newest listener first, and stops at one that returns true.
-    const listeners = addListener.mock.calls.map(([, listener]) => listener).reverse();
-    await act(async () =>
-      listeners.some((listener) => listener({ type: 'hardwareBackPress', timeStamp: 0 })),
-    );
+    await pressAndroidBack();
 
     expect(navigationRef.getCurrentRoute()?.name).toBe('Notifications');
   });

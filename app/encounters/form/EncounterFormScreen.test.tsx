@@ -1,8 +1,9 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { mockAndroidBack } from '@/test/androidBack';
 import { buildReading, buildUser } from '@/test/builders';
 import { pressControl } from '@/test/renderApp';
+import { advanceClock } from '@/test/renderLock';
 import {
   ENCOUNTER_ID,
   finishNote,
@@ -107,15 +108,33 @@ test('opens the section of a required field that a correction revealed', async (
 });
 
 test("returns to the previous section on Android's back button", async () => {
-  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  const pressAndroidBack = mockAndroidBack();
   await renderNoteForm(BRANCHING_FIELDS);
   pickAnswer('Fall?', 'Yes');
   await pressControl('Next section');
   await screen.findByText('Section 2 of 2');
 
-  await act(async () => addListener.mock.lastCall?.[1]({ type: 'hardwareBackPress', timeStamp: 0 }));
+  await pressAndroidBack();
 
   expect(screen.getByText('Section 1 of 2')).toBeOnTheScreen();
+});
+
+test("closes an open dialog on Android's back button, after an unlock too", async () => {
+  const pressAndroidBack = mockAndroidBack();
+  const { api } = await renderNoteForm(BRANCHING_FIELDS);
+  pickAnswer('Fall?', 'No');
+  await pressControl('Review');
+  await pressControl('Discard draft');
+  await screen.findByRole('button', { name: 'Discard' });
+  advanceClock(5);
+  fireEvent.changeText(await screen.findByLabelText('Password'), api.records.password);
+  await pressControl('Unlock');
+  await screen.findByRole('button', { name: 'Discard' });
+
+  await pressAndroidBack();
+
+  expect(screen.getByRole('heading', { name: 'Check your answers' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Discard' })).not.toBeOnTheScreen();
 });
 
 test('requests a clinician in one tap', async () => {

@@ -16,12 +16,12 @@ export function sendUntilAnswered(
   let isStopped = false;
   let timer: ReturnType<typeof setTimeout> | undefined;
   const unsubscribe = connectivity.subscribe((isConnected) => {
-    if (isConnected) void send();
+    if (isConnected) void attemptRequest();
   });
 
-  async function send() {
+  async function attemptRequest() {
     clearTimeout(timer);
-    timer = setTimeout(() => void send(), RESEND_DELAY_MS);
+    timer = setTimeout(() => void attemptRequest(), RESEND_DELAY_MS);
     try {
       await sendRequest();
     } catch (error) {
@@ -40,6 +40,6 @@ export function sendUntilAnswered(
     unsubscribe();
   }
 
-  void send();
+  void attemptRequest();
   return stop;
 }

@@ -14,24 +14,24 @@ function buildRemote(answers: Answers, overrides: Partial<Encounter> = {}): Enco
   return buildEncounter(buildPatient(), { answers, revision: 2, lastEditId: 'other-edit', ...overrides });
 }
 
-function merge(draft: NoteDraft, encounter: Encounter): NoteDraft {
+function getMergedDraft(draft: NoteDraft, encounter: Encounter): NoteDraft {
   return mergeDraft(draft, encounter, () => 'edit-2');
 }
 
 test('combines changes to different fields', () => {
-  const merged = merge(buildDraft({ first: 'mine' }), buildRemote({ second: 'theirs' }));
+  const merged = getMergedDraft(buildDraft({ first: 'mine' }), buildRemote({ second: 'theirs' }));
 
   expect(merged).toMatchObject({ content: { answers: { first: 'mine', second: 'theirs' } }, conflicts: [] });
 });
 
 test('continues from the merged revision with a new edit token', () => {
-  const merged = merge(buildDraft({ first: 'mine' }), buildRemote({ second: 'theirs' }));
+  const merged = getMergedDraft(buildDraft({ first: 'mine' }), buildRemote({ second: 'theirs' }));
 
   expect(merged).toMatchObject({ base: { revision: 2 }, edit: { id: 'edit-2' }, status: 'changed' });
 });
 
 test('keeps both values of a field that both users changed', () => {
-  const merged = merge(buildDraft({ first: 'mine' }), buildRemote({ first: 'theirs' }));
+  const merged = getMergedDraft(buildDraft({ first: 'mine' }), buildRemote({ first: 'theirs' }));
 
   expect(merged.content.answers).toEqual({ first: 'mine' });
   expect(merged.conflicts).toEqual([{ type: 'answer', key: 'first', remoteValue: 'theirs' }]);
@@ -40,7 +40,7 @@ test('keeps both values of a field that both users changed', () => {
 test('lists a conflict in the plan', () => {
   const draft = buildDraft();
 
-  const merged = merge(
+  const merged = getMergedDraft(
     { ...draft, content: { ...draft.content, plan: 'mine' } },
     buildRemote({}, { plan: 'theirs' }),
   );
@@ -49,9 +49,12 @@ test('lists a conflict in the plan', () => {
 });
 
 test('keeps an undecided conflict through a later merge', () => {
-  const conflicted = merge(buildDraft({ first: 'mine' }), buildRemote({ first: 'theirs' }));
+  const conflicted = getMergedDraft(buildDraft({ first: 'mine' }), buildRemote({ first: 'theirs' }));
 
-  const merged = merge(conflicted, buildRemote({ first: 'theirs', second: 'more' }, { revision: 3 }));
+  const merged = getMergedDraft(
+    conflicted,
+    buildRemote({ first: 'theirs', second: 'more' }, { revision: 3 }),
+  );
 
   expect(merged.conflicts).toEqual(conflicted.conflicts);
 });
@@ -59,13 +62,13 @@ test('keeps an undecided conflict through a later merge', () => {
 test('removes an answer that only the other user cleared', () => {
   const base = getDraftBase(buildRemote({ first: 'old' }, { revision: 1 }));
 
-  expect(merge(buildDraft({ first: 'old' }, { base }), buildRemote({})).content.answers).toEqual({});
+  expect(getMergedDraft(buildDraft({ first: 'old' }, { base }), buildRemote({})).content.answers).toEqual({});
 });
 
 test('does not treat its own earlier autosave as a change', () => {
   const draft = buildDraft({ first: 'longer text' });
 
-  const merged = merge(draft, buildRemote({ first: 'long' }, { lastEditId: draft.edit.id }));
+  const merged = getMergedDraft(draft, buildRemote({ first: 'long' }, { lastEditId: draft.edit.id }));
 
   expect(merged).toMatchObject({
     content: draft.content,
@@ -78,7 +81,7 @@ test('does not treat its own earlier autosave as a change', () => {
 test("takes the other user's correction of an uploaded answer, and uploads nothing", () => {
   const draft = buildDraft({ first: 'mine' });
 
-  const merged = merge(updateBaseContent(draft, draft.content), buildRemote({ first: 'theirs' }));
+  const merged = getMergedDraft(updateBaseContent(draft, draft.content), buildRemote({ first: 'theirs' }));
 
   expect(merged).toMatchObject({
     content: { answers: { first: 'theirs' } },
@@ -90,11 +93,14 @@ test("takes the other user's correction of an uploaded answer, and uploads nothi
 test('ignores a cached copy that is not newer than the base', () => {
   const draft = buildDraft({ first: 'mine' });
 
-  expect(merge(draft, buildRemote({}, { revision: 1 }))).toBe(draft);
+  expect(getMergedDraft(draft, buildRemote({}, { revision: 1 }))).toBe(draft);
 });
 
 test('merges a later version whatever its revision', () => {
-  const merged = merge(buildDraft(), buildRemote({ second: 'amended' }, { version: 2, revision: 1 }));
+  const merged = getMergedDraft(
+    buildDraft(),
+    buildRemote({ second: 'amended' }, { version: 2, revision: 1 }),
+  );
 
   expect(merged.content.answers).toEqual({ second: 'amended' });
 });

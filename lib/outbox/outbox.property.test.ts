@@ -61,7 +61,7 @@ async function restartKilledRuns(simulation: OutboxSimulation) {
 }
 
 /** Runs `steps`, then ends the write faults. Requests can still be unanswered. */
-async function simulate(steps: Step[]): Promise<OutboxSimulation> {
+async function runSimulation(steps: Step[]): Promise<OutboxSimulation> {
   const simulation = new OutboxSimulation();
   await simulation.addUser();
   await simulation.addUser();
@@ -86,7 +86,7 @@ async function checkProperty(check: (simulation: OutboxSimulation) => Promise<vo
       jest.clearAllTimers();
       jest.clearAllMocks();
       await AsyncStorage.clear();
-      await check(await simulate(steps));
+      await check(await runSimulation(steps));
     },
   );
   await fc.assert(property, { seed: SEED, numRuns: RUN_COUNT });

@@ -26,11 +26,11 @@ async function startUpload(entries: NewOutboxEntry[] = [buildReadingEntry()]) {
   for (const entry of entries) await outbox.addEntry(entry);
   await jest.advanceTimersByTimeAsync(0);
 
-  async function answer(respond: (request: HeldRequest) => void) {
+  async function respondToRequest(respond: (request: HeldRequest) => void) {
     respond(network.takeRequest());
     await jest.advanceTimersByTimeAsync(0);
   }
-  return { outbox, storage, network, connectivity, stop, reopen, answer };
+  return { outbox, storage, network, connectivity, stop, reopen, respondToRequest };
 }
 
 const succeed = (request: HeldRequest) => request.succeed();
@@ -44,9 +44,12 @@ test.each([
 ] as const)(
   'keeps the entry pending and sends no later one after status=%i code=%s',
   async (status, code) => {
-    const { outbox, network, answer } = await startUpload([buildReadingEntry(), buildReadingEntry()]);
+    const { outbox, network, respondToRequest } = await startUpload([
+      buildReadingEntry(),
+      buildReadingEntry(),
+    ]);
 
-    await answer((request) => request.fail(status, code));
+    await respondToRequest((request) => request.fail(status, code));
 
     expect(outbox.getEntries()[0]?.state).toEqual({ status: 'pending' });
     expect(network.heldRequests).toEqual([]);
@@ -54,10 +57,10 @@ test.each([
 );
 
 test('keeps a rejected entry with its reason across a restart, and uploads the next', async () => {
-  const { reopen, answer } = await startUpload([buildReadingEntry(), buildReadingEntry()]);
+  const { reopen, respondToRequest } = await startUpload([buildReadingEntry(), buildReadingEntry()]);
 
-  await answer((request) => request.fail(404, 'not_found'));
-  await answer(succeed);
+  await respondToRequest((request) => request.fail(404, 'not_found'));
+  await respondToRequest(succeed);
 
   expect((await reopen()).getEntries()).toMatchObject([{ sequence: 1, state: { code: 'not_found' } }]);
 });
@@ -68,33 +71,33 @@ describe('after five internal errors for one entry', () => {
     const upload = await startUpload([buildReadingEntry(), buildReadingEntry()]);
     for (let attempt = 1; attempt <= 5; attempt += 1) {
       if (attempt > 1) await jest.advanceTimersToNextTimerAsync();
-      await upload.answer((request) => request.fail(500, 'internal_error'));
+      await upload.respondToRequest((request) => request.fail(500, 'internal_error'));
     }
     return upload;
   }
 
   test('rejects it and uploads the next, if the server answers other requests', async () => {
-    const { outbox, answer } = await failFiveTimes();
+    const { outbox, respondToRequest } = await failFiveTimes();
 
-    await answer(succeed);
-    await answer(succeed);
+    await respondToRequest(succeed);
+    await respondToRequest(succeed);
 
     expect(outbox.getEntries()).toMatchObject([{ sequence: 1, state: { status: 'rejected' } }]);
   });
 
   test('keeps it pending, if the server fails other requests too', async () => {
-    const { outbox, answer } = await failFiveTimes();
+    const { outbox, respondToRequest } = await failFiveTimes();
 
-    await answer((request) => request.fail(500, 'internal_error'));
+    await respondToRequest((request) => request.fail(500, 'internal_error'));
 
     expect(outbox.getEntries()[0]?.state).toEqual({ status: 'pending' });
   });
 });
 
 test('keeps a reading pending when a successful response does not name it', async () => {
-  const { outbox, answer } = await startUpload();
+  const { outbox, respondToRequest } = await startUpload();
 
-  await answer((request) => {
+  await respondToRequest((request) => {
     delete request.body.id;
     request.succeed();
   });
@@ -103,11 +106,11 @@ test('keeps a reading pending when a successful response does not name it', asyn
 });
 
 test('returns to the shortest retry delay after a flush', async () => {
-  const { outbox, network, answer } = await startUpload();
-  await answer(disconnect);
+  const { outbox, network, respondToRequest } = await startUpload();
+  await respondToRequest(disconnect);
   void outbox.flush();
   await jest.advanceTimersByTimeAsync(0);
-  await answer(disconnect);
+  await respondToRequest(disconnect);
 
   await jest.advanceTimersByTimeAsync(2_000);
 
@@ -115,8 +118,8 @@ test('returns to the shortest retry delay after a flush', async () => {
 });
 
 test('uploads the content that replaces a rejected draft', async () => {
-  const { outbox, network, answer } = await startUpload([buildNoteEntry('encounter_draft', 1)]);
-  await answer((request) => request.fail(409, 'revision_conflict'));
+  const { outbox, network, respondToRequest } = await startUpload([buildNoteEntry('encounter_draft', 1)]);
+  await respondToRequest((request) => request.fail(409, 'revision_conflict'));
 
   await outbox.addEntry(buildNoteEntry('encounter_draft', 2));
   await jest.advanceTimersByTimeAsync(0);
@@ -125,12 +128,12 @@ test('uploads the content that replaces a rejected draft', async () => {
 });
 
 test('doubles the retry delay up to a minute', async () => {
-  const { answer } = await startUpload();
+  const { respondToRequest } = await startUpload();
   const random = jest.spyOn(Math, 'random').mockReturnValue(1);
   const delaysSec: number[] = [];
 
   for (let attempt = 0; attempt < 7; attempt += 1) {
-    await answer(disconnect);
+    await respondToRequest(disconnect);
     const failedAtMs = Date.now();
     await jest.advanceTimersToNextTimerAsync();
     delaysSec.push((Date.now() - failedAtMs) / 1000);
@@ -141,18 +144,18 @@ test('doubles the retry delay up to a minute', async () => {
 });
 
 test('retries at once when the connection returns during a request that then fails', async () => {
-  const { network, connectivity, answer } = await startUpload();
+  const { network, connectivity, respondToRequest } = await startUpload();
   connectivity.setIsConnected(false);
   connectivity.setIsConnected(true);
 
-  await answer(disconnect);
+  await respondToRequest(disconnect);
 
   expect(network.heldRequests).toHaveLength(1);
 });
 
 test('sends the device’s time with each attempt', async () => {
-  const { network, answer } = await startUpload();
-  await answer(disconnect);
+  const { network, respondToRequest } = await startUpload();
+  await respondToRequest(disconnect);
 
   await jest.advanceTimersToNextTimerAsync();
 
@@ -171,11 +174,13 @@ test.each([
 });
 
 test('notifies listeners once a second while a backlog uploads', async () => {
-  const { outbox, answer } = await startUpload(Array.from({ length: 20 }, () => buildReadingEntry()));
+  const { outbox, respondToRequest } = await startUpload(
+    Array.from({ length: 20 }, () => buildReadingEntry()),
+  );
   const notifiedCounts: number[] = [];
   outbox.subscribe(() => notifiedCounts.push(outbox.getEntries().length));
 
-  for (let count = 0; count < 5; count += 1) await answer(succeed);
+  for (let count = 0; count < 5; count += 1) await respondToRequest(succeed);
   await jest.advanceTimersByTimeAsync(1_000);
 
   expect(notifiedCounts).toEqual([19, 15]);
@@ -183,20 +188,20 @@ test('notifies listeners once a second while a backlog uploads', async () => {
 
 describe('a stopped uploader', () => {
   test('does not store a late acknowledgement', async () => {
-    const { storage, stop, answer } = await startUpload();
+    const { storage, stop, respondToRequest } = await startUpload();
     const storedItems = new Map(storage.items);
     stop();
 
-    await answer(succeed);
+    await respondToRequest(succeed);
 
     expect(storage.items).toEqual(storedItems);
   });
 
   test('does not go on to create the encounter of a draft', async () => {
-    const { network, stop, answer } = await startUpload([buildNoteEntry('encounter_draft')]);
+    const { network, stop, respondToRequest } = await startUpload([buildNoteEntry('encounter_draft')]);
     stop();
 
-    await answer((request) => request.fail(404, 'not_found'));
+    await respondToRequest((request) => request.fail(404, 'not_found'));
 
     expect(network.heldRequests).toEqual([]);
   });
@@ -207,8 +212,8 @@ describe('an uploaded reading', () => {
     [24, 1],
     [25, 0],
   ])('after %i hours has %i copies on the device', async (hourCount, expectedCount) => {
-    const { storage, reopen, answer } = await startUpload();
-    await answer(succeed);
+    const { storage, reopen, respondToRequest } = await startUpload();
+    await respondToRequest(succeed);
     jest.advanceTimersByTime(hourCount * 3_600_000);
 
     const { uploadedReadings } = (await reopen()).getSnapshot();
@@ -217,13 +222,13 @@ describe('an uploaded reading', () => {
   });
 
   test('is in every snapshot, first as an entry and then as a copy', async () => {
-    const { outbox, answer } = await startUpload();
+    const { outbox, respondToRequest } = await startUpload();
     const counts = new Set<number>();
     outbox.subscribe(() =>
       counts.add(outbox.getEntries().length + outbox.getSnapshot().uploadedReadings.length),
     );
 
-    await answer(succeed);
+    await respondToRequest(succeed);
 
     expect([...counts]).toEqual([1]);
   });

@@ -48,7 +48,7 @@ async function saveDraft(answers: Answers, patientId?: string) {
   });
 }
 
-async function submit(answers: Answers, patientId?: string) {
+async function submitAnswers(answers: Answers, patientId?: string) {
   return caregiver.send<Encounter>('POST', `${await createDraftPath(caregiver, patientId)}/submit`, {
     revision: 1,
     answers,
@@ -56,11 +56,11 @@ async function submit(answers: Answers, patientId?: string) {
 }
 
 async function editSubmitted(answers: Answers) {
-  const { id, revision } = (await submit(FALL)).body;
+  const { id, revision } = (await submitAnswers(FALL)).body;
   return clinician.send<Encounter>('PATCH', `/encounters/${id}`, { revision, answers });
 }
 
-async function sign(answers: Answers) {
+async function signAnswers(answers: Answers) {
   return clinician.send<Encounter>('POST', `${await createDraftPath(clinician)}/sign`, {
     revision: 1,
     answers,
@@ -68,8 +68,8 @@ async function sign(answers: Answers) {
   });
 }
 
-async function amend(answers: Answers) {
-  const { body } = await sign(FALL);
+async function amendAnswers(answers: Answers) {
+  const { body } = await signAnswers(FALL);
   return clinician.send<Encounter>('POST', `/encounters/${body.id}/amend`, buildAmendment({ answers }));
 }
 
@@ -78,10 +78,10 @@ function referTo({ id, value }: VitalReading) {
 }
 
 describe.each([
-  ['a submit', submit],
+  ['a submit', submitAnswers],
   ["a clinician's edit after the submit", editSubmitted],
-  ['a signature', sign],
-  ['an amendment', amend],
+  ['a signature', signAnswers],
+  ['an amendment', amendAnswers],
 ])('%s', (_description, send) => {
   test('clears a hidden answer', async () => {
     expect((await send({ ...FALL, hasFallen: false })).body.answers).toEqual({ hasFallen: false });
@@ -111,7 +111,7 @@ test('a submit without answers checks those of the draft', async () => {
 });
 
 test('answer keys keep their spelling', async () => {
-  expect((await submit(FALL)).body.answers).toEqual(FALL);
+  expect((await submitAnswers(FALL)).body.answers).toEqual(FALL);
 });
 
 test('a draft may hold hidden answers, numbers out of range and readings that are not uploaded', async () => {
@@ -134,7 +134,7 @@ describe('a vitals answer', () => {
   test('brings an earlier reading and its flag into the encounter', async () => {
     const reading = await createReading(caregiver, { patientId: await createPatientId(), value: 88 });
 
-    expect((await submit({ ...FALL, spo2: referTo(reading) }, reading.patientId)).body).toMatchObject({
+    expect((await submitAnswers({ ...FALL, spo2: referTo(reading) }, reading.patientId)).body).toMatchObject({
       vitals: [reading],
       worstFlag: 'low',
     });
@@ -160,13 +160,15 @@ describe('a vitals answer', () => {
   test("cannot be another patient's reading", async () => {
     const reading = await createReading(caregiver, { patientId: await createPatientId() });
 
-    expect(await submit({ ...FALL, spo2: referTo(reading) })).toMatchObject(buildFieldError('answers.spo2'));
+    expect(await submitAnswers({ ...FALL, spo2: referTo(reading) })).toMatchObject(
+      buildFieldError('answers.spo2'),
+    );
   });
 
   test('cannot be a reading of another type', async () => {
     const reading = await createReading(caregiver, { patientId: await createPatientId(), type: 'hr' });
 
-    expect(await submit({ ...FALL, spo2: referTo(reading) }, reading.patientId)).toMatchObject(
+    expect(await submitAnswers({ ...FALL, spo2: referTo(reading) }, reading.patientId)).toMatchObject(
       buildFieldError('answers.spo2'),
     );
   });
@@ -177,7 +179,7 @@ describe('a vitals answer', () => {
       value: 82,
     });
 
-    expect(await submit({ ...FALL, spo2: { readingId: id, value: 96 } }, patientId)).toMatchObject(
+    expect(await submitAnswers({ ...FALL, spo2: { readingId: id, value: 96 } }, patientId)).toMatchObject(
       buildFieldError('answers.spo2'),
     );
   });
